@@ -1,0 +1,110 @@
+import { z } from "zod"
+import { limits } from "../rules/limits"
+import { orderStatuses } from "../rules/order-status"
+import { pageQuery } from "./envelope"
+import {
+  blankable,
+  flagField,
+  idField,
+  minorField,
+  momentField,
+  pictureUrlField,
+  requiredText,
+  saying,
+  searchField,
+  textField,
+} from "./fields"
+
+export const stockCountField = z.int().min(0).max(limits.stock)
+
+const productFields = z.object({
+  sku: textField(limits.productTextLength).optional(),
+  name: requiredText(limits.productTextLength),
+  variant: blankable(textField(limits.productTextLength)),
+  price_minor: minorField,
+  image_url: pictureUrlField,
+  active: z.boolean().optional(),
+})
+
+export const newProductSchema = productFields.extend({
+  stock_on_hand: stockCountField.default(0),
+})
+export type NewProduct = z.output<typeof newProductSchema>
+
+/** Stock is not among these: it changes only by an adjustment. */
+export const productPatchSchema = productFields.partial()
+export type ProductPatch = z.output<typeof productPatchSchema>
+
+export const productSchema = z.object({
+  id: idField,
+  shop_id: idField,
+  sku: z.string(),
+  name: z.string(),
+  variant: z.string().nullable(),
+  price_minor: z.int(),
+  image_url: z.string().nullable(),
+  stock_on_hand: z.int(),
+  stock_reserved: z.int(),
+  available: z.int(),
+  active: z.boolean(),
+  updated_at: momentField,
+})
+export type Product = z.infer<typeof productSchema>
+
+export const productQuery = pageQuery.extend({
+  /** Every word must be part of the name, variant or SKU. */
+  q: searchField,
+  active: flagField,
+  /** Only these products, separated by commas. */
+  ids: z
+    .string()
+    .transform((list) => list.split(","))
+    .pipe(z.array(idField).max(limits.pageSize))
+    .optional(),
+})
+export type ProductQuery = z.output<typeof productQuery>
+
+export const stockAdjustmentSchema = z.object({
+  delta: z
+    .int()
+    .min(-limits.stock)
+    .max(limits.stock)
+    .refine(
+      (delta) => delta !== 0,
+      saying({ en: "Must not be 0", th: "ต้องไม่เป็น 0" }),
+    ),
+  reason: requiredText(limits.nameLength),
+})
+export type StockAdjustment = z.output<typeof stockAdjustmentSchema>
+
+export const stockMovementSchema = z.object({
+  id: z.int(),
+  kind: z.enum(["open", "adjust", "reserve", "release", "sell"]),
+  on_hand_delta: z.int(),
+  reserved_delta: z.int(),
+  reason: z.string().nullable(),
+  member_name: z.string().nullable(),
+  order_id: idField.nullable(),
+  order_number: z.int().nullable(),
+  reservation_reference: z.string().nullable(),
+  created_at: momentField,
+})
+export type StockMovement = z.infer<typeof stockMovementSchema>
+
+/** Who holds a product's reserved units: the oldest 100 of each kind. */
+export const stockHoldsSchema = z.object({
+  orders: z.array(
+    z.object({
+      id: idField,
+      number: z.int(),
+      status: z.enum(orderStatuses),
+      customer_name: z.string(),
+      qty: z.int(),
+      created_at: momentField,
+    }),
+  ),
+  reservations: z.array(
+    z.object({ reference: z.string(), qty: z.int(), expires_at: momentField }),
+  ),
+})
+export type StockHolds = z.infer<typeof stockHoldsSchema>

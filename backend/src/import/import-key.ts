@@ -1,0 +1,28 @@
+import { hash } from "node:crypto"
+import { folded } from "./cells"
+import type { Source } from "./header"
+
+function digest(text: string): string {
+  return text && hash("sha256", folded(text), "base64url").slice(0, 16)
+}
+
+/**
+ * A row's identity, stored with its product: "source:family:member". The
+ * family is the platform's own name for the product (a handle or an ID).
+ * Both parts are hashed, since Thai text can outgrow an index entry.
+ */
+export function importKey(
+  source: Source,
+  family: string,
+  member: (string | null | undefined)[],
+): string {
+  return `${source}:${digest(family)}:${digest(member.join("\n"))}`
+}
+
+export function sourceOf(key: string | null): Source | undefined {
+  return key?.slice(0, key.indexOf(":")) as Source | undefined
+}
+
+export function familyOf(key: string | null): string {
+  return key?.split(":")[1] ?? ""
+}

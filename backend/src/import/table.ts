@@ -1,0 +1,46 @@
+import { limits } from "@chat-orders/common/rules/limits"
+import { type Cell, isBlank } from "./cells"
+import { type Header, settleColumns, type SheetRow } from "./header"
+import type { Remark } from "./reasons"
+import { tooManyRows } from "./refusals"
+
+/** A row's cells by field. A field is absent when the file has no column. */
+export type Entry<Field extends string = string> = {
+  /** As a spreadsheet numbers it. */
+  row: number
+  cells: Partial<Record<Field, Cell>>
+  /** An unquoted separator has pushed cells out of their columns. */
+  overflows: boolean
+}
+
+/** The rows below a header, kept only as far as their columns are read. */
+export class Table {
+  readonly entries: Entry[] = []
+  readonly warnings: Remark[] = []
+  private readonly columns: [string, number][]
+  private firstWidth?: number
+
+  constructor(readonly header: Header) {
+    this.columns = settleColumns(header)
+  }
+
+  add({ row, cells }: SheetRow): void {
+    if (row <= this.header.row || cells.every(isBlank)) return
+    if (this.entries.length === limits.importRows) throw tooManyRows()
+    const picked: Entry["cells"] = {}
+    for (const [field, column] of this.columns) {
+      picked[field] = cells[column] ?? ""
+    }
+    this.entries.push({ row, cells: picked, overflows: this.overflows(cells) })
+  }
+
+  private overflows(cells: Cell[]): boolean {
+    const width = this.header.cells.length
+    // Some programs end every row but the header with a separator.
+    this.firstWidth ??= cells.length
+    return (
+      cells.length > width &&
+      (cells.length > this.firstWidth || !cells.slice(width).every(isBlank))
+    )
+  }
+}

@@ -1,0 +1,29 @@
+import { words } from "./text"
+
+/** Words that names do not contain: one is enough to rule a word out. */
+export const NEVER_IN_NAMES = new Set(
+  words(`
+  สวัสดี หวัด ขอบคุณ ขอโทษ รบกวน กรุณา โอน แล้ว เอา ไม่ มั้ย มั๊ย ไหน เท่าไหร่
+  เท่าไร อะไร เมื่อไหร่ ยังไง อย่างไร ทำไม กี่ หรอ เหรอ หรือ เปล่า สั่ง ซื้อ สนใจ สอบถาม
+  ราคา บาท ยอด สลิป ปลายทาง จัดส่ง พัสดุ สินค้า ออเดอร์ ไซส์ ไซซ์ ขนาด จำนวน นี้ นี่ นั้น
+  พรุ่งนี้ เดี๋ยว ด่วน ฟรี เปลี่ยน ยกเลิก แอด แอดมิน แม่ค้า ลูกค้า โอเค เรียบร้อย ฝาก ด้วย
+  หน่อย อยาก ต้องการ ช่วย ก่อน ถ้า แต่ เพราะ ยัง จะ ให้ ของ เบอร์ โทร ติดต่อ แจ้ง ชำระ จ่าย
+  เดิม เหมือน ลืม ผิด แก้ไข เสื้อ กางเกง กระโปรง กระเป๋า รองเท้า ถุงเท้า หมวก เซรั่ม สบู่
+  กันแดด ลิป เดรส ขนม โปร อยู่ เป็น คือ ต้อง อีก
+  hi hello hey thanks thank thx please pls ok okay yes i i'm im you your we my me
+  it it's is are am was the a and or for to of in at this that here there how what
+  when where can could would want need like have has order buy take send ship
+  deliver delivery shipping pay paid payment transfer transferred total price size
+  color colour cod cf ems free new same good morning afternoon evening sure much
+  not no do does just with from kerry flash xl xxl shirt serum bag dress admin`),
+)
+
+/** Words that names may contain, but are not made of alone. */
+export const EVERYDAY_WORDS = new Set(
+  words(`
+  ได้ ค่ะ คะ ครับ ค่า จ้า นะ เลย พี่ น้อง หนู ผม เรา ฉัน เค้า ส่ง รับ มา ไป ที่ ถึง ตาม มี ไหม
+  ขอ ใช่ ดี มาก วัน ทัน เก็บ เงิน รวม ทั้งหมด กับ และ สี ดำ ขาว ตัว ชิ้น ใบ ใหม่ รอ ตอบ
+  ได้รับ วันนี้ ตอน เช้า บ่าย เย็น ว่า ก็ คน เพิ่ม ลด จอง พร้อม แบบ ลาย บ้าน งาน ทำงาน
+  ชื่อ ข้อมูล รายละเอียด ตกลง เค อัน ล่ะ ละ อ่ะ จาก ทาง ร้าน คุณ ธรรมดา ลงทะเบียน ๆ
+  ka kha krub krab khrap na s m l`),
+)

@@ -1,0 +1,21 @@
+import { EVERYDAY_WORDS, NEVER_IN_NAMES } from "./small-talk-words"
+
+const segmenter = new Intl.Segmenter("th", { granularity: "word" })
+
+/** Enough of a run of text to judge it by. */
+const SAMPLE_LENGTH = 80
+
+function wordsIn(text: string): string[] {
+  return [...segmenter.segment(text.slice(0, SAMPLE_LENGTH).toLowerCase())]
+    .filter(({ isWordLike }) => isWordLike)
+    .map(({ segment }) => segment)
+}
+
+/** Whether the text is conversation or goods, and so not a name. */
+export function isSmallTalk(text: string): boolean {
+  const found = wordsIn(text)
+  return (
+    found.some((word) => NEVER_IN_NAMES.has(word)) ||
+    found.every((word) => EVERYDAY_WORDS.has(word))
+  )
+}

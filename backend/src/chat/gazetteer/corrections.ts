@@ -1,0 +1,20 @@
+import { BANGKOK } from "@chat-orders/common/rules/address"
+
+/** Province, district, subdistrict and postcode. */
+export type Row = readonly [string, string, string, string]
+
+/** Subdistricts that thai-address-universal lacks. */
+export const MISSING_ROWS: readonly Row[] = [
+  [BANGKOK, "ดินแดง", "รัชดาภิเษก", "10400"],
+  [BANGKOK, "บางบอน", "คลองบางบอน", "10150"],
+  [BANGKOK, "บางบอน", "บางบอนเหนือ", "10150"],
+  [BANGKOK, "บางบอน", "บางบอนใต้", "10150"],
+  [BANGKOK, "พญาไท", "พญาไท", "10400"],
+  [BANGKOK, "พระโขนง", "พระโขนงใต้", "10260"],
+]
+
+/** Names that the package misspells, by "district/subdistrict". */
+export const RESPELLED: Readonly<Record<string, string>> = {
+  "บางกอกน้อย/อรุณอัมรินทร์": "อรุณอมรินทร์",
+  "สัมพันธวงศ์/จักรวรรดิ์": "จักรวรรดิ",
+}

@@ -1,0 +1,134 @@
+import {
+  CANAL_NUMBERS,
+  CAPITAL_ALIASES,
+  DISTRICT_ALIASES,
+  PROVINCE_ALIASES,
+} from "./aliases"
+import { MISSING_ROWS, RESPELLED, type Row } from "./corrections"
+import { romanise } from "./romanise"
+import { isThai, spellingKey } from "./spelling"
+
+/** From the smallest, as an address is written. */
+export const LEVELS = ["subdistrict", "district", "province"] as const
+export type Level = (typeof LEVELS)[number]
+
+export type Area = {
+  level: Level
+  name: string
+  parent?: Area
+  children: Area[]
+  postcodes: string[]
+  /** Spelling keys of its Thai and romanised names and aliases. */
+  keys: string[]
+}
+
+export type Gazetteer = {
+  provinces: Area[]
+  areas: Area[]
+  byKey: Map<string, Area[]>
+  /** Every beginning of a Thai key, to find names in text without spaces. */
+  thaiStems: Set<string>
+  /** The subdistricts that a postcode serves. */
+  byPostcode: Map<string, Area[]>
+}
+
+/** The area and those that it lies in, smallest first. */
+export function lineage(area: Area): Area[] {
+  return area.parent ? [area, ...lineage(area.parent)] : [area]
+}
+
+export function provinceOf(area: Area): Area {
+  return area.parent ? provinceOf(area.parent) : area
+}
+
+export function subdistrictsOf(area: Area): Area[] {
+  return area.level === "subdistrict"
+    ? [area]
+    : area.children.flatMap(subdistrictsOf)
+}
+
+function aliasesOf({ level, name, parent }: Area): string[] {
+  if (level === "province") return PROVINCE_ALIASES[name]?.split(",") ?? []
+  if (level === "subdistrict") {
+    const canal = CANAL_NUMBERS.findIndex((each) => name === `คลอง${each}`)
+    return canal < 0 ? [] : [`คลอง${canal + 1}`]
+  }
+  const isCapital = name.replace(/^เมือง/, "") === parent?.name
+  return [
+    ...(DISTRICT_ALIASES[name.replace("-", "")]?.split(",") ?? []),
+    ...(isCapital ? CAPITAL_ALIASES : []),
+  ]
+}
+
+function addTo<T>(index: Map<string, T[]>, key: string, value: T): void {
+  const values = index.get(key)
+  if (values) values.push(value)
+  else index.set(key, [value])
+}
+
+function buildTree(rows: readonly Row[]): Area[] {
+  const byPath = new Map<string, Area>()
+  for (const [province, district, subdistrict, postcode] of rows) {
+    const names = { province, district, subdistrict }
+    let parent: Area | undefined
+    let path = ""
+    for (const level of LEVELS.toReversed()) {
+      const name = names[level]
+      path += `/${name}`
+      let area = byPath.get(path)
+      if (!area) {
+        area = { level, name, parent, children: [], postcodes: [], keys: [] }
+        byPath.set(path, area)
+        parent?.children.push(area)
+      }
+      if (!area.postcodes.includes(postcode)) area.postcodes.push(postcode)
+      parent = area
+    }
+  }
+  return [...byPath.values()]
+}
+
+function indexAreas(areas: Area[], english: Map<string, string>): Gazetteer {
+  const byKey = new Map<string, Area[]>()
+  const byPostcode = new Map<string, Area[]>()
+  const thaiStems = new Set<string>()
+  for (const area of areas) {
+    const { name } = area
+    const names = [name, romanise(name), english.get(name) ?? name]
+    area.keys = [...new Set([...names, ...aliasesOf(area)].map(spellingKey))]
+    for (const key of area.keys) addTo(byKey, key, area)
+    if (area.level !== "subdistrict") continue
+    for (const postcode of area.postcodes) addTo(byPostcode, postcode, area)
+  }
+  for (const key of [...byKey.keys()].filter(isThai)) {
+    for (let end = 1; end <= key.length; end++) thaiStems.add(key.slice(0, end))
+  }
+  const provinces = areas.filter((area) => !area.parent)
+  return { provinces, areas, byKey, thaiStems, byPostcode }
+}
+
+async function readPackage(): Promise<Gazetteer> {
+  const { getDatabase, setEngMode } = await import("thai-address-universal")
+  await setEngMode(true)
+  const englishRows = getDatabase()
+  await setEngMode(false)
+  const english = new Map<string, string>()
+  const rows: Row[] = []
+  getDatabase().forEach((row, at) => {
+    const { province, district, sub_district, postal_code } = row
+    // Rows without a postcode are uninhabited islands.
+    if (!postal_code) return
+    const name = RESPELLED[`${district}/${sub_district}`] ?? sub_district
+    rows.push([province, district, name, postal_code])
+    english.set(province, englishRows[at]?.province ?? province)
+    english.set(district, englishRows[at]?.district ?? district)
+  })
+  return indexAreas(buildTree([...rows, ...MISSING_ROWS]), english)
+}
+
+let loading: Promise<Gazetteer> | undefined
+
+/** Built on first use, so that the server's start does not wait for it. */
+export function loadGazetteer(): Promise<Gazetteer> {
+  return (loading ??= readPackage())
+}

@@ -1,0 +1,85 @@
+import { PARTICLE } from "../details/patterns"
+import { after, anyOf, before, type Span } from "../details/text"
+import { type Area, type Level, LEVELS } from "../gazetteer/gazetteer"
+import { isThai } from "../gazetteer/spelling"
+import {
+  LEVEL_LETTERS,
+  LEVEL_PREFIXES,
+  LEVEL_SUFFIXES,
+  NAMED_WORDS,
+  NAMING_WORDS,
+  POSTCODE_LABELS,
+} from "./words"
+
+/** Text that may be a place name. Its span includes a marker such as "ต.". */
+export type Phrase = Span & {
+  written: string
+  /** The level that its marker gives it. */
+  marked?: Level
+  /** Whether other letters run into it on that side. */
+  joinedLeft: boolean
+  joinedRight: boolean
+}
+
+/** One way to read a phrase. `slips` counts its spelling errors. */
+export type Mention = Phrase & { area: Area; slips: number }
+
+function levelGroups(markers: Record<Level, string[]>): string {
+  const groups = LEVELS.map((level) => `(?<${level}>${anyOf(markers[level])})`)
+  return `(?:${groups.join("|")})`
+}
+
+export const ANY_PREFIX = anyOf(Object.values(LEVEL_PREFIXES).flat())
+const PREFIX = new RegExp(`${levelGroups(LEVEL_PREFIXES)}[ .:]{0,4}$`, "i")
+const LETTER_PREFIX = /(?<![ก-๛])([ตอจ])[ ,:]{0,2}$/
+const SUFFIX = new RegExp(`^ ${levelGroups(LEVEL_SUFFIXES)}(?! ?:)`, "i")
+const NAMES_SOMETHING = new RegExp(
+  `(?:${anyOf(NAMING_WORDS)} ?|(?<![ก-๛])[ถซณ] |(?:ถนน|ถ\\.) ?[ก-๛]+ ?- ?)$`,
+  "i",
+)
+const IS_NAMED = new RegExp(`^(?:-[a-z ]+)?[ \\d]+${anyOf(NAMED_WORDS)}`, "i")
+const NEXT_PART = new RegExp(
+  `^(?:${ANY_PREFIX}|${PARTICLE}|${anyOf(POSTCODE_LABELS)}|โทร|เบอร์|ชื่อ)`,
+)
+
+type Marker = { level: Level; length: number }
+
+function markerOf(match: RegExpExecArray | null): Marker | undefined {
+  const level = LEVELS.find((each) => match?.groups?.[each])
+  return match && level ? { level, length: match[0].length } : undefined
+}
+
+function prefixOf(left: string): Marker | undefined {
+  const [text = "", letter = ""] = LETTER_PREFIX.exec(left) ?? []
+  const level = LEVEL_LETTERS[letter]
+  return level ? { level, length: text.length } : markerOf(PREFIX.exec(left))
+}
+
+/** "District" closes the name before it, unless it opens a field of a form. */
+function closesEarlierName(left: string): boolean {
+  return /[a-z] (?:sub[ -]?)?(?:district|province) *$/i.test(left)
+}
+
+/** The name with its context, or nothing where it names a road or the like. */
+export function phraseAt(text: string, name: Span): Phrase | undefined {
+  const written = text.slice(name.start, name.end)
+  const left = before(text, name.start)
+  const right = after(text, name.end)
+  const prefix = closesEarlierName(left) ? undefined : prefixOf(left)
+  const suffix = markerOf(SUFFIX.exec(right))
+  const marked = (prefix ?? suffix)?.level
+  const isOther =
+    NAMES_SOMETHING.test(left) ||
+    IS_NAMED.test(right) ||
+    /^(?:ถนน|thanon)/i.test(written)
+  if (!marked && isOther) return undefined
+  const thai = isThai(written)
+  return {
+    start: name.start - (prefix?.length ?? 0),
+    end: name.end + (suffix?.length ?? 0),
+    written,
+    marked,
+    joinedLeft: thai && !prefix && /[ก-๛]$/.test(left),
+    joinedRight: thai && /^[ก-๛]/.test(right) && !NEXT_PART.test(right),
+  }
+}

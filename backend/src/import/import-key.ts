@@ -24,5 +24,6 @@ export function sourceOf(key: string | null): Source | undefined {
 }
 
 export function familyOf(key: string | null): string {
-  return key?.split(":")[1] ?? ""
+  const [source, family] = key?.split(":") ?? []
+  return family ? `${source}:${family}` : ""
 }

@@ -24,7 +24,8 @@ type Style = { marks: Set<DecimalMark>; threeDecimals: boolean }
 
 /** "1,290" or "1.290": on its own, either thousands or three decimals. */
 const UNCLEAR = /^[1-9]\d{0,2}([.,])\d{3}$/
-const COUNT_UNIT = /\s*(pcs?\.?|pieces?|units?|ea\.?|[ก-๎]+)$/i
+const COUNT_UNIT =
+  / ?(pcs?\.?|pieces?|units?|ea\.?|ชิ้น|ตัว|อัน|ใบ|คู่|ชุด|กล่อง|ขวด|ถุง|ซอง|ห่อ|แพ็[คก]|เล่ม|ผืน|เส้น|หน่วย)$/i
 const NEGATIVE = /^[-−]\s*\d[\d., ]*$|^\(\d[\d., ]*\)$|^\d[\d., ]*-$/
 const SOLD_OUT = /^(หมด|สินค้าหมด|out of stock|sold out)$/i
 

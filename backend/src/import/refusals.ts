@@ -57,6 +57,13 @@ export function strayQuote(row: number): FileRefusal {
   })
 }
 
+export function rowTooLong(row: number): FileRefusal {
+  return new FileRefusal("unreadable", {
+    en: `Row ${row} does not end. Look there for a quotation mark (") that is not closed`,
+    th: `แถว ${row} ยาวผิดปกติ โปรดตรวจว่ามีเครื่องหมายคำพูด (") ที่ไม่ได้ปิดหรือไม่`,
+  })
+}
+
 export function tooManyRows(): FileRefusal {
   const most = limits.importRows.toLocaleString("en")
   return new FileRefusal("too_large", {

@@ -4,6 +4,12 @@ import { type Header, settleColumns, type SheetRow } from "./header"
 import type { Remark } from "./reasons"
 import { tooManyRows } from "./refusals"
 
+/** No spreadsheet has a row below this, not even an empty one. */
+export const LAST_SHEET_ROW = 1_048_576
+
+/** Longer than any value that is stored, so a cut cell still fails its limit. */
+const KEPT_LENGTH = 2 * limits.urlLength
+
 /** A row's cells by field. A field is absent when the file has no column. */
 export type Entry<Field extends string = string> = {
   /** As a spreadsheet numbers it. */
@@ -29,7 +35,9 @@ export class Table {
     if (this.entries.length === limits.importRows) throw tooManyRows()
     const picked: Entry["cells"] = {}
     for (const [field, column] of this.columns) {
-      picked[field] = cells[column] ?? ""
+      const cell = cells[column] ?? ""
+      picked[field] =
+        typeof cell === "string" ? cell.slice(0, KEPT_LENGTH) : cell
     }
     this.entries.push({ row, cells: picked, overflows: this.overflows(cells) })
   }

@@ -3,12 +3,12 @@ import { limits } from "@chat-orders/common/rules/limits"
 import { fromBufferPromise } from "yauzl"
 import { HEADER_SEARCH_ROWS } from "./header"
 import { tooManyRows, workbookTooLarge } from "./refusals"
+import { LAST_SHEET_ROW } from "./table"
 
 const MOST_UNPACKED_BYTES = 6 * limits.importBytes
 const MOST_PARTS = 20_000
 /** The reader fills a sheet's whole rectangle, however few cells are used. */
 const MOST_CELLS = 100 * limits.importRows
-const LAST_EXCEL_ROW = 1_048_576
 
 /** A row's or a cell's address, and the slash if it holds nothing. */
 const ADDRESS = /\sr\s*=\s*["']([A-Z]*)(\d+)["'][^<>/]{0,200}(\/?)/g
@@ -30,7 +30,7 @@ async function spanOf(xml: Readable): Promise<number> {
     for (const found of text.slice(0, cut).matchAll(ADDRESS)) {
       const [, letters, digits, empty] = found
       const row = Number(digits)
-      if (row > LAST_EXCEL_ROW) throw workbookTooLarge()
+      if (row > LAST_SHEET_ROW) throw workbookTooLarge()
       if (!letters || empty) continue
       if (row > lastRow) [lastRow, filledRows] = [row, filledRows + 1]
       lastColumn = Math.max(lastColumn, columnNumber(letters))

@@ -1,7 +1,8 @@
 import type { Country } from "@chat-orders/common/rules/phone"
 import type { ChatReading } from "@chat-orders/common/schemas/chat"
-import { splitClauses } from "./details/clauses"
+import { contextOf } from "./details/context"
 import { findEmails } from "./details/emails"
+import type { GoodsHint } from "./details/goods-talk"
 import { findName } from "./details/name"
 import { findPhones } from "./details/phones"
 import { findSenderParts } from "./details/sender"
@@ -12,8 +13,8 @@ import { type Locality, readLocality } from "./locality/read-locality"
 
 export type DetailsOptions = {
   country: Country
-  /** Whether a fragment names something that the shop sells. */
-  mentionsGoods?: (fragment: string) => boolean
+  /** Keeps the shop's goods out of the name and the address line. */
+  mentionsGoods?: GoodsHint
 }
 
 export type Details = Pick<ChatReading, "contact" | "address"> & {
@@ -47,23 +48,13 @@ export async function readDetails(
     country === "TH" ? readLocality(unread, await loadGazetteer()) : NO_LOCALITY
   unread = cover(unread, locality.spans)
 
-  const name = findName(unread, splitClauses(unread), {
-    hasPhone: phones.length + emails.length > 0,
-    placeStart: locality.spans.length
-      ? Math.min(...locality.spans.map(({ start }) => start))
-      : undefined,
-    labelledOnly: country !== "TH",
-    mentionsGoods,
-  })
+  const rules = { needsLabels: country !== "TH", mentionsGoods }
+  const hasContact = phones.length + emails.length > 0
+  const name = findName(contextOf(unread, locality.spans, rules), hasContact)
   const names = name ? [name] : []
   unread = cover(unread, names)
 
-  const street = findStreet(
-    unread,
-    splitClauses(unread),
-    locality.spans,
-    mentionsGoods,
-  )
+  const street = findStreet(contextOf(unread, locality.spans, rules), name)
   const read = [ignored, emails, phones, locality.spans, names, street.spans]
   return {
     contact: {

@@ -43,7 +43,9 @@ const BOUNDARY = new RegExp(
   ].join("|"),
   "gimu",
 )
-const CONTENT = /[\p{L}\d](?:[^]*[\p{L}\p{M}\d](?<!\uFE0F))?/u
+/** From the first letter or digit to the last, with a bracket that they need. */
+const CONTENT =
+  /(?:\((?=[^()]{1,80}\)))?#?[\p{L}\d](?:[^]*[\p{L}\p{M}\d](?<!\uFE0F))?(?:(?<=\([^()]{1,80})\))?/u
 
 /** Splits at line breaks, labels, titles, emoji, polite endings and goods. */
 export function splitClauses(message: string): Clause[] {

@@ -1,131 +1,119 @@
 import type { Clause } from "./clauses"
-import { STREET_CLOSER, STREET_OPENER } from "./patterns"
-import { isSmallTalk } from "./small-talk"
-import { anyOf, type Span, spansOf, TAKEN, textOf } from "./text"
-import { LANDMARK_WORDS, NAME_LINKS, SURNAME_LABELS } from "./words"
+import { type Context, leadsToPlaces } from "./context"
+import { type NameRun, nameRuns } from "./name-words"
+import { STREET_SIGN, STREET_START } from "./patterns"
+import { after, before, type Span, TAKEN } from "./text"
 
 /** Its span includes its label and title. */
 export type Name = Span & { name: string }
-
-export type NameEvidence = {
-  hasPhone: boolean
-  /** Where the place names start, in a message that has a street address. */
-  placeStart?: number
-  /** Only a name with a label or a title counts. */
-  labelledOnly: boolean
-  mentionsGoods: (fragment: string) => boolean
-}
-
-const LONGEST_WORD = 32
-const WORD = /[\p{L}][\p{L}\p{M}'’-]*(?:(?<=\b[A-Z])\.)?/gu
-const STREET = new RegExp(
-  `\\d|${STREET_OPENER}|(?<![ก-๛])${anyOf(LANDMARK_WORDS)}`,
-  "i",
-)
-const BUILDING = new RegExp(STREET_CLOSER, "i")
-const SURNAME_LABEL = new RegExp(`^${anyOf(SURNAME_LABELS)}`, "i")
-const LINKS = new Set(NAME_LINKS)
-
-function isLabelled({ label }: Clause): boolean {
-  return label === "name" || label === "title"
-}
-
-function isNameWord(word: string): boolean {
-  return (
-    LINKS.has(word.toLowerCase()) ||
-    /^[A-Z]\.$/.test(word) ||
-    (word.length <= LONGEST_WORD && !isSmallTalk(word) && !BUILDING.test(word))
-  )
-}
-
-/** The first run of words that could be a name, cut to a name's length. */
-function nameWords(text: string, labelled: boolean): Span[] {
-  const run: Span[] = []
-  let parts = 0
-  for (const span of spansOf(text, WORD).slice(0, 12)) {
-    const word = textOf(text, span)
-    const last = run.at(-1)
-    const gap = text.slice(last?.end ?? span.start, span.start)
-    if (SURNAME_LABEL.test(word) && last) {
-      run.push(span)
-      continue
-    }
-    const isThai = /[ก-๛]/.test(word)
-    if (/[^ .:]/.test(gap) || parts >= (isThai ? 2 : 4)) break
-    if (last && isThai !== /[ก-๛]/.test(textOf(text, last))) break
-    if (isNameWord(word)) {
-      run.push(span)
-      if (!LINKS.has(word)) parts++
-    } else if (BUILDING.test(word) && !isThai) {
-      return parts > 2 || labelled ? run.slice(0, 2) : []
-    } else if (last || labelled) break
-  }
-  return run
-}
-
 type Candidate = Name & { score: number }
 
-function candidateIn(
-  message: string,
-  clause: Clause,
-  evidence: NameEvidence,
-): Candidate[] {
-  const labelled = isLabelled(clause)
-  const street = clause.text.search(STREET)
-  const head = street < 0 ? clause.text : clause.text.slice(0, street)
-  const run = nameWords(head, labelled)
-  const [first, last] = [run[0], run.at(-1)]
-  if (!first || !last) return []
-  const name = run
-    .map((word) => textOf(head, word).replace(SURNAME_LABEL, ""))
-    .filter(Boolean)
-    .join(" ")
-  const end = clause.start + last.end
-  const start = first.start === 0 ? clause.from : clause.start + first.start
-  if (name.length < 2) return []
-  if (labelled) {
-    return [{ name, start, end, score: clause.label === "name" ? 20 : 10 }]
-  }
-
-  const { hasPhone, placeStart } = evidence
-  const isFull = run.length > 1
-  const tail = clause.text.slice(last.end)
-  const leadsToPlace =
-    placeStart !== undefined &&
-    !/[\n\p{L}\d]/u.test(message.slice(clause.end, placeStart)) &&
-    clause.end <= placeStart
-  const hasStreet =
-    street >= 0 &&
-    (leadsToPlace ||
-      /\d\/\d/.test(tail) ||
-      new RegExp(STREET_OPENER, "i").test(tail))
-  // A number that starts no address is a quantity or a size.
-  if (street >= 0 && !hasStreet) return []
-  if (!hasPhone && (placeStart === undefined || !isFull)) return []
-  if (leadsToPlace && street < 0 && !hasPhone) return []
-  if (evidence.mentionsGoods(name)) return []
-  const touchesDetails =
-    hasStreet ||
-    /^[^\p{L}\d]*$/u.test(message.slice(end, message.indexOf(TAKEN, end) >>> 0))
-  const score =
-    (isFull ? 4 : 0) +
-    (touchesDetails ? 2 : 0) +
-    (clause.label === "delivery" ? 2 : 0) -
-    (clause.label === "address" ? 2 : 0) -
-    (street < 0 && /\p{L}/u.test(tail) ? 2 : 0)
-  return [{ name, start, end, score }]
+const POINTS = {
+  labelled: 20,
+  titled: 10,
+  full: 4,
+  besideDetails: 2,
+  afterDeliveryLabel: 2,
+  afterAddressLabel: -2,
+  amidOtherWords: -1,
+  afterStreet: -5,
 }
 
-/** The likeliest name. With no label, it needs a phone or an address nearby. */
+const DETAILS_NEXT = new RegExp(`^[^\\p{L}\\d]*${TAKEN}`, "u")
+const DETAILS_JUST_BEFORE = new RegExp(`${TAKEN}[^\\p{L}\\d]*$`, "u")
+
+function candidate(clause: Clause, run: NameRun, score: number): Candidate {
+  const start = run.start === 0 ? clause.from : clause.start + run.start
+  return { name: run.name, start, end: clause.start + run.end, score }
+}
+
+/** The text before any street address in the clause, and that address. */
+function headAndTail({ text }: Clause): [string, string] {
+  const at = text.search(STREET_START)
+  return at < 0 ? [text, ""] : [text.slice(0, at), text.slice(at)]
+}
+
+function labelledNames(clause: Clause, hasDetails: boolean): Candidate[] {
+  const [run] = nameRuns(headAndTail(clause)[0], true)
+  if (run?.start !== 0) return []
+  if (clause.label === "name") return [candidate(clause, run, POINTS.labelled)]
+  // คุณ also means "you", so a title alone is not enough.
+  if (!hasDetails && !run.isFull) return []
+  return [candidate(clause, run, POINTS.titled + Number(run.isFull))]
+}
+
+function bareNames(context: Context, clause: Clause): Candidate[] {
+  const [head, tail] = headAndTail(clause)
+  // A number that starts no address is a quantity or a size.
+  if (tail && !STREET_SIGN.test(tail) && !leadsToPlaces(context, clause)) {
+    return []
+  }
+  const runs = nameRuns(head, false)
+  return runs
+    .filter(({ name }) => !context.mentionsGoods(name))
+    .map((run) => {
+      const isBesideDetails =
+        tail !== "" ||
+        DETAILS_NEXT.test(after(context.text, clause.start + run.end)) ||
+        DETAILS_JUST_BEFORE.test(before(context.text, clause.start + run.start))
+      const isAmidWords = /\p{L}/u.test(
+        head.slice(0, run.start) + head.slice(run.end),
+      )
+      const score =
+        (run.isFull ? POINTS.full : 0) +
+        (isBesideDetails ? POINTS.besideDetails : 0) +
+        (isAmidWords ? POINTS.amidOtherWords : 0) +
+        (clause.label === "delivery" ? POINTS.afterDeliveryLabel : 0) +
+        (clause.label === "address" ? POINTS.afterAddressLabel : 0)
+      return candidate(clause, run, score)
+    })
+    .filter(({ score }) => score > 0)
+}
+
+/** In an address written from the province down, the name may end the street. */
+function namesAfterStreet(context: Context, clause: Clause): Candidate[] {
+  const { places } = context
+  const ending = /(?<=\d )[ก-๛]+ [ก-๛]+$/.exec(clause.text)
+  if (!ending || !places || clause.start < places.start) return []
+  if (!STREET_SIGN.test(clause.text) || STREET_START.test(ending[0])) return []
+  const start = clause.start + ending.index
+  return nameRuns(ending[0], false)
+    .filter(({ isFull }) => isFull)
+    .map(({ name }) => ({
+      name,
+      start,
+      end: clause.end,
+      score: POINTS.afterStreet,
+    }))
+}
+
+/** With no phone or email, only a full name beside a street address counts. */
+function isBesideAddress(context: Context, { score, end }: Candidate): boolean {
+  const hasStreet = context.clauses.some(
+    (clause) =>
+      STREET_SIGN.test(clause.text) ||
+      (/\d/.test(clause.text) && leadsToPlaces(context, clause)),
+  )
+  const endsStreet = leadsToPlaces(context, { start: end, end })
+  return score >= POINTS.full && hasStreet && !endsStreet
+}
+
+/** The likeliest name. With no label, it needs a phone or an address too. */
 export function findName(
-  message: string,
-  clauses: Clause[],
-  evidence: NameEvidence,
+  context: Context,
+  hasContact: boolean,
 ): Name | undefined {
-  return clauses
-    .filter(({ label, isGoods }) => label !== "aside" && !isGoods)
-    .filter((clause) => isLabelled(clause) || !evidence.labelledOnly)
-    .slice(0, 200)
-    .flatMap((clause) => candidateIn(message, clause, evidence))
-    .sort((a, b) => b.score - a.score)[0]
+  const hasDetails = hasContact || context.places !== undefined
+  const candidates = context.clauses.flatMap((clause) => {
+    if (clause.isGoods || clause.label === "aside") return []
+    if (clause.label === "name" || clause.label === "title") {
+      return labelledNames(clause, hasDetails)
+    }
+    if (context.needsLabels || !hasDetails) return []
+    return [
+      ...bareNames(context, clause),
+      ...namesAfterStreet(context, clause),
+    ].filter((each) => hasContact || isBesideAddress(context, each))
+  })
+  return candidates.sort((a, b) => b.score - a.score)[0]
 }

@@ -1,5 +1,7 @@
 import { anyOf } from "./text"
 import {
+  LANDMARK_WORDS,
+  NUMBERED_WORDS,
   PARTICLES,
   SOFTENERS,
   STREET_CLOSERS,
@@ -7,14 +9,30 @@ import {
   STREET_WORDS,
 } from "./words"
 
-/** A polite ending. The same letters inside a word, as in ค่าย, are none. */
-export const PARTICLE = `(?<![เ-ไ]|การ|ร้าน|แม่|ลูก)${anyOf(SOFTENERS)}{0,3}${anyOf(PARTICLES)}[าๆบ]{0,6}(?![ก-๛])`
+// Pattern sources that several steps build on. Thai has no word boundary, so
+// a lookaround for Thai letters stands in for \b.
 
-export const STREET_OPENER = `(?:${anyOf(STREET_WORDS)}|(?<![ก-๛])(?:${anyOf(STREET_OPENERS)}|[มถซ](?=[ \\d])))`
-export const STREET_CLOSER = anyOf(STREET_CLOSERS)
+/** A polite ending. The same letters inside a word, as in ค่าย, are none. */
+export const PARTICLE = `(?<![เ-ไ])${anyOf(SOFTENERS)}{0,3}${anyOf(PARTICLES)}[าๆบ]{0,6}(?![ก-๛])`
+
+export const STREET_OPENER = `(?:${[
+  anyOf(STREET_WORDS),
+  `(?<![ก-๛])(?:${anyOf(STREET_OPENERS)}|[ถซ] )`,
+  `(?<![ก-๛])${anyOf(NUMBERED_WORDS)}(?=[ .]{0,2}[a-z]?\\d)`,
+].join("|")})`
+
+export const STREET_CLOSER = `${anyOf(STREET_CLOSERS)}(?![ะ-ู็-์])`
+
+export const LANDMARK = `(?<![ก-๛])${anyOf(LANDMARK_WORDS)}`
 
 /** Shows that text is about a street address, where a number alone does not. */
 export const STREET_SIGN = new RegExp(
-  `\\d/\\d|${STREET_OPENER}|${STREET_CLOSER}`,
+  `\\d ?/ ?\\d|${STREET_OPENER}|${STREET_CLOSER}`,
+  "i",
+)
+
+/** Where a name must end: a number, a street word or an unknown place. */
+export const STREET_START = new RegExp(
+  `#?\\d|${STREET_OPENER}|${LANDMARK}|(?<![ก-๛])(?:[ตอจ]\\.|ตำบล|อำเภอ|แขวง|จังหวัด)`,
   "i",
 )

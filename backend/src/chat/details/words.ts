@@ -1,15 +1,14 @@
 import { words } from "./text"
 
 export const PARTICLES = words(`
-  ค่ะ คะ ค่า ค้า คร้า ค๊ะ ครับ ครับผม คับ ค้าบ คร้าบ งับ จ้า จ้ะ จ๊ะ ฮะ`)
+  ค่ะ คะ ค่า ค้าา คร้า ค๊ะ ครับ ครับผม คับ ค้าบ คร้าบ งับ จ้า จ้ะ จ๊ะ ฮะ`)
 
 /** These soften a particle that follows them: ด้วยนะคะ. */
 export const SOFTENERS = words("นะ น่ะ ด้วย หน่อย เลย")
 
 export const NAME_LABELS = words(`
   ชื่อ ชื่อ_นามสกุล ชื่อ_สกุล ชื่อจริง ชื่อผู้รับ ชื่อคนรับ ชื่อลูกค้า ผู้รับ คนรับ
-  ผู้รับสินค้า ผู้รับของ ผู้รับพัสดุ ชื่อผู้รับสินค้า ชื่อผู้สั่ง
-  my_name_is name_is full_name name recipient receiver recipient_name attn`)
+  ผู้รับสินค้า ผู้รับของ ผู้รับพัสดุ ชื่อผู้รับสินค้า my_name_is name_is full_name name recipient receiver recipient_name attn`)
 
 export const SURNAME_LABELS = words("นามสกุล surname last_name")
 
@@ -55,7 +54,7 @@ export const TITLES = words(`
 
 /** Words that start like a title. */
 export const NOT_TITLES = words(`
-  คุณภาพ คุณแม่ค้า คุณลูกค้า คุณสมบัติของ คุณพี่ นางแบบ นายแบบ นางรอง นางฟ้า นายก`)
+  คุณภาพ คุณลูกค้า คุณแม่ คุณพ่อ คุณพี่ นางแบบ นายแบบ นางรอง นางเลิ้ง`)
 
 /** Parts of a surname that stand as words of their own. */
 export const NAME_LINKS = words("ณ แซ่ บิน บินติ na van von de bin")
@@ -67,19 +66,23 @@ export const STREET_WORDS = words(`
 
 /** Words of a street address that count only at the start of a word. */
 export const STREET_OPENERS = words(`
-  ม. ถ. ซ. มบ. บ. หมู่ ตรอก แยก บ้าน ห้อง ชั้น ตึก แฟลต ชุมชน ร้าน วัด ตลาด หจก. บจก.
-  บมจ. รร. ร.ร. รพ. ร.พ. อบต. สภ. โรงแรม โรงงาน วิทยาลัย คณะ สำนักงาน ศูนย์ ธนาคาร
-  กระทรวง กรม แผนก ฝ่าย เทศบาล องค์การ สถานี นิคมอุตสาหกรรม โครงการ ค่าย คลินิก สาขา
-  ห้าง อู่ ตู้_ปณ ภายใน เดอะ
-  moo soi thanon room floor unit no. apt house_no`)
+  ม. ถ. ซ. มบ. บ. ตรอก บ้าน ตึก แฟลต ชุมชน ร้าน วัด ตลาด หจก. บจก. บมจ. รร. ร.ร.
+  รพ. ร.พ. อบต. สภ. สน. โรงแรม โรงงาน วิทยาลัย คณะ สำนักงาน ศูนย์ ธนาคาร กระทรวง
+  กรม แผนก ฝ่าย เทศบาล องค์การ สถานี นิคมอุตสาหกรรม โครงการ ค่าย คลินิก สาขา ห้าง
+  อู่ ตู้_ปณ ภายใน เดอะ ที่ทำการ ที่ว่าการ ปั๊ม เซเว่น เซ็นทรัล หอใน หอหญิง หอชาย
+  soi thanon mooban moo_baan baan house_no`)
+
+/** Words of a street address that count only before a number. */
+export const NUMBERED_WORDS = words(`
+  หมู่ หมู ม แยก ห้อง ชั้น ชั้นที่ หอ กม moo m. room floor unit no. apt`)
 
 /** These close the name of a road or a building. */
 export const STREET_CLOSERS = words(`
   road rd street st avenue ave alley lane building bldg tower condo condominium
   village ville hotel resort apartment residence residences mansion villa court
-  place plaza estate hostel co. ltd company school university hospital
+  place plaza square centre center complex mall park estate hostel co. ltd company school university hospital
   อพาร์ทเม้นท์ อพาร์ทเมนท์ อพาร์ตเมนต์ แมนชั่น เรสซิเดนซ์ วิลล์ วิลล่า วิลเลจ เพลส
-  ทาวเวอร์ รีสอร์ท คอร์ท จำกัด`)
+  ทาวเวอร์ พลาซ่า พาร์ค รีสอร์ท คอร์ท จำกัด`)
 
 export const LANDMARK_WORDS = words(`
   ตรงข้าม ใกล้ ข้าง ติดกับ เยื้อง หลังวัด หน้าวัด หลังตลาด หน้าตลาด ปากซอย ท้ายซอย

@@ -39,14 +39,30 @@ export const DISTRICT_ALIASES: Aliases = {
   ป้อมปราบศัตรูพ่าย: "ป้อมปราบ,Pom Prap",
   พระนครศรีอยุธยา: "อยุธยา,Ayutthaya",
   วารินชำราบ: "วาริน",
-  สุไหงโกลก: "โกลก",
+  "สุไหงโก-ลก": "โกลก",
   เกาะพะงัน: "พะงัน,Phangan",
   เกาะลันตา: "ลันตา,Lanta",
   เกาะสมุย: "สมุย,Samui",
 }
 
+export const SUBDISTRICT_ALIASES: Aliases = {
+  ถนนนครไชยศรี: "นครไชยศรี,Nakhon Chai Si",
+  ถนนเพชรบุรี: "เพชรบุรี",
+  พระบรมมหาราชวัง: "Phra Borom Maha Ratchawang",
+  วัดท่าพระ: "ท่าพระ,Tha Phra",
+  วัดพระยาไกร: "พระยาไกร",
+  วัดราชบพิธ: "ราชบพิธ",
+  วัดเทพศิรินทร์: "เทพศิรินทร์",
+  วัดโสมนัส: "โสมนัส",
+  สุริยวงศ์: "สุรวงศ์,Surawong",
+  คลองหนึ่ง: "คลอง1",
+  คลองสอง: "คลอง2",
+  คลองสาม: "คลอง3",
+  คลองสี่: "คลอง4",
+  คลองห้า: "คลอง5",
+  คลองหก: "คลอง6",
+  คลองเจ็ด: "คลอง7",
+}
+
 /** Every province's capital district goes by these. */
 export const CAPITAL_ALIASES = ["เมือง", "Mueang", "Maung"]
-
-/** Subdistricts such as คลองหนึ่ง are also written คลอง 1. */
-export const CANAL_NUMBERS = "หนึ่ง สอง สาม สี่ ห้า หก เจ็ด".split(" ")

@@ -13,6 +13,16 @@ export const MISSING_ROWS: readonly Row[] = [
   [BANGKOK, "พระโขนง", "พระโขนงใต้", "10260"],
 ]
 
+/** Rows that are not so, by "subdistrict/postcode". */
+export const FALSE_ROWS: ReadonlySet<string> = new Set([
+  // The university has a post office, but is no subdistrict.
+  "มหาวิทยาลัยขอนแก่น/40002",
+  "วังใหม่/10110",
+  "วังใหม่/10120",
+  "วังใหม่/10400",
+  "วังใหม่/10500",
+])
+
 /** Names that the package misspells, by "district/subdistrict". */
 export const RESPELLED: Readonly<Record<string, string>> = {
   "บางกอกน้อย/อรุณอัมรินทร์": "อรุณอมรินทร์",

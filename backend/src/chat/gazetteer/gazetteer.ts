@@ -1,11 +1,11 @@
 import {
-  CANAL_NUMBERS,
   CAPITAL_ALIASES,
   DISTRICT_ALIASES,
   PROVINCE_ALIASES,
+  SUBDISTRICT_ALIASES,
 } from "./aliases"
-import { MISSING_ROWS, RESPELLED, type Row } from "./corrections"
-import { romanise } from "./romanise"
+import { FALSE_ROWS, MISSING_ROWS, RESPELLED, type Row } from "./corrections"
+import { romanise, withoutSilentLetters } from "./romanise"
 import { isThai, spellingKey } from "./spelling"
 
 /** From the smallest, as an address is written. */
@@ -47,15 +47,20 @@ export function subdistrictsOf(area: Area): Area[] {
     : area.children.flatMap(subdistrictsOf)
 }
 
-function aliasesOf({ level, name, parent }: Area): string[] {
-  if (level === "province") return PROVINCE_ALIASES[name]?.split(",") ?? []
-  if (level === "subdistrict") {
-    const canal = CANAL_NUMBERS.findIndex((each) => name === `คลอง${each}`)
-    return canal < 0 ? [] : [`คลอง${canal + 1}`]
-  }
-  const isCapital = name.replace(/^เมือง/, "") === parent?.name
+const ALIASES = {
+  subdistrict: SUBDISTRICT_ALIASES,
+  district: DISTRICT_ALIASES,
+  province: PROVINCE_ALIASES,
+}
+
+function spellingsOf({ level, name, parent }: Area): string[] {
+  const isCapital =
+    level === "district" && name.replace(/^เมือง/, "") === parent?.name
   return [
-    ...(DISTRICT_ALIASES[name.replace("-", "")]?.split(",") ?? []),
+    name,
+    withoutSilentLetters(name),
+    romanise(name),
+    ...(ALIASES[level][name]?.split(",") ?? []),
     ...(isCapital ? CAPITAL_ALIASES : []),
   ]
 }
@@ -93,9 +98,8 @@ function indexAreas(areas: Area[], english: Map<string, string>): Gazetteer {
   const byPostcode = new Map<string, Area[]>()
   const thaiStems = new Set<string>()
   for (const area of areas) {
-    const { name } = area
-    const names = [name, romanise(name), english.get(name) ?? name]
-    area.keys = [...new Set([...names, ...aliasesOf(area)].map(spellingKey))]
+    const names = [...spellingsOf(area), english.get(area.name) ?? area.name]
+    area.keys = [...new Set([...new Set(names)].map(spellingKey))]
     for (const key of area.keys) addTo(byKey, key, area)
     if (area.level !== "subdistrict") continue
     for (const postcode of area.postcodes) addTo(byPostcode, postcode, area)
@@ -117,7 +121,7 @@ async function readPackage(): Promise<Gazetteer> {
   getDatabase().forEach((row, at) => {
     const { province, district, sub_district, postal_code } = row
     // Rows without a postcode are uninhabited islands.
-    if (!postal_code) return
+    if (!postal_code || FALSE_ROWS.has(`${sub_district}/${postal_code}`)) return
     const name = RESPELLED[`${district}/${sub_district}`] ?? sub_district
     rows.push([province, district, name, postal_code])
     english.set(province, englishRows[at]?.province ?? province)

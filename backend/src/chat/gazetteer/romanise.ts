@@ -31,10 +31,14 @@ const IRREGULAR = sounds(
     "โตนด=ตะโนด โสน=สะโน เกียรติ=เกียด พฤ=พรึ กฤ=กริ ฤๅ=รือ ฤ=รึ บวร=บอวอน " +
     "บริ=บอริ บรม=บอรม พุทธ=พุด สามารถ=สามาด สุวรรณ=สุวัน วัฒน=วัดทะน " +
     "รัตน=รัดตะน พิทย=พิดทะย พัทย=พัดทะย ถนน=ถะหนน นคร=นะคอน ชนบท=ชนนะบด " +
-    "แสม=สะแม แขยง=ขะแยง เขมร=ขะเมน ประเสริฐ=ประเสิด เศรษฐ=เส็ดถ จระเข้=จอระเข้",
+    "แสม=สะแม แขยง=ขะแยง เขมร=ขะเมน ประเสริฐ=ประเสิด เศรษฐ=เส็ดถ จระเข้=จอระเข้ " +
+    "จรเข้=จอระเข้ ไทย=ไท ไชย=ไช สวรรค์=สะหวัน สวัสดิ์=สะหวัด สว่าง=สะหว่าง " +
+    "เสด็จ=สะเด็ด นิคม=นิค็อม อุดม=อุด็อม สงคราม=ส็องคราม พราหมณ์=พราม หงส์=ห็อง " +
+    "หงษ์=ห็อง วงศ์=ว็อง วงษ์=ว็อง สะแก=สะแก- พัฒนา=พัดทะนา กาญจน์=กาน " +
+    "สัตหีบ=สัดตะหีบ รัษฎา=รัดสะดา สุริยวงศ์=สุริยะว็อง ",
 )
 const IRREGULAR_WORD = new RegExp([...IRREGULAR.keys()].join("|"), "g")
-const SILENCED = /(?:[ทตด]ร|ษณ|[ก-ฮ][ิุ]?)์/g
+const SILENCED = /(?:[ทตดฎ]ร|ษณ|[ก-ฮ][ิุ]?)์/g
 
 const SIGN = "[ะ-ู็-๋]"
 /** What shows that the letter before it starts a syllable. */
@@ -69,11 +73,16 @@ function syllableSound([, lead = "", onset = "", signs = "", final = ""]: (
   return initialSound(onset) + vowel + ending
 }
 
+export function withoutSilentLetters(thai: string): string {
+  return thai.replace(SILENCED, "")
+}
+
 /** Close to the Royal Thai General System, without spaces. */
 export function romanise(thai: string): string {
-  const spoken = thai
-    .replace(IRREGULAR_WORD, (word) => IRREGULAR.get(word) ?? word)
-    .replace(/ราช(?=[ก-ฮเ-ไ])/g, "ราดชะ")
-    .replace(SILENCED, "")
+  const spoken = withoutSilentLetters(
+    thai
+      .replace(IRREGULAR_WORD, (word) => IRREGULAR.get(word) ?? word)
+      .replace(/ราช(?=[ก-ฮเ-ไ])/g, "ราดชะ"),
+  )
   return Array.from(spoken.matchAll(SYLLABLE), syllableSound).join("")
 }

@@ -1,15 +1,25 @@
+import { BANGKOK } from "@chat-orders/common/rules/address"
 import { distance } from "fastest-levenshtein"
 import { PARTICLE } from "../details/patterns"
 import { anyOf, cover, type Span, spansOf, textOf } from "../details/text"
 import { type Area, type Gazetteer, provinceOf } from "../gazetteer/gazetteer"
 import { spellingKey, thaiLetterKey } from "../gazetteer/spelling"
-import { ANY_PREFIX, type Mention, type Phrase, phraseAt } from "./mentions"
+import {
+  ANY_PREFIX,
+  isAnyCapital,
+  isMarkedAsBangkok,
+  type Mention,
+  type Phrase,
+  phraseAt,
+} from "./mentions"
+import type { Postcode } from "./postcodes"
 import { LEVEL_SUFFIXES } from "./words"
 
 const LONGEST_LATIN_NAME = 6
-/** Bounds the search for misspellings in a long message. */
-const MOST_GUESSED_PHRASES = 80
-const GUESSING_REACH = 90
+// These bound the search for misspellings in a long message.
+const MOST_GUESSES = 100
+const MOST_PROVINCES = 6
+const REACH = 70
 /** A name that differs only in tone marks or like-sounding letters. */
 const RESPELLING = 0.2
 
@@ -71,47 +81,84 @@ function allowedSlips(key: string, { marked }: Phrase): number {
   return lengths.filter((length) => key.length >= length).length
 }
 
-/** Long names get cut short: อ.กันทรฯ, จ.ฉะเชิง. */
+/** Names get cut short: อ.กันทรฯ, จ.ฉะเชิง, คลองเตย for คลองเตยเหนือ. */
 function mayBeCutShort(key: string, phrase: Phrase, area: Area): boolean {
-  const isLarge = phrase.marked === area.level && area.level !== "subdistrict"
-  return key.length >= 4 && (isLarge || phrase.written.endsWith("ฯ"))
+  if (key.length < 4 || isAnyCapital(phrase)) return false
+  if (phrase.marked === area.level || phrase.written.endsWith("ฯ")) return true
+  return (
+    area.level === "subdistrict" &&
+    key.length >= 7 &&
+    !area.parent?.keys.includes(key)
+  )
+}
+
+function slipsFrom(
+  area: Area,
+  key: string,
+  phrase: Phrase,
+  allowed: number,
+): number {
+  let slips = Infinity
+  for (const known of area.keys) {
+    if (known.length > key.length && known.startsWith(key)) {
+      if (mayBeCutShort(key, phrase, area)) slips = Math.min(slips, 1)
+    }
+    if (Math.abs(known.length - key.length) <= allowed) {
+      slips = Math.min(slips, distance(key, known))
+    }
+  }
+  return slips
 }
 
 function nearMentions(key: string, phrase: Phrase, pool: Area[]): Mention[] {
   const allowed = allowedSlips(key, phrase)
   const found: Mention[] = []
   for (const area of allowed ? pool : []) {
-    let slips = Infinity
-    for (const known of area.keys) {
-      if (known.charCodeAt(0) >> 8 !== key.charCodeAt(0) >> 8) continue
-      if (Math.abs(known.length - key.length) <= allowed) {
-        slips = Math.min(slips, distance(key, known))
-      }
-      if (mayBeCutShort(key, phrase, area) && known.startsWith(key)) {
-        slips = Math.min(slips, 1)
-      }
-    }
+    const slips = slipsFrom(area, key, phrase, allowed)
     if (slips > 0 && slips <= allowed) found.push({ ...phrase, area, slips })
   }
   return found
 }
 
 /** Whether it is sure enough to say in which province to look for the rest. */
-function isAnchor({ area, marked, written, ...edges }: Mention): boolean {
-  if (/^(?:เมือง|m[aeu]+ng)$/i.test(written)) return false
-  if (marked) return true
-  return area.level !== "subdistrict" && !edges.joinedLeft && !edges.joinedRight
+function isAnchor(mention: Mention): boolean {
+  const { area, marked, joinedLeft, joinedRight } = mention
+  if (isAnyCapital(mention)) return false
+  return (
+    marked !== undefined ||
+    (area.level !== "subdistrict" && !joinedLeft && !joinedRight)
+  )
 }
 
-function areasNear(anchors: Area[], gazetteer: Gazetteer): Area[] {
-  const larger = anchors.filter(({ level }) => level !== "subdistrict")
-  const provinces = new Set((larger.length ? larger : anchors).map(provinceOf))
-  const districts = [...provinces].slice(-6).flatMap(({ children }) => children)
+/** Every province, and all that lies in those that the clues point to. */
+function areasNear(clues: Area[], { provinces }: Gazetteer): Area[] {
+  const larger = clues.filter(({ level }) => level !== "subdistrict")
+  const likely = new Set((larger.length ? larger : clues).map(provinceOf))
+  if (!likely.size) return provinces.flatMap((each) => [each, ...each.children])
+  const districts = [...likely]
+    .slice(-MOST_PROVINCES)
+    .flatMap(({ children }) => children)
   return [
-    ...gazetteer.provinces,
+    ...provinces,
     ...districts,
     ...districts.flatMap(({ children }) => children),
   ]
+}
+
+function thaiWords(text: string, markers: Span[]): Spelled[] {
+  return spansOf(cover(text, markers), THAI_WORD).map((word) => ({
+    ...word,
+    key: spellingKey(textOf(text, word)),
+  }))
+}
+
+/** The names that lie within an address's length of a landmark. */
+function within(names: Spelled[], landmarks: Span[]): Spelled[] {
+  const ends = [...new Set(landmarks.map(({ end }) => end))]
+  return names
+    .filter(({ start }) => ends.some((end) => Math.abs(end - start) <= REACH))
+    .sort((a, b) => a.start - b.start)
+    .slice(-MOST_GUESSES)
 }
 
 /**
@@ -120,7 +167,7 @@ function areasNear(anchors: Area[], gazetteer: Gazetteer): Area[] {
  */
 export function findMentions(
   text: string,
-  postcodes: (Span & { areas: Area[] })[],
+  postcodes: Postcode[],
   gazetteer: Gazetteer,
 ): Mention[] {
   const latin = latinPhrases(text)
@@ -132,31 +179,23 @@ export function findMentions(
 
   const anchors = exact.filter(isAnchor)
   const markers = spansOf(text, MARKER)
-  const landmarks = [...postcodes, ...markers, ...anchors]
-  const thai = spansOf(cover(text, markers), THAI_WORD).map((word) => ({
-    ...word,
-    key: spellingKey(textOf(text, word)),
-  }))
-  const reached = cover(
-    text,
-    [...new Set(landmarks.map(({ end }) => end))].map((end) => ({
-      start: Math.max(0, end - GUESSING_REACH),
-      end: Math.min(text.length, end + GUESSING_REACH / 2),
-    })),
-  )
-  const guesses = [...thai, ...latin]
-    .filter(({ start }) => reached[start] !== text[start])
-    .slice(-MOST_GUESSED_PHRASES)
-  const pool = areasNear(
-    [
-      ...anchors.map(({ area }) => area),
-      ...postcodes.flatMap(({ areas }) => areas.map(provinceOf)),
-    ],
-    gazetteer,
-  )
-  const near = guesses.flatMap((name) => {
+  const guesses = within(
+    [...thaiWords(text, markers), ...latin],
+    [...postcodes, ...markers, ...anchors],
+  ).flatMap((name) => {
     const phrase = phraseAt(text, name)
-    return phrase ? nearMentions(name.key, phrase, pool) : []
+    return phrase ? { key: name.key, phrase } : []
   })
-  return [...exact, ...near]
+  const clues = [
+    ...anchors.map(({ area }) => area),
+    ...postcodes.flatMap(({ areas }) => areas.map(provinceOf)),
+    ...(guesses.some(({ phrase }) => isMarkedAsBangkok(phrase))
+      ? gazetteer.provinces.filter(({ name }) => name === BANGKOK)
+      : []),
+  ]
+  const pool = areasNear(clues, gazetteer)
+  return [
+    ...exact,
+    ...guesses.flatMap(({ key, phrase }) => nearMentions(key, phrase, pool)),
+  ]
 }

@@ -1,6 +1,12 @@
+import { BANGKOK } from "@chat-orders/common/rules/address"
 import { PARTICLE } from "../details/patterns"
 import { after, anyOf, before, type Span } from "../details/text"
-import { type Area, type Level, LEVELS } from "../gazetteer/gazetteer"
+import {
+  type Area,
+  type Level,
+  LEVELS,
+  provinceOf,
+} from "../gazetteer/gazetteer"
 import { isThai } from "../gazetteer/spelling"
 import {
   LEVEL_LETTERS,
@@ -14,6 +20,8 @@ import {
 /** Text that may be a place name. Its span includes a marker such as "ต.". */
 export type Phrase = Span & {
   written: string
+  /** Such as "ต." or "District", or else empty. */
+  marker: string
   /** The level that its marker gives it. */
   marked?: Level
   /** Whether other letters run into it on that side. */
@@ -38,21 +46,24 @@ const NAMES_SOMETHING = new RegExp(
   "i",
 )
 const IS_NAMED = new RegExp(`^(?:-[a-z ]+)?[ \\d]+${anyOf(NAMED_WORDS)}`, "i")
+/** Some subdistricts are named after a road, and follow the road itself. */
+const HAS_ROAD = /ถนน|ถ\.|\b(?:road|rd|thanon)\b/i
+const BANGKOK_MARKER = /^ ?(?:แขวง|เขต|kh?wa?e?a?ng|khet)(?!\/)/i
 const NEXT_PART = new RegExp(
   `^(?:${ANY_PREFIX}|${PARTICLE}|${anyOf(POSTCODE_LABELS)}|โทร|เบอร์|ชื่อ)`,
 )
 
-type Marker = { level: Level; length: number }
+type Marker = { level: Level; text: string }
 
 function markerOf(match: RegExpExecArray | null): Marker | undefined {
   const level = LEVELS.find((each) => match?.groups?.[each])
-  return match && level ? { level, length: match[0].length } : undefined
+  return match && level ? { level, text: match[0] } : undefined
 }
 
 function prefixOf(left: string): Marker | undefined {
   const [text = "", letter = ""] = LETTER_PREFIX.exec(left) ?? []
   const level = LEVEL_LETTERS[letter]
-  return level ? { level, length: text.length } : markerOf(PREFIX.exec(left))
+  return level ? { level, text } : markerOf(PREFIX.exec(left))
 }
 
 /** "District" closes the name before it, unless it opens a field of a form. */
@@ -71,15 +82,34 @@ export function phraseAt(text: string, name: Span): Phrase | undefined {
   const isOther =
     NAMES_SOMETHING.test(left) ||
     IS_NAMED.test(right) ||
-    /^(?:ถนน|thanon)/i.test(written)
+    (/^(?:ถนน|thanon)/i.test(written) && !HAS_ROAD.test(left))
   if (!marked && isOther) return undefined
   const thai = isThai(written)
   return {
-    start: name.start - (prefix?.length ?? 0),
-    end: name.end + (suffix?.length ?? 0),
+    start: name.start - (prefix?.text.length ?? 0),
+    end: name.end + (suffix?.text.length ?? 0),
     written,
+    marker: prefix?.text ?? suffix?.text ?? "",
     marked,
     joinedLeft: thai && !prefix && /[ก-๛]$/.test(left),
     joinedRight: thai && /^[ก-๛]/.test(right) && !NEXT_PART.test(right),
   }
+}
+
+/** Only Bangkok is divided into แขวง and เขต. */
+export function isMarkedAsBangkok({ marker }: Phrase): boolean {
+  return BANGKOK_MARKER.test(marker)
+}
+
+export function isRightlyMarked(mention: Mention): boolean {
+  const { area, marked } = mention
+  return (
+    marked === area.level &&
+    (!isMarkedAsBangkok(mention) || provinceOf(area).name === BANGKOK)
+  )
+}
+
+/** A bare เมือง, which is the capital district of any province. */
+export function isAnyCapital({ written }: Phrase): boolean {
+  return /^(?:เมือง|m[aeu]+ng)$/i.test(written)
 }

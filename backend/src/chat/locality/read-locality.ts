@@ -9,9 +9,10 @@ import {
   subdistrictsOf,
 } from "../gazetteer/gazetteer"
 import { findMentions } from "./find-names"
-import type { Mention } from "./mentions"
+import { isRightlyMarked, type Mention } from "./mentions"
 import { findPostcodes, type Postcode } from "./postcodes"
-import { adjoins, rankReadings, type Reading } from "./readings"
+import { adjoins } from "./credibility"
+import { rankReadings, type Reading } from "./readings"
 import { COUNTRY_NAMES } from "./words"
 
 /** The four place fields, and where in the text they were read. */
@@ -19,8 +20,6 @@ export type Locality = { place: Place; spans: Span[] }
 
 /** Readings this close to the best are as likely, and must agree with it. */
 const TIE = 0.15
-/** A rival that rests on other words of the message needs less to be heard. */
-const CONTRADICTION = 1
 
 const COUNTRY = new RegExp(
   `(?<![ก-๛])${anyOf(COUNTRY_NAMES)}(?![ก-๛\\d])`,
@@ -31,10 +30,11 @@ function only<T>(values: T[]): T | undefined {
   return new Set(values).size === 1 ? values[0] : undefined
 }
 
+/** Whether the rival rests on a marked name that the best reading ignores. */
 function contradicts(rival: Reading, best: Reading): boolean {
   return rival.mentions.some(
     (mention) =>
-      mention.marked === mention.area.level &&
+      isRightlyMarked(mention) &&
       !lineage(best.area).includes(mention.area) &&
       !best.mentions.some((other) => overlaps(mention, other)),
   )
@@ -103,12 +103,10 @@ export function readLocality(text: string, gazetteer: Gazetteer): Locality {
   const [best] = readings
   if (!best) return { place: {}, spans: [] }
 
-  const likely = readings.filter((reading) => {
-    const behind = best.score - reading.score
-    return (
-      behind <= TIE || (behind <= CONTRADICTION && contradicts(reading, best))
-    )
-  })
+  const likely = readings.filter(
+    (reading) =>
+      best.score - reading.score <= TIE || contradicts(reading, best),
+  )
   const distinct = new Map(likely.toReversed().map((each) => [each.area, each]))
   const candidates = [...distinct.values()].flatMap(candidatesOf)
   const place: Place = {}

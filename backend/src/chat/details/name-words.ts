@@ -1,0 +1,93 @@
+import { STREET_CLOSER } from "./patterns"
+import { isSmallTalk } from "./small-talk"
+import { anyOf, type Span, spansOf, textOf } from "./text"
+import { NAME_LINKS, SURNAME_LABELS } from "./words"
+
+/** Words in a row that could be a person's name. */
+export type NameRun = Span & { name: string; isFull: boolean }
+
+const LONGEST_WORD = 40
+const MOST_WORDS = 16
+const MOST_PARTS = { thai: 2, latin: 4 }
+
+const WORD = /\p{L}[\p{L}\p{M}'’-]*(?:(?<=\b[A-Z])\.)?/gu
+const BUILDING = new RegExp(STREET_CLOSER, "i")
+const SURNAME_LABEL = new RegExp(`^${anyOf(SURNAME_LABELS)}`, "i")
+const DELIVERY_VERB = /^(?:ส่ง|ถึง)(?=[ก-ฮเ-ไ].{3})/
+const LINKS = new Set(NAME_LINKS)
+
+type Word = Span & { text: string; script: keyof typeof MOST_PARTS }
+
+function wordsOf(text: string): Word[] {
+  return spansOf(text, WORD)
+    .slice(0, MOST_WORDS)
+    .map((span) => {
+      const word = textOf(text, span)
+      const script = /[ก-๛]/.test(word) ? "thai" : "latin"
+      return { ...span, text: word.replace(SURNAME_LABEL, ""), script }
+    })
+}
+
+function isNamePart(word: string, isVouchedFor: boolean): boolean {
+  if (word.length > LONGEST_WORD || BUILDING.test(word)) return false
+  // Many English words are names too: Ben Price, Minh Do.
+  if (
+    isVouchedFor &&
+    /^[A-Z][a-z]/.test(word) &&
+    !/^(?:Please|Thank)/.test(word)
+  ) {
+    return true
+  }
+  return /^[A-Z]\.$/.test(word) || !isSmallTalk(word)
+}
+
+function partsIn(run: Word[]): number {
+  return run.filter(({ text }) => text && !LINKS.has(text)).length
+}
+
+function continues(text: string, run: Word[], word: Word): boolean {
+  const last = run.at(-1)
+  if (!last || !/^[ .:]*$/.test(text.slice(last.end, word.start))) return false
+  if (word.script !== last.script) return false
+  if (partsIn(run) >= MOST_PARTS[word.script]) return false
+  return !word.text || LINKS.has(word.text) || isNamePart(word.text, true)
+}
+
+function toRun(words: Word[]): NameRun[] {
+  const run = words.slice(0, words.findLastIndex((word) => partsIn([word])) + 1)
+  const [first, last] = [run[0], run.at(-1)]
+  if (!first || !last) return []
+  const name = run
+    .map(({ text }) => text)
+    .filter(Boolean)
+    .join(" ")
+    .replace(DELIVERY_VERB, "")
+  const isFull = partsIn(run) > 1
+  return name.length > 1
+    ? [{ start: first.start, end: last.end, name, isFull }]
+    : []
+}
+
+/** Each run of name-like words, cut to the length of a name. */
+export function nameRuns(text: string, isLabelled: boolean): NameRun[] {
+  const runs: Word[][] = []
+  let run: Word[] = []
+  for (const word of wordsOf(text)) {
+    if (continues(text, run, word)) {
+      run.push(word)
+      continue
+    }
+    if (
+      BUILDING.test(word.text) &&
+      /^ +$/.test(text.slice(run.at(-1)?.end, word.start))
+    ) {
+      // The words before "Tower" are the building's, unless a whole name leads.
+      const hasName =
+        isLabelled || word.script === "thai" ? run.length > 1 : run.length > 3
+      run.length = hasName ? 2 : 0
+    }
+    run = isNamePart(word.text, isLabelled && word.start === 0) ? [word] : []
+    runs.push(run)
+  }
+  return runs.flatMap(toRun)
+}

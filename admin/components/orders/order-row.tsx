@@ -1,0 +1,78 @@
+import { canMove } from "@chat-orders/common/rules/order-status"
+import type { OrderSummary } from "@chat-orders/common/schemas/order"
+import { statusWords } from "@chat-orders/common/words/order"
+import { router } from "expo-router"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { Icon } from "@/components/ui/icon"
+import { Tappable } from "@/components/ui/tappable"
+import { Text } from "@/components/ui/text"
+import { language, t } from "@/lib/i18n"
+import { useDisplay } from "@/providers/member"
+import { SourceIcon } from "./source-icon"
+import { StatusPill } from "./status-pill"
+
+function nextAction(order: OrderSummary): string | null {
+  if (order.has_stray_payment) return t("orders.strayPayment")
+  return canMove(order.status, "payment_confirmed")
+    ? t("orders.checkTransfer")
+    : null
+}
+
+/** An order in a list. It opens Order detail. */
+export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
+  const { money, moment } = useDisplay()
+  const action = nextAction(order)
+  const tone = order.has_stray_payment ? "danger" : "action"
+  const spoken = [
+    `#${order.number}`,
+    order.customer.name,
+    money(order.total_minor),
+    statusWords[order.status][language],
+    t(`common.${order.source}`),
+    action,
+  ]
+
+  return (
+    <Tappable
+      label={spoken.filter(Boolean).join(", ")}
+      onPress={() => router.push(`/orders/${order.id}`)}
+      className="rounded-lg bg-card shadow-sm"
+    >
+      <View className="gap-2 px-4 py-3">
+        <View className="flex-row items-start justify-between gap-3">
+          <View className="shrink">
+            <Text variant="cardTitle">#{order.number}</Text>
+            <Text variant="caption">{moment(order.created_at)}</Text>
+          </View>
+          <StatusPill status={order.status} />
+        </View>
+        <View className="flex-row items-center gap-3">
+          <SourceIcon source={order.source} size={24} />
+          <View className="flex-1">
+            <Text variant="row" numberOfLines={1}>
+              {order.customer.name}
+            </Text>
+            <Text variant="caption">
+              {t("common.items", { count: order.item_count })}
+            </Text>
+          </View>
+          <Text variant="total">{money(order.total_minor)}</Text>
+        </View>
+      </View>
+      {action && (
+        <View className="flex-row items-center gap-2 border-t border-inset px-4 py-2.5">
+          <Text
+            variant="caption"
+            weight="semibold"
+            tone={tone}
+            className="flex-1"
+          >
+            {action}
+          </Text>
+          <Icon name="chevron-forward" size={16} tone={tone} />
+        </View>
+      )}
+    </Tappable>
+  )
+}

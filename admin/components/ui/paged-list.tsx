@@ -1,0 +1,96 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list"
+import { type ReactElement, type ReactNode, useState } from "react"
+import { View } from "react-native"
+import type { Paged } from "@/queries/paged"
+import { DISMISS_ON_DRAG } from "./keyboard"
+import { Spinner, StaleNotice, Unloaded } from "./states"
+
+type PagedListProps<Item, Row> = Pick<
+  FlashListProps<Row>,
+  "extraData" | "getItemType"
+> & {
+  query: Paged<Item>
+  /** The rows to show, where they are not just the query's items. */
+  rows?: readonly Row[]
+  renderRow: (row: Row) => ReactElement
+  empty: ReactElement
+  /** Scrolls away with the rows. */
+  header?: ReactNode
+  /** Room under the last row, for whatever floats over it. */
+  bottomSpace?: number
+}
+
+function Gap(): ReactNode {
+  return <View className="h-3" />
+}
+
+/** An endless list with pull to refresh and every state. Rows are recycled. */
+export function PagedList<
+  Item extends { id: string | number },
+  Row extends { id: string | number } = Item,
+>({
+  query,
+  rows = query.data as Row[] | undefined,
+  renderRow,
+  empty,
+  header,
+  bottomSpace = 16,
+  ...props
+}: PagedListProps<Item, Row>): ReactNode {
+  const [pulled, setPulled] = useState(false)
+  // Offline, the previous search's rows would pass for this one's for ever.
+  const shown = query.isPlaceholderData && query.isPaused ? undefined : rows
+  const settled = shown !== undefined && !query.isPlaceholderData
+
+  async function handlePull(): Promise<void> {
+    setPulled(true)
+    await query.refetch()
+    setPulled(false)
+  }
+
+  function handleEndReached(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage)
+      void query.fetchNextPage()
+  }
+
+  return (
+    <FlashList
+      data={shown ?? []}
+      keyExtractor={(row) => String(row.id)}
+      renderItem={({ item }) => renderRow(item)}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={
+        <>
+          {settled && !query.isFetchNextPageError && (
+            <StaleNotice query={query} className="mb-3" />
+          )}
+          {header}
+        </>
+      }
+      ListEmptyComponent={
+        settled && query.data ? empty : <Unloaded query={query} />
+      }
+      ListFooterComponent={
+        query.isFetchingNextPage ? (
+          <Spinner className="py-4" />
+        ) : query.isFetchNextPageError ? (
+          <Unloaded query={query} />
+        ) : null
+      }
+      contentContainerStyle={{
+        paddingHorizontal: 16,
+        paddingTop: 4,
+        paddingBottom: bottomSpace,
+      }}
+      // Otherwise a new row at the top would arrive above the visible part.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={pulled && !query.isPaused}
+      onRefresh={handlePull}
+      onEndReached={handleEndReached}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_ON_DRAG}
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,67 @@
+import { type ReactNode, useEffect } from "react"
+import { View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import Toast, { type ToastConfigParams } from "react-native-toast-message"
+import { t } from "@/lib/i18n"
+import { resumeToast, type ToastDetails } from "@/lib/toast"
+import { Icon } from "./icon"
+import { Tappable } from "./tappable"
+import { Text } from "./text"
+
+/** Clears the tab bar and a footer's button. */
+const LIFT = 88
+
+function ToastBar({
+  text1,
+  props,
+  isVisible,
+}: ToastConfigParams<ToastDetails>): ReactNode {
+  if (!isVisible) return null
+  return (
+    <View
+      role={props.failed ? "alert" : "status"}
+      aria-live="polite"
+      className="mx-4 max-w-md flex-row items-center gap-2 rounded-lg bg-ink px-4"
+    >
+      <Icon
+        name={props.failed ? "alert-circle" : "checkmark-circle"}
+        tone={props.failed ? "notice-rule" : "success-tint"}
+      />
+      <Text
+        variant="caption"
+        weight="medium"
+        tone="card"
+        className="shrink py-3"
+      >
+        {text1}
+      </Text>
+      {props.onRetry && (
+        <Tappable
+          label={t("common.retry")}
+          onPress={props.onRetry}
+          className="justify-center pl-2"
+        >
+          <Text variant="caption" weight="bold" tone="peach">
+            {t("common.retry")}
+          </Text>
+        </Tappable>
+      )}
+    </View>
+  )
+}
+
+const config = { bar: ToastBar }
+
+/** A modal covers the app's host, so each sheet has one of its own. */
+export function ToastHost(): ReactNode {
+  const { bottom } = useSafeAreaInsets()
+  useEffect(() => resumeToast, [])
+  return (
+    <Toast
+      type="bar"
+      config={config}
+      position="bottom"
+      bottomOffset={bottom + LIFT}
+    />
+  )
+}

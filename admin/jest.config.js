@@ -1,0 +1,25 @@
+const UNCOMPILED = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "expo",
+  "@expo",
+  "@shopify/flash-list",
+  "nativewind",
+]
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
+    setupFiles: ["<rootDir>/test/device.js"],
+    cacheDirectory: "<rootDir>/.expo/jest-cache",
+    moduleNameMapper: {
+      "\\.css$": "<rootDir>/test/no-styles.js",
+      "^@/(.*)$": "<rootDir>/$1",
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join("|")})`],
+  })),
+}

@@ -1,0 +1,5 @@
+import type { PickedFile } from "./files"
+
+export async function filePart({ uri, name, type }: PickedFile): Promise<Blob> {
+  return new File([await (await fetch(uri)).blob()], name, { type })
+}

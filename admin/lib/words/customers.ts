@@ -1,0 +1,5 @@
+import { defineWords } from "./define"
+
+export const customersWords = defineWords({
+  title: { en: "Customers", th: "ลูกค้า" },
+})

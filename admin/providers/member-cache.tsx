@@ -1,0 +1,73 @@
+import { focusManager, QueryClient } from "@tanstack/react-query"
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client"
+import Constants from "expo-constants"
+import { type ReactNode, useEffect, useState } from "react"
+import { AppState } from "react-native"
+import { type CallFailure, toFailure } from "@/services/failure"
+import { useSession } from "./session"
+import { cachePersister } from "./stored-cache"
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    defaultError: CallFailure
+    queryMeta: { transient?: boolean }
+  }
+}
+
+const KEPT_MS = 7 * 24 * 3600 * 1000
+
+focusManager.setEventListener((setFocused) => {
+  const listener = AppState.addEventListener("change", (state) =>
+    setFocused(state === "active"),
+  )
+  return () => listener.remove()
+})
+
+function newQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 5000,
+        gcTime: KEPT_MS,
+        // One quiet second try, unless the first already kept the user waiting.
+        retry: (failures, error) =>
+          failures < 1 &&
+          toFailure(error).retryable &&
+          error.code !== "timeout",
+      },
+    },
+  })
+}
+
+type MemberCacheProps = { memberId: string; children: ReactNode }
+
+/** One member's server data. Mount it with the member's id as its `key`. */
+export function MemberCache({
+  memberId,
+  children,
+}: MemberCacheProps): ReactNode {
+  const [client] = useState(newQueryClient)
+  const [persister] = useState(() =>
+    cachePersister(() => useSession.getState().session?.member.id === memberId),
+  )
+  useEffect(() => () => client.clear(), [client])
+
+  return (
+    <PersistQueryClientProvider
+      client={client}
+      persistOptions={{
+        persister,
+        maxAge: KEPT_MS,
+        // A cache stored by another member or release is thrown away unread.
+        buster: `${memberId} ${Constants.expoConfig?.version}`,
+        dehydrateOptions: {
+          shouldDehydrateQuery: ({ state, meta }) =>
+            state.data !== undefined && !meta?.transient,
+        },
+      }}
+      onSuccess={() => void client.invalidateQueries()}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  )
+}

@@ -1,0 +1,12 @@
+import { api } from "./client"
+
+/** A picture that needs the member's token, as a data URI. */
+export async function fetchPrivatePicture(path: string): Promise<string> {
+  const blob = await api.get<Blob>(path, { responseType: "blob" })
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader()
+    reader.onload = () => resolve(reader.result as string)
+    reader.onerror = () => reject(reader.error)
+    reader.readAsDataURL(blob)
+  })
+}

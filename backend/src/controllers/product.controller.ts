@@ -1,0 +1,63 @@
+import {
+  idParams,
+  pageOf,
+  pageQuery,
+} from "@chat-orders/common/schemas/envelope"
+import {
+  newProductSchema,
+  productPatchSchema,
+  productQuery,
+  productSchema,
+  stockAdjustmentSchema,
+  stockHoldsSchema,
+  stockMovementSchema,
+} from "@chat-orders/common/schemas/product"
+import { onePage } from "../lib/paging"
+import * as products from "../services/product.service"
+import * as ledger from "../services/stock-ledger.service"
+import { action } from "./action"
+
+export const list = action(
+  { query: productQuery, returns: pageOf(productSchema) },
+  ({ shopId, query }) => products.listProducts(shopId, query),
+)
+
+export const recent = action(
+  { returns: pageOf(productSchema) },
+  async ({ shopId }) => onePage(await products.listRecentProducts(shopId)),
+)
+
+export const read = action(
+  { params: idParams, returns: productSchema },
+  ({ shopId, params }) => products.readProduct(shopId, params.id),
+)
+
+export const add = action(
+  { body: newProductSchema, returns: productSchema, status: 201 },
+  ({ caller, body }) => products.addProduct(caller, body),
+)
+
+export const edit = action(
+  { params: idParams, body: productPatchSchema, returns: productSchema },
+  ({ shopId, params, body }) => products.editProduct(shopId, params.id, body),
+)
+
+export const adjustStock = action(
+  {
+    params: idParams,
+    body: stockAdjustmentSchema,
+    returns: productSchema,
+    status: 201,
+  },
+  ({ caller, params, body }) => ledger.adjustStock(caller, params.id, body),
+)
+
+export const movements = action(
+  { params: idParams, query: pageQuery, returns: pageOf(stockMovementSchema) },
+  ({ shopId, params, query }) => ledger.listMovements(shopId, params.id, query),
+)
+
+export const holds = action(
+  { params: idParams, returns: stockHoldsSchema },
+  ({ shopId, params }) => ledger.readHolds(shopId, params.id),
+)

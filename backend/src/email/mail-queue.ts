@@ -1,0 +1,5 @@
+import type { Stop } from "../lib/schedule"
+
+export function startMailQueue(): Stop {
+  return async () => {}
+}

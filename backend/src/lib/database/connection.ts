@@ -1,0 +1,59 @@
+import { createSecretKey, type KeyObject } from "node:crypto"
+import { PrismaPg } from "@prisma/adapter-pg"
+import pg from "pg"
+import { type Prisma, PrismaClient } from "../../generated/prisma/client"
+import { log } from "../log"
+import { settings } from "../settings"
+import { type Engine, startEmbedded } from "./embedded"
+import { migrate } from "./migrate"
+import { PreparingClient } from "./prepared"
+
+/** The database, or a transaction in it. Helpers take their caller's. */
+export type Tx = Prisma.TransactionClient
+
+// Set by `openDatabase`.
+export let db: PrismaClient
+export let pool: pg.Pool
+export let sessionKey: KeyObject
+
+/** Long enough to wait out the largest import on a single connection. */
+const PATIENCE_MS = 120_000
+
+function postgresEngine(connectionString: string): Engine {
+  return {
+    poolConfig: {
+      connectionString,
+      // Prisma's adapter reads and writes moments without their offset.
+      options: "-c timezone=UTC -c jit=off",
+      max: 12,
+      keepAlive: true,
+      connectionTimeoutMillis: PATIENCE_MS,
+    },
+    stop: async () => {},
+  }
+}
+
+/** Opens and migrates the database. Returns the function that closes it. */
+export async function openDatabase(): Promise<() => Promise<void>> {
+  const engine = settings.databaseUrl
+    ? postgresEngine(settings.databaseUrl)
+    : await startEmbedded(settings.dataDir)
+  pool = new pg.Pool({ ...engine.poolConfig, Client: PreparingClient })
+  pool.on("error", (err) => log.warn({ err }, "database connection lost"))
+  db = new PrismaClient({
+    adapter: new PrismaPg(pool),
+    transactionOptions: { maxWait: PATIENCE_MS, timeout: PATIENCE_MS },
+  })
+  const close = async (): Promise<void> => {
+    await db.$disconnect()
+    await pool.end()
+    await engine.stop()
+  }
+  try {
+    sessionKey = createSecretKey(await migrate(pool, settings.mode), "utf8")
+  } catch (error) {
+    await close()
+    throw error
+  }
+  return close
+}

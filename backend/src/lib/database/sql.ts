@@ -1,0 +1,34 @@
+import { Prisma } from "../../generated/prisma/client"
+import type { Tx } from "./connection"
+import { PREPARED } from "./prepared"
+
+export type Sql = Prisma.Sql
+export const { sql, raw } = Prisma
+
+/** Planned for its values each time, as searches and filters need. */
+export function select<Row>(tx: Tx, query: Sql): Promise<Row[]> {
+  return tx.$queryRaw<Row[]>(query)
+}
+
+/** Planned once. For hot statements whose text never varies. */
+export function prepared<Row>(tx: Tx, query: Sql): Promise<Row[]> {
+  return select(tx, sql`${raw(PREPARED)} ${query}`)
+}
+
+/** Joins conditions with AND, passing over those that do not apply. */
+export function allOf(
+  conditions: (Sql | false | "" | null | undefined)[],
+): Sql {
+  const present = conditions.filter((condition) => !!condition)
+  return Prisma.join([sql`true`, ...present], " AND ")
+}
+
+/** The rows of a subquery as one JSON array, in the subquery's order. */
+export function jsonList(query: Sql): Sql {
+  return sql`(SELECT coalesce(json_agg(item), '[]') FROM (${query}) item)`
+}
+
+/** The one row of a subquery as a JSON object, or null. */
+export function jsonRow(query: Sql): Sql {
+  return sql`(SELECT to_json(item) FROM (${query}) item)`
+}

@@ -1,0 +1,2 @@
+/** A fault that whoever runs the program can mend. Printed without a stack. */
+export class OperatorError extends Error {}

@@ -1,0 +1,9 @@
+import * as customer from "../controllers/customer.controller"
+import { type Route, route } from "./route"
+
+export const customerRoutes: Route[] = [
+  route("GET /customers", "member", customer.list),
+  route("GET /customers/:id", "member", customer.read),
+  route("PATCH /customers/:id", "member", customer.edit),
+  route("DELETE /customers/:id", "member", customer.remove),
+]

@@ -1,12 +1,12 @@
 import { createSecretKey, type KeyObject } from "node:crypto"
 import { PrismaPg } from "@prisma/adapter-pg"
-import pg from "pg"
+import type pg from "pg"
 import { type Prisma, PrismaClient } from "../../generated/prisma/client"
 import { log } from "../log"
 import { settings } from "../settings"
 import { type Engine, startEmbedded } from "./embedded"
 import { migrate } from "./migrate"
-import { PreparingClient } from "./prepared"
+import { SteadyPool } from "./pool"
 
 /** The database, or a transaction in it. Helpers take their caller's. */
 export type Tx = Prisma.TransactionClient
@@ -38,7 +38,7 @@ export async function openDatabase(): Promise<() => Promise<void>> {
   const engine = settings.databaseUrl
     ? postgresEngine(settings.databaseUrl)
     : await startEmbedded(settings.dataDir)
-  pool = new pg.Pool({ ...engine.poolConfig, Client: PreparingClient })
+  pool = new SteadyPool(engine.poolConfig)
   pool.on("error", (err) => log.warn({ err }, "database connection lost"))
   db = new PrismaClient({
     adapter: new PrismaPg(pool),

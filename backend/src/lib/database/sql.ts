@@ -1,6 +1,6 @@
 import { Prisma } from "../../generated/prisma/client"
 import type { Tx } from "./connection"
-import { PREPARED } from "./prepared"
+import { PREPARED } from "./pool"
 
 export type Sql = Prisma.Sql
 export const { sql, raw } = Prisma

@@ -1,0 +1,42 @@
+import { expect } from "vitest"
+import { pool } from "../../src/lib/database/connection"
+
+const FAULTS = `
+  SELECT 'ledger' AS fault, p.id FROM products p
+  WHERE (stock_on_hand, stock_reserved) <> (
+    SELECT coalesce(sum(on_hand_delta), 0)::int, coalesce(sum(reserved_delta), 0)::int
+    FROM stock_movements WHERE product_id = p.id)
+  UNION ALL
+  SELECT 'reserved', p.id FROM products p
+  WHERE stock_reserved <> (
+    SELECT coalesce(sum(qty), 0) FROM order_lines l JOIN orders o ON o.id = l.order_id
+    WHERE product_id = p.id AND status IN ('awaiting_payment', 'payment_review')
+  ) + (
+    SELECT coalesce(sum(qty), 0)
+    FROM reservation_lines l JOIN reservations r ON r.id = l.reservation_id
+    WHERE product_id = p.id AND state = 'held')
+  UNION ALL
+  SELECT 'subtotal', o.id FROM orders o
+  WHERE subtotal_minor IS DISTINCT FROM
+    (SELECT sum(line_total_minor) FROM order_lines WHERE order_id = o.id)
+  UNION ALL
+  SELECT 'timeline', o.id FROM orders o
+  WHERE revision <> (
+    SELECT count(*) FROM order_events
+    WHERE order_id = o.id AND kind NOT IN ('email_resent', 'stray_payment'))
+  UNION ALL
+  SELECT 'numbers', shop_id FROM order_counters c
+  WHERE (last_number, last_number) <> (
+    SELECT count(*)::int, coalesce(max(number), 0) FROM orders WHERE shop_id = c.shop_id)`
+
+/** The ledger adds up, reserved equals what is held, and no order is partial. */
+export async function expectBooksBalance(database = pool) {
+  expect((await database.query(FAULTS)).rows).toEqual([])
+}
+
+export async function expectNoDeadlock(database = pool) {
+  const { rows } = await database.query(
+    "SELECT deadlocks FROM pg_stat_database WHERE datname = current_database()",
+  )
+  expect(Number(rows[0].deadlocks)).toBe(0)
+}

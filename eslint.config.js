@@ -1,0 +1,71 @@
+import expo from "eslint-config-expo/flat.js"
+import { defineConfig, globalIgnores } from "eslint/config"
+import typescript from "typescript-eslint"
+
+const tests = ["**/*.test.{ts,tsx}", "**/test/**", "e2e/**"]
+
+/** Imports run one way: files under `folder` may not import these. */
+function forbid(folder, ...groups) {
+  const side = folder.startsWith("admin") ? "backend" : "admin"
+  const others = [`@chat-orders/${side}`, `**/${side}/**`]
+  const patterns = [{ group: [...others, ...groups.flat()] }]
+  return {
+    files: [`${folder}/**`],
+    ignores: tests,
+    rules: { "no-restricted-imports": ["error", { patterns }] },
+  }
+}
+
+const layers = (...names) => names.map((name) => `**/${name}/**`)
+const screens = (...names) => names.map((name) => `@/${name}/**`)
+const http = ["express", ...layers("routes", "controllers", "middleware")]
+const prisma = layers("generated", "database")
+
+export default defineConfig(
+  globalIgnores(["**/dist", "**/.expo", "**/.cache", "**/generated", "data"]),
+  { files: ["admin/**"], extends: [expo] },
+  {
+    ignores: ["admin/**"],
+    extends: [typescript.configs.recommended],
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: tests,
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": [
+        "error",
+        { allowExpressions: true },
+      ],
+    },
+  },
+  // tsc resolves the source's imports, and the test runners their own.
+  { files: ["admin/**"], rules: { "import/no-unresolved": "off" } },
+
+  forbid("common", layers("backend"), "node:*", "react*"),
+  forbid("backend/src"),
+  forbid("backend/src/routes", prisma, layers("services")),
+  forbid("backend/src/controllers", prisma, layers("routes")),
+  forbid("backend/src/services", http),
+  forbid("backend/src/{chat,import,pages}", http, prisma),
+  forbid("backend/src/lib", http, layers("services")),
+  forbid("admin"),
+  forbid("admin/components", screens("app")),
+  forbid("admin/{queries,store,providers}", screens("app", "components")),
+  forbid(
+    "admin/services",
+    screens("app", "components", "queries", "store", "providers"),
+  ),
+  forbid(
+    "admin/lib",
+    screens("app", "components", "queries", "store", "providers", "services"),
+  ),
+)

@@ -1,0 +1,134 @@
+import type { Catalogue } from "./catalogue"
+import {
+  countOf,
+  doubtfulMeasureOf,
+  figureKey,
+  measureOf,
+  type Figure,
+} from "./figures"
+import { units } from "./lexicon"
+import { Gap } from "./scan"
+import type { Token } from "./tokens"
+
+/** Blanks the numbers of a list, which count up from 1 or open a line. */
+export function blankListMarkers(text: string): string {
+  let expected = 1
+  return text.replace(
+    /(?<=^|\s)\(?(\d{1,2})(?:\.(?![\d-])|\)|\uFE0F?\u20E3)/g,
+    (marker: string, number: string, at: number) => {
+      const opensLine = /(^|\n)[ \t]*$/.test(
+        text.slice(Math.max(at - 9, 0), at),
+      )
+      const isInline =
+        Number(number) === expected &&
+        (expected > 1 || /\s2[.)]\s*\S/.test(text.slice(at, at + 200)))
+      if (!opensLine && !isInline) return marker
+      expected = Number(number) + 1
+      return "\n".padEnd(marker.length)
+    },
+  )
+}
+
+/** The numbers of "buy 1 get 1" order nothing. */
+export function blankOffers(text: string): string {
+  return text.replace(
+    /(?:ซื้อ|buy)? ?\d{1,2} ?(?:แถม|ฟรี|get) ?\d{1,2}(?: free)?/gi,
+    (offer) => " ".repeat(offer.length),
+  )
+}
+
+/** Part of a date, phone number, house number or range. */
+function isInFigure(text: string, { start, end }: Token): boolean {
+  return (
+    /\d[-/]$/.test(text.slice(Math.max(start - 2, 0), start)) ||
+    /^[-/]\d/.test(text.slice(end, end + 2))
+  )
+}
+
+type Reading = { token: Token; usesNext?: boolean }
+
+function readNumber(
+  { vocabulary }: Catalogue,
+  number: Token,
+  before: Token | undefined,
+  after: Token | undefined,
+): Reading {
+  const value = number.value ?? 0
+  const termOf = (figure: Figure | undefined): number | undefined =>
+    figure && vocabulary.termOf(figureKey(figure))
+  const withNext = (changes: Partial<Token>): Reading => ({
+    token: { ...number, end: after?.end ?? number.end, ...changes },
+    usesNext: true,
+  })
+  const quantity = { role: "quantity", term: undefined } as const
+  const noise = { token: { ...number, role: "everyday" } } as const
+
+  const count = after?.role && countOf(value, after.text)
+  if (after?.role === "afterFigure") return { ...noise, usesNext: true }
+  if (before?.role === "beforeFigure" && !count) return noise
+  if (after?.text === "฿") return noise
+
+  const doubtful = after && doubtfulMeasureOf(value, after.text)
+  const measure =
+    termOf(doubtful) === undefined
+      ? after && measureOf(value, after.text)
+      : doubtful
+  if (measure) {
+    const term = termOf(measure)
+    return withNext({ role: undefined, trait: "figure", term, figure: measure })
+  }
+  if (before?.role === "sizeLabel") {
+    const term = [number.text, String(value), `0${value}`]
+      .map((key) => vocabulary.termOf(key))
+      .find((found) => found !== undefined)
+    return { token: { ...number, role: undefined, trait: "figure", term } }
+  }
+  // "ทั้ง 2 สี" counts variants, but "2 สีดำ" may count goods.
+  if (before?.text === "ทั้ง") return { token: { ...number, role: "every" } }
+  if (/^0\d/.test(number.text)) return { token: { ...number, role: undefined } }
+  if (after?.role === "dozen") {
+    return withNext({ ...quantity, value: value * 12 })
+  }
+  if (count) {
+    return withNext({ ...quantity, term: termOf(count), figure: count })
+  }
+  if (before?.role === "times" || before?.role === "each") {
+    return { token: { ...number, ...quantity } }
+  }
+  return { token: number }
+}
+
+/**
+ * Tells quantities from prices, measures and sizes by the words around them. A
+ * bare number stays a "number": only the goods beside it can tell.
+ */
+export function readNumbers(
+  catalogue: Catalogue,
+  text: string,
+  tokens: Token[],
+): Token[] {
+  const read: Token[] = []
+  let used: Token | undefined
+  tokens.forEach((token, at) => {
+    if (token === used) return
+    const before = token.gap <= Gap.space ? read.at(-1) : undefined
+    const next = tokens[at + 1]
+    const after = next && next.gap <= Gap.space ? next : undefined
+
+    if (token.role === "number") {
+      const reading = readNumber(catalogue, token, before, after)
+      if (reading.usesNext) used = after
+      const isNoise = reading.token.role === "number" && isInFigure(text, token)
+      read.push(isNoise ? { ...token, value: undefined } : reading.token)
+    } else if (token.role === "dozen") {
+      read.push({ ...token, role: "quantity", value: 12 })
+    } else if (
+      !token.role &&
+      token.term === undefined &&
+      units.has(token.text)
+    ) {
+      read.push({ ...token, role: "everyday" })
+    } else read.push(token)
+  })
+  return read
+}

@@ -1,0 +1,19 @@
+import {
+  chatReadingSchema,
+  chatRequestSchema,
+  placeQuery,
+  placeSchema,
+} from "@chat-orders/common/schemas/chat"
+import { pageOf } from "@chat-orders/common/schemas/envelope"
+import * as chat from "../services/chat.service"
+import { action } from "./action"
+
+export const read = action(
+  { body: chatRequestSchema, returns: chatReadingSchema },
+  ({ caller, body }) => chat.readMessage(caller, body.text),
+)
+
+export const places = action(
+  { query: placeQuery, returns: pageOf(placeSchema) },
+  ({ caller, query }) => chat.suggestPlaces(caller.shop, query.q),
+)

@@ -62,7 +62,7 @@ function warnOfSharedSkus(listings: Listing[]): void {
   }
 }
 
-/** Reads a product file, or throws a `FileRefusal`. */
+/** Reads a product file, or throws a `Refusal`. */
 export async function readCatalogue(
   bytes: Buffer,
   context: ReadingContext,

@@ -1,8 +1,9 @@
 import readSheets, { type Row, type Sheet } from "read-excel-file/node"
+import { Refusal } from "../lib/refusal"
 import type { Cell } from "./cells"
 import { findHeader, HEADER_SEARCH_ROWS, type SheetRow } from "./header"
 import { warningReasons } from "./reasons"
-import { FileRefusal, noHeader, wrongFormat } from "./refusals"
+import { noHeader, wrongFormat } from "./refusals"
 import { Table } from "./table"
 import { checkWorkbookSize } from "./workbook-size"
 
@@ -29,7 +30,7 @@ async function unpack(bytes: Buffer): Promise<Sheet[]> {
     await checkWorkbookSize(bytes)
     return await readSheets(bytes)
   } catch (error) {
-    throw error instanceof FileRefusal ? error : wrongFormat()
+    throw error instanceof Refusal ? error : wrongFormat()
   }
 }
 

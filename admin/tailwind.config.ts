@@ -8,6 +8,9 @@ export default {
   darkMode: "class",
   theme: {
     colors: { ...palette, black: "black", transparent: "transparent" },
-    extend: { maxWidth: { column: "720px" } },
+    extend: {
+      maxWidth: { column: "720px" },
+      boxShadow: { sm: "0px 1px 3px rgba(0, 0, 0, 0.12)" },
+    },
   },
 } satisfies Config

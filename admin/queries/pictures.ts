@@ -1,7 +1,9 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { shrinkPicture } from "@/lib/files"
-import { fetchPrivatePicture } from "@/services/pictures"
+import { sharePicture } from "@/lib/share-picture"
+import { fetchPicture } from "@/services/pictures"
 import { transient } from "./paged"
+import { useWrite, type Write } from "./write"
 
 /** The URI of a private picture, its longer side shrunk to `edge` if given. */
 export function usePrivatePicture(
@@ -11,10 +13,18 @@ export function usePrivatePicture(
   return useQuery({
     queryKey: ["pictures", path, edge],
     queryFn: async () => {
-      const uri = await fetchPrivatePicture(path)
+      const uri = await fetchPicture(path)
       return edge ? shrinkPicture(uri, edge) : uri
     },
     staleTime: Infinity,
     ...transient,
+  })
+}
+
+/** Always fetched afresh, since a payment QR changes with the order's total. */
+export function useSharePicture(name: string): Write<string> {
+  return useWrite({
+    send: async (path: string) => sharePicture(await fetchPicture(path), name),
+    changes: [],
   })
 }

@@ -1,7 +1,7 @@
 import { api } from "./client"
 
-/** A picture that needs the member's token, as a data URI. */
-export async function fetchPrivatePicture(path: string): Promise<string> {
+/** A picture read with the member's token, as a data URI. */
+export async function fetchPicture(path: string): Promise<string> {
   const blob = await api.get<Blob>(path, { responseType: "blob" })
   return new Promise((resolve, reject) => {
     const reader = new FileReader()

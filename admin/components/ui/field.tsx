@@ -26,14 +26,50 @@ const KINDS = {
   note: { multiline: true, textAlignVertical: "top" },
 } satisfies Record<string, TextInputProps>
 
-type InputProps = BareInputProps & {
-  kind?: keyof typeof KINDS
+type LabelledProps = {
+  label: string
   error?: string
   hint?: string
   optional?: boolean
-  /** Tints the field, to show that the app filled it in. */
-  marked?: boolean
+  className?: string
+  children: ReactNode
 }
+
+/** A label above a control, and its error or hint beneath. */
+export function Labelled({
+  label,
+  error,
+  hint,
+  optional,
+  className = "",
+  children,
+}: LabelledProps): ReactNode {
+  return (
+    <View className={`gap-1 ${className}`}>
+      <View className="flex-row justify-between gap-2">
+        <Text variant="caption" weight="medium" tone="body" className="shrink">
+          {label}
+        </Text>
+        {optional && <Text variant="caption">{t("common.optional")}</Text>}
+      </View>
+      {children}
+      {error ? (
+        <Text role="alert" variant="caption" tone="danger">
+          {error}
+        </Text>
+      ) : (
+        hint !== undefined && <Text variant="caption">{hint}</Text>
+      )}
+    </View>
+  )
+}
+
+type InputProps = BareInputProps &
+  Omit<LabelledProps, "children"> & {
+    kind?: keyof typeof KINDS
+    /** Tints the field, to show that the app filled it in. */
+    marked?: boolean
+  }
 
 /** A labelled input with its error beneath. `className` places the whole. */
 export function Input({
@@ -42,7 +78,7 @@ export function Input({
   hint,
   optional,
   marked,
-  className = "",
+  className,
   onFocus,
   onBlur,
   ...props
@@ -54,13 +90,7 @@ export function Input({
   const ground = locked ? "bg-inset" : marked ? "bg-action-tint" : "bg-card"
 
   return (
-    <View className={`gap-1 ${className}`}>
-      <View className="flex-row justify-between gap-2">
-        <Text variant="caption" weight="medium" tone="body" className="shrink">
-          {props.label}
-        </Text>
-        {optional && <Text variant="caption">{t("common.optional")}</Text>}
-      </View>
+    <Labelled label={props.label} {...{ error, hint, optional, className }}>
       <View
         className={`flex-row items-center rounded-lg border ${ground} ${error ? "border-danger" : idle}`}
       >
@@ -89,14 +119,7 @@ export function Input({
           />
         )}
       </View>
-      {error ? (
-        <Text role="alert" variant="caption" tone="danger">
-          {error}
-        </Text>
-      ) : (
-        hint !== undefined && <Text variant="caption">{hint}</Text>
-      )}
-    </View>
+    </Labelled>
   )
 }
 

@@ -33,6 +33,10 @@ export const commonWords = defineWords({
     en: "Could not refresh, so this may be out of date",
     th: "โหลดข้อมูลล่าสุดไม่ได้ ข้อมูลนี้อาจไม่เป็นปัจจุบัน",
   },
+  noApp: {
+    en: "No app on this device can open that",
+    th: "ไม่มีแอปในเครื่องที่เปิดรายการนี้ได้",
+  },
   copyFailed: {
     en: "Could not copy. Select the text and copy it instead",
     th: "คัดลอกไม่ได้ กรุณาเลือกข้อความแล้วคัดลอกเอง",

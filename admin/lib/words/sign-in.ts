@@ -9,7 +9,7 @@ export const signInWords = defineWords({
   email: { en: "Email", th: "อีเมล" },
   password: { en: "Password", th: "รหัสผ่าน" },
   forgot: {
-    en: "Forgot your password? The shop's owner can reset it.",
+    en: "Forgot your password? Ask the shop owner.",
     th: "ลืมรหัสผ่าน? เจ้าของร้านตั้งรหัสใหม่ให้ได้",
   },
   expired: {

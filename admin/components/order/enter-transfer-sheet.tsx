@@ -1,0 +1,115 @@
+import { plainAmount } from "@chat-orders/common/rules/money"
+import { transferFormSchema } from "@chat-orders/common/schemas/transfer-notice"
+import { Image } from "expo-image"
+import { type ReactNode, useState } from "react"
+import { Controller } from "react-hook-form"
+import { View } from "react-native"
+import { Button } from "@/components/ui/button"
+import { ClockInput } from "@/components/ui/clock-input"
+import { Field, Labelled } from "@/components/ui/field"
+import { WriteNotice } from "@/components/ui/notice"
+import { Sheet } from "@/components/ui/sheet"
+import { wallClock } from "@/lib/wall-clock"
+import { type PickedFile, pickPicture } from "@/lib/files"
+import { useSchemaForm } from "@/lib/form"
+import { t } from "@/lib/i18n"
+import { useDisplay, useShop } from "@/providers/member"
+import { useEnterTransfer } from "@/queries/orders"
+import type { OrderSheetProps } from "./move-sheets"
+import { closeOnConflict } from "./use-move"
+
+/** For a slip that the customer sent in the chat. The order then goes to review as usual. */
+export function EnterTransferSheet({
+  order,
+  onClose,
+}: OrderSheetProps): ReactNode {
+  const { currency, time_zone } = useShop()
+  const { money } = useDisplay()
+  const [slip, setSlip] = useState<PickedFile | null>(null)
+  const form = useSchemaForm(transferFormSchema(currency), {
+    defaultValues: {
+      amount: plainAmount(order.total_minor, currency),
+      paid_at: wallClock(new Date(), time_zone),
+      note: "",
+    },
+  })
+  const entry = useEnterTransfer(order.id, {
+    form,
+    inline: true,
+    onDone: onClose,
+    onFailure: closeOnConflict(onClose),
+  })
+  const handleSubmit = form.handleSubmit(({ amount, ...fields }) =>
+    entry.run({ ...fields, amount: plainAmount(amount, currency), slip }),
+  )
+
+  return (
+    <Sheet
+      title={t("order.enterSlip")}
+      dirty={form.formState.isDirty || slip !== null}
+      onClose={onClose}
+      footer={
+        <>
+          <WriteNotice write={entry} onRetry={handleSubmit} />
+          <Button
+            label={t("order.saveTransfer")}
+            busy={entry.pending}
+            onPress={handleSubmit}
+          />
+        </>
+      }
+    >
+      <Labelled optional label={t("order.slip")}>
+        {slip ? (
+          <View className="items-center rounded-lg bg-inset pt-3">
+            <Image
+              accessibilityLabel={t("order.slip")}
+              source={{ uri: slip.uri }}
+              contentFit="contain"
+              style={{ width: "100%", height: 200 }}
+            />
+            <Button
+              compact
+              look="plain"
+              label={t("order.removeSlip")}
+              onPress={() => setSlip(null)}
+            />
+          </View>
+        ) : (
+          <Button
+            look="soft"
+            icon="image-outline"
+            label={t("order.chooseSlip")}
+            onPress={async () => setSlip(await pickPicture())}
+          />
+        )}
+      </Labelled>
+      <Field
+        control={form.control}
+        name="amount"
+        kind="amount"
+        label={t("order.amount")}
+        hint={t("order.orderTotal", { total: money(order.total_minor) })}
+      />
+      <Controller
+        control={form.control}
+        name="paid_at"
+        render={({ field, fieldState }) => (
+          <Labelled label={t("order.paidAt")} error={fieldState.error?.message}>
+            <ClockInput
+              label={t("order.paidAt")}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </Labelled>
+        )}
+      />
+      <Field
+        optional
+        control={form.control}
+        name="note"
+        label={t("order.note")}
+      />
+    </Sheet>
+  )
+}

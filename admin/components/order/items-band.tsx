@@ -1,0 +1,68 @@
+import { canMove } from "@chat-orders/common/rules/order-status"
+import type { Order } from "@chat-orders/common/schemas/order"
+import { router } from "expo-router"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/ui/button"
+import { Text } from "@/components/ui/text"
+import { Thumbnail } from "@/components/ui/thumbnail"
+import { TotalsTable } from "@/components/ui/totals-table"
+import { t } from "@/lib/i18n"
+import { showProblem } from "@/lib/toast"
+import { useDisplay } from "@/providers/member"
+import { useOnline } from "@/providers/online"
+import { Band } from "./band"
+
+export function ItemsBand({ order }: { order: Order }): ReactNode {
+  const { money } = useDisplay()
+  const online = useOnline()
+
+  function handleEdit(): void {
+    if (online) router.push(`/new-order?edit=${order.id}`)
+    else showProblem(t("common.connect"))
+  }
+
+  return (
+    <Band
+      title={t("order.items")}
+      action={
+        canMove(order.status, "edited") && (
+          <Button
+            compact
+            look="plain"
+            icon="create-outline"
+            label={t("order.edit")}
+            onPress={handleEdit}
+          />
+        )
+      }
+    >
+      {order.lines.map((line) => {
+        const details = [line.variant_snapshot, line.sku_snapshot].filter(
+          Boolean,
+        )
+        return (
+          <View
+            key={line.id}
+            className="flex-row gap-3 border-b border-inset pb-3"
+          >
+            <Thumbnail url={line.image_url} />
+            <View className="flex-1">
+              <Text variant="row">{line.name_snapshot}</Text>
+              {details.length > 0 && (
+                <Text variant="caption">{details.join(" · ")}</Text>
+              )}
+              <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+                <Text variant="caption" tone="body">
+                  {line.qty} × {money(line.unit_price_minor)}
+                </Text>
+                <Text variant="row">{money(line.line_total_minor)}</Text>
+              </View>
+            </View>
+          </View>
+        )
+      })}
+      <TotalsTable totals={order} />
+    </Band>
+  )
+}

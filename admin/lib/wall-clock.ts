@@ -1,0 +1,14 @@
+/** A moment as a zone's clock shows it: YYYY-MM-DDTHH:mm. */
+export function wallClock(moment: Date, timeZone: string): string {
+  // Sweden writes dates in ISO order.
+  return new Intl.DateTimeFormat("sv-SE", {
+    year: "numeric",
+    month: "2-digit",
+    day: "2-digit",
+    hour: "2-digit",
+    minute: "2-digit",
+    timeZone,
+  })
+    .format(moment)
+    .replace(/\s+/, "T")
+}

@@ -10,6 +10,7 @@ import { spellingKey } from "./gazetteer/spelling"
 import { ANY_PREFIX } from "./locality/mentions"
 
 const PREFIXES = new RegExp(`(?<![ก-๛])${ANY_PREFIX}`, "gi")
+const TERM = /(?:คลอง|kh?long) ?\d(?!\d)|[ก-๛]+|[a-z]+|\d+/gi
 const MOST_TERMS = 6
 
 /** How well a key fits an area: 0 for its whole name, 1 for its start. */
@@ -59,8 +60,11 @@ export async function completePlace(
 ): Promise<Place[]> {
   const { areas, byPostcode } = await loadGazetteer()
   const typed = tidyMessage(query).replace(PREFIXES, " ")
-  const digits = /\d+/.exec(typed)?.[0] ?? ""
-  const terms = (typed.match(/[ก-๛]+|[a-z]+/gi) ?? []).slice(0, MOST_TERMS)
+  const typedTerms: string[] = typed.match(TERM) ?? []
+  const digits = typedTerms.find((term) => /^\d/.test(term)) ?? ""
+  const terms = typedTerms
+    .filter((term) => !/^\d/.test(term))
+    .slice(0, MOST_TERMS)
   if (!terms.length) {
     return [...byPostcode.keys()]
       .filter((code) => digits && code.startsWith(digits))

@@ -5,7 +5,8 @@ import { findEmails } from "./details/emails"
 import type { GoodsHint } from "./details/goods-talk"
 import { findName } from "./details/name"
 import { findPhones } from "./details/phones"
-import { findSenderParts } from "./details/sender"
+import { findSenderLines } from "./details/sender"
+import { findStamps } from "./details/stamps"
 import { findStreet } from "./details/street"
 import { cover, spansOf, tidyMessage } from "./details/text"
 import { loadGazetteer } from "./gazetteer/gazetteer"
@@ -34,7 +35,11 @@ export async function readDetails(
   { country, mentionsGoods = () => false }: DetailsOptions,
 ): Promise<Details> {
   const message = tidyMessage(text)
-  const ignored = [...spansOf(message, LINK), ...findSenderParts(message)]
+  const ignored = [
+    ...spansOf(message, LINK),
+    ...findStamps(message),
+    ...findSenderLines(message, mentionsGoods),
+  ]
   let unread = cover(message, ignored)
 
   const emails = findEmails(unread)

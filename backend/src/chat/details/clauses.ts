@@ -1,12 +1,12 @@
-import { PARTICLE } from "./patterns"
-import { anyOf, type Span, spanOf, TAKEN } from "./text"
+import { PARTICLE, QUANTITY } from "./patterns"
+import { anyOf, type Span, spanOf, TAKEN, textOf } from "./text"
 import {
   ADDRESS_LABELS,
   ASIDE_LABELS,
-  COUNTING_WORDS,
   DELIVERY_LABELS,
   NAME_LABELS,
   NOT_TITLES,
+  SURNAME_LABELS,
   TITLES,
 } from "./words"
 
@@ -23,12 +23,10 @@ export type Clause = Span & {
   isGoods: boolean
 }
 
+// A title starts a word, or follows a label typed without a space.
 const TITLE =
   `(?:(?<![ก-๛.])|(?<=ส่ง|ถึง|ให้|ชื่อ|รับ|ติดต่อ|ฝาก|ของ))(?!${anyOf(NOT_TITLES)})` +
   `${anyOf(TITLES)}(?![ะ-ู็-์])(?=[ .]{0,2}[a-zก-ไ])`
-const QUANTITY =
-  `(?<![\\d/.]|(?:หมู่|ซอย|ชั้น|ห้อง|[มซ]\\.) ?)\\d[\\d,]{0,8} ?${anyOf(COUNTING_WORDS)}(?:(?![ก-๛])|(?=${PARTICLE}|ส่ง|กับ|และ))` +
-  "|(?<![a-z])[x×*] ?\\d{1,3}(?![\\d/])"
 
 const BOUNDARY = new RegExp(
   [
@@ -38,14 +36,33 @@ const BOUNDARY = new RegExp(
     `(?<name>(?<![เ-ไ])${anyOf(NAME_LABELS)}(?!ร้าน|หมู่บ้าน|บริษัท|อาคาร))`,
     `(?<title>${TITLE})`,
     `(?<quantity>${QUANTITY})`,
+    // The number of an entry in a list.
     "^ {0,3}\\d\\d?[.)](?= ?[a-zก-๛])(?! ?(?:หมู่|ม\\.))",
-    `${PARTICLE}|\\n|[${TAKEN}|;!•\\p{Extended_Pictographic}\\p{Emoji_Modifier}\\p{Regional_Indicator}]+`,
+    `\\n(?! {0,3}${anyOf(SURNAME_LABELS)})`,
+    `${PARTICLE}|[${TAKEN}|;!•\\p{Extended_Pictographic}\\p{Emoji_Modifier}\\p{Regional_Indicator}]+`,
   ].join("|"),
   "gimu",
 )
+const CONTENT = /#?[\p{L}\d](?:[^]*[\p{L}\p{M}\d](?<!\uFE0F))?/u
+
 /** From the first letter or digit to the last, with a bracket that they need. */
-const CONTENT =
-  /(?:\((?=[^()]{1,80}\)))?#?[\p{L}\d](?:[^]*[\p{L}\p{M}\d](?<!\uFE0F))?(?:(?<=\([^()]{1,80})\))?/u
+function contentOf(
+  message: string,
+  from: number,
+  to: number,
+): Span | undefined {
+  const match = CONTENT.exec(message.slice(from, to))
+  if (!match) return undefined
+  const start = from + match.index
+  const end = start + match[0].length
+  const lacksOpening = message[start - 1] === "(" && /^[^(]*\)/.test(match[0])
+  const lacksClosing =
+    message[end] === ")" && /\([^)]*$/.test(match[0].slice(-80))
+  return {
+    start: start - Number(lacksOpening),
+    end: end + Number(lacksClosing),
+  }
+}
 
 /** Splits at line breaks, labels, titles, emoji, polite endings and goods. */
 export function splitClauses(message: string): Clause[] {
@@ -54,20 +71,10 @@ export function splitClauses(message: string): Clause[] {
   let position = 0
 
   function close(end: number, isGoods: boolean): void {
-    const content = CONTENT.exec(message.slice(position, end))
-    if (!content) return
-    const start = position + content.index
-    const [text] = content
-    const from = pending?.from ?? start
-    const { label } = pending ?? {}
-    clauses.push({
-      start,
-      end: start + text.length,
-      text,
-      label,
-      from,
-      isGoods,
-    })
+    const span = contentOf(message, position, end)
+    if (!span) return
+    const { label, from = span.start } = pending ?? {}
+    clauses.push({ ...span, text: textOf(message, span), label, from, isGoods })
     pending = undefined
   }
 

@@ -10,6 +10,9 @@ const PLAIN_NUMBER = new RegExp(
   "iu",
 )
 
+/** A count, and only then a full name and a house number. */
+const NAME_AND_HOUSE = /^\d\d? [ก-๛]+ [ก-๛]+ \d+(?:\/\d| ?(?:ม\.|หมู่))/
+
 /** The length of an opening such as "กันแดด 1 " or "CF A01 ", or else 0. */
 function leadLength(text: string, mentionsGoods: GoodsHint): number {
   const at = text.search(STREET_START)
@@ -18,7 +21,10 @@ function leadLength(text: string, mentionsGoods: GoodsHint): number {
   const head = text.slice(0, at)
   const lastWord = head.trimEnd().split(" ").at(-1) ?? ""
   const isCode = /(?:^| )[a-z]{1,4}-?$/i.test(head)
-  return isCode || isSmallTalk(lastWord) || mentionsGoods(head)
+  return isCode ||
+    NAME_AND_HOUSE.test(text.slice(at)) ||
+    isSmallTalk(lastWord) ||
+    mentionsGoods(head)
     ? at + number[0].length
     : 0
 }

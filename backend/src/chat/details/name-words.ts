@@ -47,10 +47,15 @@ function partsIn(run: Word[]): number {
 
 function continues(text: string, run: Word[], word: Word): boolean {
   const last = run.at(-1)
-  if (!last || !/^[ .:]*$/.test(text.slice(last.end, word.start))) return false
+  if (!last || !/^[\s.:]*$/.test(text.slice(last.end, word.start))) return false
   if (word.script !== last.script) return false
-  if (partsIn(run) >= MOST_PARTS[word.script]) return false
-  return !word.text || LINKS.has(word.text) || isNamePart(word.text, true)
+  if (!word.text || LINKS.has(word.text)) return true
+  const hasRoom = partsIn(run) < MOST_PARTS[word.script] || LINKS.has(last.text)
+  return hasRoom && isNamePart(word.text, true)
+}
+
+function capitalise(name: string): string {
+  return name.replace(/\b[a-z]/g, (letter) => letter.toUpperCase())
 }
 
 function toRun(words: Word[]): NameRun[] {
@@ -62,6 +67,7 @@ function toRun(words: Word[]): NameRun[] {
     .filter(Boolean)
     .join(" ")
     .replace(DELIVERY_VERB, "")
+    .replace(/^[a-z -]+$/, capitalise)
   const isFull = partsIn(run) > 1
   return name.length > 1
     ? [{ start: first.start, end: last.end, name, isFull }]

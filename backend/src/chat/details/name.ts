@@ -1,8 +1,8 @@
 import type { Clause } from "./clauses"
 import { type Context, leadsToPlaces } from "./context"
 import { type NameRun, nameRuns } from "./name-words"
-import { STREET_SIGN, STREET_START } from "./patterns"
-import { after, before, type Span, TAKEN } from "./text"
+import { PARTICLE, STREET_SIGN, STREET_START } from "./patterns"
+import { after, before, overlaps, type Span, TAKEN } from "./text"
 
 /** Its span includes its label and title. */
 export type Name = Span & { name: string }
@@ -19,7 +19,10 @@ const POINTS = {
   afterStreet: -5,
 }
 
-const DETAILS_NEXT = new RegExp(`^[^\\p{L}\\d]*${TAKEN}`, "u")
+/** A longer word on its own is more likely a sentence. */
+const LONGEST_FIRST_NAME = 14
+
+const DETAILS_NEXT = new RegExp(`^ ?(?:${PARTICLE})?[^\\p{L}\\d]*${TAKEN}`, "u")
 const DETAILS_JUST_BEFORE = new RegExp(`${TAKEN}[^\\p{L}\\d]*$`, "u")
 
 function candidate(clause: Clause, run: NameRun, score: number): Candidate {
@@ -48,8 +51,10 @@ function bareNames(context: Context, clause: Clause): Candidate[] {
   if (tail && !STREET_SIGN.test(tail) && !leadsToPlaces(context, clause)) {
     return []
   }
-  const runs = nameRuns(head, false)
-  return runs
+  return nameRuns(head, false)
+    .filter(
+      ({ name, isFull }) => isFull || tail || name.length <= LONGEST_FIRST_NAME,
+    )
     .filter(({ name }) => !context.mentionsGoods(name))
     .map((run) => {
       const isBesideDetails =
@@ -88,14 +93,16 @@ function namesAfterStreet(context: Context, clause: Clause): Candidate[] {
 }
 
 /** With no phone or email, only a full name beside a street address counts. */
-function isBesideAddress(context: Context, { score, end }: Candidate): boolean {
+function isBesideAddress(context: Context, name: Candidate): boolean {
   const hasStreet = context.clauses.some(
     (clause) =>
       STREET_SIGN.test(clause.text) ||
       (/\d/.test(clause.text) && leadsToPlaces(context, clause)),
   )
-  const endsStreet = leadsToPlaces(context, { start: end, end })
-  return score >= POINTS.full && hasStreet && !endsStreet
+  const isPlaceName =
+    leadsToPlaces(context, name) ||
+    (context.places !== undefined && overlaps(context.places, name))
+  return name.score >= POINTS.full && hasStreet && !isPlaceName
 }
 
 /** The likeliest name. With no label, it needs a phone or an address too. */

@@ -1,5 +1,6 @@
 import { anyOf } from "./text"
 import {
+  COUNTING_WORDS,
   LANDMARK_WORDS,
   NUMBERED_WORDS,
   PARTICLES,
@@ -15,9 +16,16 @@ import {
 /** A polite ending. The same letters inside a word, as in ค่าย, are none. */
 export const PARTICLE = `(?<![เ-ไ])${anyOf(SOFTENERS)}{0,3}${anyOf(PARTICLES)}[าๆบ]{0,6}(?![ก-๛])`
 
+/** A count or a price, as in "2 ตัว", "x2" and "590 บาท", but not "หมู่ 2". */
+export const QUANTITY = [
+  `(?<![\\d/.]|(?:หมู่|ซอย|ชั้น|ห้อง|[มซ]\\.) ?)\\d[\\d,]{0,8} ?` +
+    `${anyOf(COUNTING_WORDS)}(?=[^ก-๛]|$|${PARTICLE}|ส่ง|กับ|และ)`,
+  "(?<![a-z])[x×*] ?\\d{1,3}(?![\\d/])",
+].join("|")
+
 export const STREET_OPENER = `(?:${[
   anyOf(STREET_WORDS),
-  `(?<![ก-๛])(?:${anyOf(STREET_OPENERS)}|[ถซ] )`,
+  `(?<![ก-๛])(?:${anyOf(STREET_OPENERS)}(?![ะ-ู็-์])|[ถซ] )`,
   `(?<![ก-๛])${anyOf(NUMBERED_WORDS)}(?=[ .]{0,2}[a-z]?\\d)`,
 ].join("|")})`
 

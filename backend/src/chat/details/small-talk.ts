@@ -7,15 +7,17 @@ const SAMPLE_LENGTH = 80
 
 function wordsIn(text: string): string[] {
   return [...segmenter.segment(text.slice(0, SAMPLE_LENGTH).toLowerCase())]
-    .filter(({ isWordLike }) => isWordLike)
     .map(({ segment }) => segment)
+    .filter((segment) => /\p{L}/u.test(segment))
 }
 
 /** Whether the text is conversation or goods, and so not a name. */
 export function isSmallTalk(text: string): boolean {
   const found = wordsIn(text)
+  // The segmenter splits some listed words in two.
+  const pairs = found.map((word, at) => word + (found[at + 1] ?? ""))
   return (
-    found.some((word) => NEVER_IN_NAMES.has(word)) ||
+    [...found, ...pairs].some((word) => NEVER_IN_NAMES.has(word)) ||
     found.every((word) => EVERYDAY_WORDS.has(word))
   )
 }

@@ -7,34 +7,66 @@ import type { Span } from "./text"
 /** The address line, and where in the text it and its label were read. */
 export type Street = { line1?: string; spans: Span[] }
 
-const OPENS_WITH_LANDMARK = new RegExp(`^${LANDMARK}`, "i")
-const HAS_STREET_WORD = new RegExp(STREET_OPENER, "i")
+const OPENS_WITH_LANDMARK = new RegExp(`^\\(?${LANDMARK}`, "i")
+const HOUSE_AND_ROAD = new RegExp(`^(?:บ้านเลขที่ ?)?\\d.*${STREET_OPENER}`, "i")
+const QUESTION = /(?:ไหม|มั้ย|มั๊ย|เท่าไหร่|หรอ|เหรอ)(?<!สายไหม)$/
+const HOUSE_NUMBER = /^\d|\d\/\d/
+/** "The", "New" and "Tower A" are part of a name where they have capitals. */
+const CAPITALISED = /\b[A-Z][A-Za-z]*/g
+
+function isTalk(text: string, { mentionsGoods }: Context): boolean {
+  return /\p{L}/u.test(text) && (isSmallTalk(text) || mentionsGoods(text))
+}
+
+function isAside({ isGoods, label }: Clause): boolean {
+  return isGoods || label === "aside"
+}
 
 /** Drops the talk before the street: "โอนแล้ว 99/1 ม.2" is "99/1 ม.2". */
 function withoutLeadingTalk(clause: Clause, context: Context): Clause {
   const at = clause.text.search(STREET_START)
   const head = clause.text.slice(0, Math.max(at, 0))
-  if (!head || STREET_SIGN.test(head) || /[a-z]-?$/i.test(head)) return clause
-  if (!isSmallTalk(head) && !context.mentionsGoods(head)) return clause
+  if (STREET_SIGN.test(head) || /[a-z]-?$/i.test(head)) return clause
+  if (!isTalk(head.replace(/^The /, ""), context)) return clause
   const start = clause.start + at
   return { ...clause, start, from: start, text: clause.text.slice(at) }
 }
 
-function isTalk({ text }: Clause, context: Context): boolean {
-  const withoutNumbers = text.replace(/[\d\W]*\d[\d,./-]*/y, "")
+/** Whether its own words show it to be part of a street address. */
+function isStreet({ text }: Clause, context: Context): boolean {
+  if (OPENS_WITH_LANDMARK.test(text)) return true
+  if (!STREET_SIGN.test(text) || QUESTION.test(text)) return false
+  const lead = text.slice(0, text.search(STREET_SIGN))
+  const judged = /\d/.test(text) ? lead : text
   return (
-    /\p{L}/u.test(withoutNumbers) &&
-    (isSmallTalk(text) || context.mentionsGoods(text))
+    /^\d/.test(text) ||
+    !(
+      isTalk(judged.replace(CAPITALISED, ""), context) ||
+      (lead !== "" && context.mentionsGoods(lead))
+    )
   )
 }
 
-/** Whether its own words show it to be part of a street address. */
-function isStreet(clause: Clause, context: Context): boolean {
-  const { text } = clause
-  if (OPENS_WITH_LANDMARK.test(text)) return true
-  if (!STREET_SIGN.test(text)) return false
-  const isNumbered = text.search(STREET_START) === 0 && /\d/.test(text)
-  return isNumbered || !isTalk(clause, context)
+type Verdict = "street" | "unsure" | "other"
+
+/** What a clause is, given the part of the street that comes after it. */
+function judge(
+  clause: Clause,
+  later: Clause[],
+  context: Context,
+  name?: Span,
+): Verdict {
+  if (isStreet(clause, context)) return "street"
+  if (isTalk(clause.text, context)) return "other"
+  if (/^\d/.test(clause.text)) {
+    const isNumbered = later.some(({ text }) => HOUSE_NUMBER.test(text))
+    return isNumbered ? "other" : "street"
+  }
+  const isExpected =
+    clause.label === "address" ||
+    leadsToPlaces(context, clause) ||
+    (name !== undefined && name.end <= clause.start)
+  return isExpected ? "street" : "unsure"
 }
 
 /** Goes back from the place names for as long as the address goes on. */
@@ -43,31 +75,22 @@ function streetBefore(context: Context, places: Span, name?: Span): Clause[] {
   let unsure: Clause[] = []
   const earlier = context.clauses.filter(({ end }) => end <= places.start)
   for (const whole of earlier.toReversed()) {
-    if (whole.isGoods || whole.label === "aside") break
-    const isNext = leadsToPlaces(context, whole)
-    const isOnPlaceLine =
-      isNext && !context.text.slice(whole.end, places.start).includes("\n")
+    if (isAside(whole)) break
     const trimmed = withoutLeadingTalk(whole, context)
-    const clause = isOnPlaceLine || isStreet(trimmed, context) ? trimmed : whole
-    const needsNumber = !kept.some(({ text }) => /^\d|\d\/\d/.test(text))
-    const isHouseNumber =
-      /^\d/.test(clause.text) &&
-      (isOnPlaceLine || (needsNumber && !isTalk(clause, context)))
-    const isAfterName = name !== undefined && name.end <= clause.start
-    if (isStreet(clause, context) || isHouseNumber) {
+    const isOnPlacesLine =
+      leadsToPlaces(context, whole) &&
+      !context.text.slice(whole.end, places.start).includes("\n")
+    const clause =
+      isOnPlacesLine || isStreet(trimmed, context) ? trimmed : whole
+    const isHouse = isOnPlacesLine && /^\d/.test(clause.text)
+    const verdict = isHouse ? "street" : judge(clause, kept, context, name)
+    if (verdict === "street") {
       kept.unshift(clause, ...unsure)
       unsure = []
-    } else if (
-      isTalk(clause, context) ||
-      /^[\d\W]+$/.test(clause.text.replace(/[ก-๛]/g, "x"))
-    ) {
-      if (kept.length) break
-    } else if (isNext || isAfterName || clause.label === "address") {
-      kept.unshift(clause, ...unsure)
-      unsure = []
-    } else if (name && name.start >= clause.end) break
-    else unsure.unshift(clause)
-    if (clause.label === "address" && kept.length) break
+    }
+    if (verdict === "unsure") unsure.unshift(clause)
+    const isStart = verdict === "other" || clause.label === "address"
+    if (isStart && kept.length) break
   }
   return kept
 }
@@ -76,62 +99,57 @@ function streetBefore(context: Context, places: Span, name?: Span): Clause[] {
 function streetAfter(
   context: Context,
   places: Span,
-  hasStreet: boolean,
+  isNumbered: boolean,
 ): Clause[] {
   return context.clauses.filter((clause) => {
-    if (
-      clause.end <= places.start ||
-      clause.isGoods ||
-      clause.label === "aside"
-    ) {
-      return false
-    }
+    if (clause.end <= places.start || isAside(clause)) return false
     if (isStreet(clause, context)) return true
     const isExpected =
       clause.end <= places.end ||
       clause.label === "address" ||
-      (!hasStreet && /^\d/.test(clause.text))
-    return isExpected && !isTalk(clause, context)
+      (!isNumbered && /^\d/.test(clause.text))
+    return isExpected && !isTalk(clause.text, context)
   })
+}
+
+function opensStreet(clause: Clause, { needsLabels }: Context): boolean {
+  const { label, text } = clause
+  if (isAside(clause) || !/\d/.test(text)) return false
+  if (label === "address") return true
+  if (label === "delivery" && STREET_SIGN.test(text)) return true
+  return !needsLabels && HOUSE_AND_ROAD.test(text)
 }
 
 /** With no place to go by: a labelled address, or a numbered house and road. */
 function streetAlone(context: Context): Clause[] {
-  const { clauses, text, needsLabels } = context
-  const first = clauses.findIndex(
-    (clause) =>
-      !clause.isGoods &&
-      /\d/.test(clause.text) &&
-      (clause.label === "address" ||
-        (clause.label === "delivery" && STREET_SIGN.test(clause.text)) ||
-        (!needsLabels &&
-          /^(?:บ้านเลขที่ ?)?\d/.test(clause.text) &&
-          HAS_STREET_WORD.test(clause.text))),
-  )
-  const kept = first < 0 ? [] : clauses.slice(first, first + 1)
-  for (const clause of kept.length ? clauses.slice(first + 1) : []) {
-    const gap = text.slice(kept.at(-1)?.end, clause.start)
-    const isNextLine = /^[ ,.]*\n *$/.test(gap) && !clause.isGoods
-    if (!isNextLine || (!isStreet(clause, context) && isTalk(clause, context)))
-      break
-    kept.push(clause)
+  const kept: Clause[] = []
+  for (const clause of context.clauses) {
+    const last = kept.at(-1)
+    if (last) {
+      const isNextLine = /^[ ,.]*\n *$/.test(
+        context.text.slice(last.end, clause.start),
+      )
+      const fits = isStreet(clause, context) || !isTalk(clause.text, context)
+      if (!isNextLine || clause.isGoods || !fits) break
+    }
+    if (last || opensStreet(clause, context)) kept.push(clause)
   }
   return kept
 }
 
+function streetClauses(context: Context, name?: Span): Clause[] {
+  const { places } = context
+  if (!places) return streetAlone(context)
+  const leading = streetBefore(context, places, name)
+  return [...leading, ...streetAfter(context, places, leading.length > 0)]
+}
+
 /** Everything of the address that is not a place name or the postcode. */
 export function findStreet(context: Context, name?: Span): Street {
-  const { places } = context
-  const leading = places
-    ? streetBefore(context, places, name)
-    : streetAlone(context)
-  const trailing = places
-    ? streetAfter(context, places, leading.length > 0)
-    : []
-  const kept = [...leading, ...trailing]
+  const kept = streetClauses(context, name)
+  const line = kept.map(({ text }) => text).join(" ")
   return {
-    line1:
-      kept.map(({ text }) => text.replace(/ +/g, " ")).join(" ") || undefined,
+    line1: line.replace(/ +/g, " ") || undefined,
     spans: kept.map(({ from, end }) => ({ start: from, end })),
   }
 }

@@ -30,9 +30,11 @@ export const ASIDE_LABELS = words(`
   facebook note: remark tax_id สินค้า: รายการ:`)
 
 export const SENDER_LABELS = words(`
-  ผู้ส่ง คนส่ง ผู้ฝากส่ง ส่งในนาม ที่อยู่เก่า ที่อยู่เดิม sender from: old_address`)
-/** The buyer is set aside only where someone else receives the parcel. */
-export const BUYER_LABELS = words("ผู้สั่ง คนสั่ง ผู้ซื้อ ผู้โอน จาก from")
+  ผู้ส่ง คนส่ง ผู้ฝากส่ง ส่งในนาม sender from:`)
+/** These are set aside only where a recipient or a new address is given too. */
+export const BUYER_LABELS = words(
+  "ผู้สั่ง คนสั่ง ผู้ซื้อ ผู้โอน จาก: จากคุณ ที่อยู่เก่า ที่อยู่เดิม from old_address",
+)
 export const RECIPIENT_LABELS = words(`
   ผู้รับ คนรับ ส่งถึง ส่งให้ ที่อยู่ใหม่ recipient receiver ship_to send_to
   deliver_to new_address`)

@@ -17,6 +17,9 @@ export const MISSING_ROWS: readonly Row[] = [
 export const FALSE_ROWS: ReadonlySet<string> = new Set([
   // The university has a post office, but is no subdistrict.
   "มหาวิทยาลัยขอนแก่น/40002",
+  // Split into four in 2017.
+  "บางบอน/10150",
+  // Its only postcode is 10330.
   "วังใหม่/10110",
   "วังใหม่/10120",
   "วังใหม่/10400",

@@ -65,10 +65,9 @@ function spellingsOf({ level, name, parent }: Area): string[] {
   ]
 }
 
-function addTo<T>(index: Map<string, T[]>, key: string, value: T): void {
-  const values = index.get(key)
-  if (values) values.push(value)
-  else index.set(key, [value])
+// concat leaves no spare room in thousands of small arrays, as push would.
+function addTo(index: Map<string, Area[]>, key: string, value: Area): void {
+  index.set(key, (index.get(key) ?? []).concat(value))
 }
 
 function buildTree(rows: readonly Row[]): Area[] {
@@ -86,7 +85,9 @@ function buildTree(rows: readonly Row[]): Area[] {
         byPath.set(path, area)
         parent?.children.push(area)
       }
-      if (!area.postcodes.includes(postcode)) area.postcodes.push(postcode)
+      if (!area.postcodes.includes(postcode)) {
+        area.postcodes = area.postcodes.concat(postcode)
+      }
       parent = area
     }
   }

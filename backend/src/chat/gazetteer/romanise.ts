@@ -35,7 +35,9 @@ const IRREGULAR = sounds(
     "จรเข้=จอระเข้ ไทย=ไท ไชย=ไช สวรรค์=สะหวัน สวัสดิ์=สะหวัด สว่าง=สะหว่าง " +
     "เสด็จ=สะเด็ด นิคม=นิค็อม อุดม=อุด็อม สงคราม=ส็องคราม พราหมณ์=พราม หงส์=ห็อง " +
     "หงษ์=ห็อง วงศ์=ว็อง วงษ์=ว็อง สะแก=สะแก- พัฒนา=พัดทะนา กาญจน์=กาน " +
-    "สัตหีบ=สัดตะหีบ รัษฎา=รัดสะดา สุริยวงศ์=สุริยะว็อง ",
+    "สัตหีบ=สัดตะหีบ รัษฎา=รัดสะดา สุริยวงศ์=สุริยะว็อง " +
+    "ออก=-ออก ครัว=-ครัว จิตร=จิด นิยม=นิย็อม ชมพู=ช็อมพู ชมภู=ช็อมพู " +
+    "เฉลียง=ฉะเลียง สมบูรณ์=ส็อมบูน สมัคร=สะหมัก ธรรมา=ทัมมา ",
 )
 const IRREGULAR_WORD = new RegExp([...IRREGULAR.keys()].join("|"), "g")
 const SILENCED = /(?:[ทตดฎ]ร|ษณ|[ก-ฮ][ิุ]?)์/g
@@ -67,6 +69,7 @@ function syllableSound([, lead = "", onset = "", signs = "", final = ""]: (
   string | undefined
 )[]): string {
   const written = lead + signs.replace(/[็-๋]/g, "")
+  if (written === "เ" && final === "ย") return `${initialSound(onset)}oei`
   const unwritten = final ? "o" : "a"
   const vowel = VOWELS.get(written) ?? VOWELS.get(lead) ?? unwritten
   const ending = FINALS.get(final) ?? (written === "รร" ? "n" : "")

@@ -17,7 +17,9 @@ export function thaiLetterKey(letter: string): string {
 
 /** In order: Sathorn is Sathon, Ladprao is Lat Phrao, Cholburi is Chon Buri. */
 const LATIN_RULES: readonly (readonly [RegExp, string])[] = [
-  [/[^a-z]/g, ""],
+  [/^north (.+)|(.+) north$/, "$1$2 nuea"],
+  [/^south (.+)|(.+) south$/, "$1$2 tai"],
+  [/[^a-z\d]/g, ""],
   [/t?[cs]h|d?j/g, "C"],
   [/[cq]|(?<!n)g/g, "k"],
   [/h(?![aeiou])|(?<=[ptkbd])h/g, ""],
@@ -50,4 +52,17 @@ export function spellingKey(name: string): string {
     (key, [pattern, replacement]) => key.replace(pattern, replacement),
     name.toLowerCase(),
   )
+}
+
+/**
+ * A Latin key's consonants, with those that one Thai letter can be made one.
+ * It is the same however a Pali name is divided: Surasak, Sunsak.
+ */
+export function skeletonOf(key: string): string {
+  return key
+    .replace(/[Csd]/g, "t")
+    .replace(/[lr]/g, "n")
+    .replace(/b/g, "p")
+    .replace(/[aeiouwyh]/g, "")
+    .replace(/(.)\1+/g, "$1")
 }

@@ -32,7 +32,10 @@ function isWeak(mention: Mention): boolean {
   const { marked, slips, written } = mention
   if (marked) return false
   return (
-    slips >= 1 || EVERYDAY.has(written.toLowerCase()) || isAnyCapital(mention)
+    slips >= 1 ||
+    written.length <= 2 ||
+    EVERYDAY.has(written.toLowerCase()) ||
+    isAnyCapital(mention)
   )
 }
 
@@ -78,6 +81,15 @@ function isLooseGuess(mentions: Mention[], postcode?: Postcode): boolean {
   return !smallest.marked || smallest.slips > smallest.written.length / 5
 }
 
+/** In "Mueang Chai Nat, Chai Nat" the second is not Chai Nat subdistrict. */
+function isEcho([smallest, ...larger]: Mention[]): boolean {
+  if (smallest?.area.level !== "subdistrict" || smallest.marked) return false
+  return (
+    larger.some(({ area }) => area.name.endsWith(smallest.area.name)) &&
+    larger.some(({ start }) => start < smallest.start)
+  )
+}
+
 /** Whether these mentions, smallest area first, can be read as one address. */
 export function isCredible(
   text: string,
@@ -85,7 +97,7 @@ export function isCredible(
   postcode?: Postcode,
 ): boolean {
   if (!postcode && mentions.every(isWeak)) return false
-  if (isLooseGuess(mentions, postcode)) return false
+  if (isLooseGuess(mentions, postcode) || isEcho(mentions)) return false
   const parts: Span[] = postcode ? [...mentions, postcode] : mentions
   return mentions.every((mention) => {
     const others = parts.filter((part) => part !== mention)

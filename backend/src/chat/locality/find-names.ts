@@ -3,7 +3,12 @@ import { distance } from "fastest-levenshtein"
 import { PARTICLE } from "../details/patterns"
 import { anyOf, cover, type Span, spansOf, textOf } from "../details/text"
 import { type Area, type Gazetteer, provinceOf } from "../gazetteer/gazetteer"
-import { spellingKey, thaiLetterKey } from "../gazetteer/spelling"
+import {
+  isThai,
+  skeletonOf,
+  spellingKey,
+  thaiLetterKey,
+} from "../gazetteer/spelling"
 import {
   ANY_PREFIX,
   isAnyCapital,
@@ -16,17 +21,23 @@ import type { Postcode } from "./postcodes"
 import { LEVEL_SUFFIXES } from "./words"
 
 const LONGEST_LATIN_NAME = 6
-// These bound the search for misspellings in a long message.
-const MOST_GUESSES = 100
+// These bound the work on a long message, of which the end counts most.
+const MOST_LATIN_WORDS = 400
+const MOST_PHRASES = 100
+const MOST_REPEATS = 4
 const MOST_PROVINCES = 6
 const REACH = 70
 /** A name that differs only in tone marks or like-sounding letters. */
 const RESPELLING = 0.2
+/** A romanised name with the right consonants and other vowels. */
+const SOUNDS_ALIKE = 1.8
 
 const MARKER = new RegExp(
   `${ANY_PREFIX}|${anyOf(Object.values(LEVEL_SUFFIXES).flat())}`,
   "gi",
 )
+/** A digit is part of a name only in Khlong 1 and its like. */
+const LATIN_WORD = /[a-z]+|(?<=long ?)\d\b/gi
 const THAI_WORD = new RegExp(`[ก-๛]+?(?=${PARTICLE}|[^ก-๛]|$)`, "g")
 
 type Spelled = Span & { key: string }
@@ -53,12 +64,12 @@ function thaiNames(text: string, gazetteer: Gazetteer): Spelled[] {
 
 /** Every run of a few Latin words. */
 function latinPhrases(text: string): Spelled[] {
-  const latin = spansOf(text, /[a-z]+/gi)
+  const latin = spansOf(text, LATIN_WORD).slice(-MOST_LATIN_WORDS)
   return latin.flatMap(({ start }, first) => {
     const runs: Spelled[] = []
     for (const { end } of latin.slice(first, first + LONGEST_LATIN_NAME)) {
       const written = text.slice(start, end)
-      if (!/^[a-z' -]{1,40}$/i.test(written)) break
+      if (!/^[a-z][a-z' -]{0,40}\d?$/i.test(written)) break
       runs.push({ start, end, key: spellingKey(written) })
     }
     return runs
@@ -69,11 +80,16 @@ function exactMentions(phrase: Phrase, areas: Area[]): Mention[] {
   const isRespelled = (area: Area): boolean =>
     area.name !== phrase.written &&
     areas.some(({ name }) => name === phrase.written)
-  return areas.map((area) => ({
-    ...phrase,
-    area,
-    slips: isRespelled(area) ? RESPELLING : 0,
-  }))
+  // The two letters that abbreviate a province occur in many words.
+  const isScrap =
+    phrase.written.length <= 2 && (phrase.joinedLeft || phrase.joinedRight)
+  return areas
+    .filter(({ level }) => !isScrap || level !== "province")
+    .map((area) => ({
+      ...phrase,
+      area,
+      slips: isRespelled(area) ? RESPELLING : 0,
+    }))
 }
 
 function allowedSlips(key: string, { marked }: Phrase): number {
@@ -92,30 +108,34 @@ function mayBeCutShort(key: string, phrase: Phrase, area: Area): boolean {
   )
 }
 
-function slipsFrom(
-  area: Area,
-  key: string,
-  phrase: Phrase,
-  allowed: number,
-): number {
-  let slips = Infinity
-  for (const known of area.keys) {
-    if (known.length > key.length && known.startsWith(key)) {
-      if (mayBeCutShort(key, phrase, area)) slips = Math.min(slips, 1)
-    }
-    if (Math.abs(known.length - key.length) <= allowed) {
-      slips = Math.min(slips, distance(key, known))
-    }
-  }
-  return slips
+function slipsBetween(key: string, known: string, allowed: number): number {
+  if (Math.abs(known.length - key.length) > allowed + 1) return Infinity
+  const slips = distance(key, known)
+  const soundsAlike =
+    slips > 1 &&
+    slips <= allowed + 2 &&
+    key[0] === known[0] &&
+    !isThai(key) &&
+    skeletonOf(key).length >= 3 &&
+    skeletonOf(key) === skeletonOf(known)
+  if (soundsAlike) return Math.min(slips, SOUNDS_ALIKE)
+  return slips <= allowed ? slips : Infinity
 }
 
 function nearMentions(key: string, phrase: Phrase, pool: Area[]): Mention[] {
   const allowed = allowedSlips(key, phrase)
   const found: Mention[] = []
   for (const area of allowed ? pool : []) {
-    const slips = slipsFrom(area, key, phrase, allowed)
-    if (slips > 0 && slips <= allowed) found.push({ ...phrase, area, slips })
+    let slips = Infinity
+    for (const known of area.keys) {
+      const isCut = known.startsWith(key) && mayBeCutShort(key, phrase, area)
+      slips = Math.min(
+        slips,
+        slipsBetween(key, known, allowed),
+        isCut ? 1 : slips,
+      )
+    }
+    if (slips > 0 && slips < Infinity) found.push({ ...phrase, area, slips })
   }
   return found
 }
@@ -136,7 +156,7 @@ function areasNear(clues: Area[], { provinces }: Gazetteer): Area[] {
   const likely = new Set((larger.length ? larger : clues).map(provinceOf))
   if (!likely.size) return provinces.flatMap((each) => [each, ...each.children])
   const districts = [...likely]
-    .slice(-MOST_PROVINCES)
+    .slice(0, MOST_PROVINCES)
     .flatMap(({ children }) => children)
   return [
     ...provinces,
@@ -155,10 +175,30 @@ function thaiWords(text: string, markers: Span[]): Spelled[] {
 /** The names that lie within an address's length of a landmark. */
 function within(names: Spelled[], landmarks: Span[]): Spelled[] {
   const ends = [...new Set(landmarks.map(({ end }) => end))]
+  return names.filter(({ start }) =>
+    ends.some((end) => Math.abs(end - start) <= REACH),
+  )
+}
+
+function clarity({ marked, joinedLeft, joinedRight }: Phrase): number {
+  return Number(marked !== undefined) - Number(joinedLeft) - Number(joinedRight)
+}
+
+/** The names as phrases in their context. Marked ones are dropped last. */
+function phrasesOf(text: string, names: Spelled[]): (Phrase & Spelled)[] {
+  const repeats = new Map<string, number>()
   return names
-    .filter(({ start }) => ends.some((end) => Math.abs(end - start) <= REACH))
-    .sort((a, b) => a.start - b.start)
-    .slice(-MOST_GUESSES)
+    .flatMap((name) => {
+      const phrase = phraseAt(text, name)
+      return phrase ? { ...phrase, key: name.key } : []
+    })
+    .sort((a, b) => clarity(b) - clarity(a) || b.start - a.start)
+    .filter(({ key }) => {
+      const count = (repeats.get(key) ?? 0) + 1
+      repeats.set(key, count)
+      return count <= MOST_REPEATS
+    })
+    .slice(0, MOST_PHRASES)
 }
 
 /**
@@ -171,31 +211,32 @@ export function findMentions(
   gazetteer: Gazetteer,
 ): Mention[] {
   const latin = latinPhrases(text)
-  const exact = [...thaiNames(text, gazetteer), ...latin].flatMap((name) => {
-    const areas = gazetteer.byKey.get(name.key)
-    const phrase = areas && phraseAt(text, name)
-    return phrase ? exactMentions(phrase, areas) : []
-  })
+  const known = [...thaiNames(text, gazetteer), ...latin].filter(({ key }) =>
+    gazetteer.byKey.has(key),
+  )
+  const exact = phrasesOf(text, known).flatMap((phrase) =>
+    exactMentions(phrase, gazetteer.byKey.get(phrase.key) ?? []),
+  )
 
   const anchors = exact.filter(isAnchor)
   const markers = spansOf(text, MARKER)
-  const guesses = within(
-    [...thaiWords(text, markers), ...latin],
-    [...postcodes, ...markers, ...anchors],
-  ).flatMap((name) => {
-    const phrase = phraseAt(text, name)
-    return phrase ? { key: name.key, phrase } : []
-  })
+  const guesses = phrasesOf(
+    text,
+    within(
+      [...thaiWords(text, markers), ...latin],
+      [...postcodes, ...markers, ...anchors],
+    ),
+  )
   const clues = [
-    ...anchors.map(({ area }) => area),
     ...postcodes.flatMap(({ areas }) => areas.map(provinceOf)),
-    ...(guesses.some(({ phrase }) => isMarkedAsBangkok(phrase))
+    ...anchors.map(({ area }) => area),
+    ...(guesses.some(isMarkedAsBangkok)
       ? gazetteer.provinces.filter(({ name }) => name === BANGKOK)
       : []),
   ]
   const pool = areasNear(clues, gazetteer)
   return [
     ...exact,
-    ...guesses.flatMap(({ key, phrase }) => nearMentions(key, phrase, pool)),
+    ...guesses.flatMap((phrase) => nearMentions(phrase.key, phrase, pool)),
   ]
 }

@@ -15,6 +15,7 @@ import {
   NAMED_WORDS,
   NAMING_WORDS,
   POSTCODE_LABELS,
+  SHORT_NAMING_WORDS,
 } from "./words"
 
 /** Text that may be a place name. Its span includes a marker such as "ต.". */
@@ -42,7 +43,11 @@ const PREFIX = new RegExp(`${levelGroups(LEVEL_PREFIXES)}[ .:]{0,4}$`, "i")
 const LETTER_PREFIX = /(?<![ก-๛])([ตอจ])[ ,:]{0,2}$/
 const SUFFIX = new RegExp(`^ ${levelGroups(LEVEL_SUFFIXES)}(?! ?:)`, "i")
 const NAMES_SOMETHING = new RegExp(
-  `(?:${anyOf(NAMING_WORDS)} ?|(?<![ก-๛])[ถซณ] |(?:ถนน|ถ\\.) ?[ก-๛]+ ?- ?)$`,
+  [
+    `${anyOf(NAMING_WORDS)}$`,
+    `(?<![ก-๛])${anyOf([...NAMING_WORDS, ...SHORT_NAMING_WORDS])} ?$`,
+    "(?:ถนน|ถ\\.) ?[ก-๛]+ ?- ?$",
+  ].join("|"),
   "i",
 )
 const IS_NAMED = new RegExp(`^(?:-[a-z ]+)?[ \\d]+${anyOf(NAMED_WORDS)}`, "i")

@@ -31,11 +31,14 @@ export const POSTCODE_LABELS = words(`
 
 export const COUNTRY_NAMES = words("ประเทศไทย ไทย thailand th")
 
-/** A place name right after one of these names a road, a building or a family. */
+/** A place name right after one of these names a road or a building. */
 export const NAMING_WORDS = words(`
-  ถนน ถ. ซอย ซ. ตรอก แยก หมู่บ้าน มบ. คอนโด อาคาร ตึก สาขา ตลาด วัด โรงเรียน
-  โรงพยาบาล รพ. ร.พ. รร. มหาวิทยาลัย นิคมอุตสาหกรรม นิคม สถานี เซ็นทรัล โลตัส
-  บิ๊กซี เทศบาล อบต. ร้าน คุณ นาย นาง นางสาว น.ส. ชื่อ soi thanon wat central`)
+  ถนน ถ. ซอย ซ. ตรอก หมู่บ้าน มบ. คอนโด อาคาร สาขา โรงเรียน โรงพยาบาล รพ. ร.พ. รร.
+  มหาวิทยาลัย นิคมอุตสาหกรรม สถานี เซ็นทรัล โลตัส บิ๊กซี เทศบาล อบต. นางสาว น.ส. ชื่อ
+  soi thanon wat central`)
+
+/** The same, but only as whole words: each also ends a place name. */
+export const SHORT_NAMING_WORDS = words("ถ ซ ณ ตึก แยก วัด ร้าน คุณ นาย นาง")
 
 export const NAMED_WORDS = words(`
   road rd street soi alley lane building bldg tower condo condominium village
@@ -48,7 +51,7 @@ export const WHEREABOUTS = words(`
 
 /** Names and short forms of provinces that are also everyday words. */
 export const EVERYDAY_NAMES = words(`
-  เลย ตาก แพร่ น่าน ชม ชล ชร สป กท ขก กำแพง ปราการ นรา สกล อุทัย อุบล อุดร ปทุม
+  เลย ตาก แพร่ น่าน กำแพง ปราการ นรา สกล อุทัย อุบล อุดร ปทุม
   สุพรรณ นนท์ นนท กาญ กาญจน์ nan tak surat`)
 
 /** A five-digit number beside one of these is an amount or a reference. */

@@ -25,7 +25,7 @@ export function chatReply(order: Order, shop: Shop): string {
       t("order.replyOpening", {
         lng,
         name: order.customer.name,
-        number: order.number,
+        number: String(order.number),
       }),
     ],
     order.lines.map(

@@ -33,7 +33,7 @@ export function Doubts({ order, notice }: DoubtsProps): ReactNode {
       {notice.reused_on !== null && (
         <Notice
           kind="danger"
-          message={t("order.reused", { number: notice.reused_on })}
+          message={t("order.reused", { number: String(notice.reused_on) })}
         />
       )}
     </>

@@ -49,7 +49,7 @@ export function CancelSheet({ order, onClose }: OrderSheetProps): ReactNode {
   return (
     <ConfirmSheet
       danger
-      title={t("order.cancelQuestion", { number: order.number })}
+      title={t("order.cancelQuestion", { number: String(order.number) })}
       message={t("order.cancelMeans")}
       confirmLabel={t("order.cancel")}
       cancelLabel={t("order.keep")}

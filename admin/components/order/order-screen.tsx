@@ -86,7 +86,7 @@ export function OrderScreen(): ReactNode {
   return (
     <Screen
       layout="bands"
-      title={t("order.numbered", { number: order.number })}
+      title={t("order.numbered", { number: String(order.number) })}
       subtitle={moment(order.created_at)}
       actions={<StatusPill status={order.status} />}
     >

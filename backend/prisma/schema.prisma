@@ -137,7 +137,6 @@ model Product {
   reservation_lines ReservationLine[]
   stock_movements   StockMovement[]
 
-  @@unique([shop_id, import_key])
   @@map("products")
 }
 

@@ -1,13 +1,24 @@
+import { keepDailyBackup } from "./backup/daily"
+import { tidyEmbedded } from "./lib/database/upkeep"
 import { type Stop, startJob } from "./lib/schedule"
+import { settings } from "./lib/settings"
 import { expireUnpaidOrders } from "./services/order-expiry.service"
 import { lapseReservations } from "./services/reservation.service"
 import { dropExpiredSessions } from "./services/session.service"
 
 /** Timed work. Each job is safe to run on several servers at once. */
 export function startJobs(): Stop[] {
-  return [
-    startJob("expire orders", "*/2 * * * * *", expireUnpaidOrders),
+  const later = { later: true }
+  const jobs = [
+    startJob("expire orders", "* * * * * *", expireUnpaidOrders),
     startJob("lapse reservations", "* * * * * *", lapseReservations),
-    startJob("drop sessions", "0 * * * *", dropExpiredSessions),
-  ].map((job) => job.stop)
+    startJob("drop sessions", "0 * * * *", dropExpiredSessions, later),
+  ]
+  if (!settings.databaseUrl) {
+    jobs.push(
+      startJob("tidy", "30 * * * * *", tidyEmbedded, later),
+      startJob("daily backup", "* * * * *", keepDailyBackup, later),
+    )
+  }
+  return jobs.map((job) => job.stop)
 }

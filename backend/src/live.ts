@@ -84,7 +84,6 @@ export function startLiveUpdates(http: HttpServer): Stop {
     changes
       .off("changed", handleChanged)
       .off("sessionsEnded", handleSessionsEnded)
-    // This also closes the HTTP server, after the requests in flight.
     await io.close()
   }
 }

@@ -108,9 +108,11 @@ CREATE TABLE products (
   search_text text GENERATED ALWAYS AS
     (searchable(name || ' ' || coalesce(variant, '') || ' ' || sku)) STORED,
   CONSTRAINT products_stock_in_bounds
-    CHECK (0 <= stock_reserved AND stock_reserved <= stock_on_hand),
-  UNIQUE (shop_id, import_key)
+    CHECK (0 <= stock_reserved AND stock_reserved <= stock_on_hand)
 ) WITH (fillfactor = 80);
+-- Partial, so that changing a key takes no lock that blocks foreign keys.
+CREATE UNIQUE INDEX products_by_import_key ON products (shop_id, import_key)
+  WHERE import_key IS NOT NULL;
 CREATE INDEX products_by_name ON products (shop_id, name, position);
 CREATE INDEX products_search ON products USING gin (search_text gin_trgm_ops)
   WITH (gin_pending_list_limit = 512);
@@ -335,4 +337,11 @@ CREATE TABLE stock_movements (
   reason text,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (product_id, id)
+);
+
+-- socket.io's adapter passes large messages between servers through this table.
+CREATE UNLOGGED TABLE socket_io_attachments (
+  id bigserial UNIQUE,
+  created_at timestamptz DEFAULT now(),
+  payload bytea
 );

@@ -9,7 +9,11 @@ type Cleaning = {
   longestSide: number
 }
 
-async function loadSharp(): Promise<typeof import("sharp").default> {
+type Sharp = typeof import("sharp").default
+
+let loading: Promise<Sharp> | undefined
+
+async function loadSharp(): Promise<Sharp> {
   const { default: sharp } = await import("sharp")
   sharp.cache(false)
   // Judged by content: no other decoder ever sees an upload.
@@ -25,7 +29,7 @@ export async function cleanImage(
   upload: Buffer,
   { field, longestSide }: Cleaning,
 ): Promise<StoredImage> {
-  const sharp = await loadSharp()
+  const sharp = await (loading ??= loadSharp())
   const unreadable = (): never => {
     throw badField(field, {
       en: "Choose a JPEG or PNG picture",

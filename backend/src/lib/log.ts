@@ -18,8 +18,11 @@ function withoutMessage(error: unknown): object {
 }
 
 /** Always pass a message beside `err`, or pino falls back on the error's. */
-export const log = pino({
-  base: undefined,
-  serializers: { err: withoutMessage },
-  timestamp: pino.stdTimeFunctions.isoTime,
-})
+export const log = pino(
+  {
+    base: undefined,
+    serializers: { err: withoutMessage },
+    timestamp: pino.stdTimeFunctions.isoTime,
+  },
+  process.stderr,
+)

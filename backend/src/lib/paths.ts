@@ -7,5 +7,6 @@ export const paths = {
   migrations: join(backend, "prisma", "migrations"),
   assets: join(backend, "assets"),
   databaseWorker: join(backend, "dist", "worker", "embedded-worker.js"),
+  pages: join(backend, "dist", "pages"),
   webApp: join(backend, "..", "admin", "dist"),
 }

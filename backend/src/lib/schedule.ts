@@ -7,13 +7,14 @@ export type Stop = () => Promise<void>
 export type Job = { wake: () => void; stop: Stop }
 
 /**
- * Runs `work` now, by the cron pattern and whenever woken, but never twice at
+ * Runs `work` now (unless `later`), by the cron pattern and whenever woken, but never twice at
  * once: a wake during a run makes one more run after it.
  */
 export function startJob(
   name: string,
   pattern: string,
   work: () => Promise<void>,
+  { later = false } = {},
 ): Job {
   let running: Promise<void> | undefined
   let wanted = false
@@ -34,7 +35,7 @@ export function startJob(
   }
 
   const task = cron.schedule(pattern, wake, { suppressMissedWarning: true })
-  wake()
+  if (!later) wake()
   return {
     wake,
     stop: async () => {

@@ -131,8 +131,12 @@ export async function editProduct(
   id: string,
   patch: ProductPatch,
 ): Promise<Product> {
+  const before = await readProduct(shop_id, id)
+  const renamed = (["name", "variant", "sku", "active"] as const).some(
+    (field) => patch[field] !== undefined && patch[field] !== before[field],
+  )
   await db.$transaction(async (tx) => {
-    await touchCatalogue(tx, shop_id)
+    if (renamed) await touchCatalogue(tx, shop_id)
     await tx.product.updateMany({ where: { id, shop_id }, data: patch })
   })
   announce(shop_id, "products")

@@ -5,7 +5,7 @@ import { type Prisma, PrismaClient } from "../../generated/prisma/client"
 import { log } from "../log"
 import { settings } from "../settings"
 import { type Engine, startEmbedded } from "./embedded"
-import { migrate } from "./migrate"
+import { type Loader, migrate } from "./migrate"
 import { SteadyPool } from "./pool"
 
 /** The database, or a transaction in it. Helpers take their caller's. */
@@ -34,7 +34,9 @@ function postgresEngine(connectionString: string): Engine {
 }
 
 /** Opens and migrates the database. Returns the function that closes it. */
-export async function openDatabase(): Promise<() => Promise<void>> {
+export async function openDatabase(
+  load?: Loader,
+): Promise<() => Promise<void>> {
   const engine = settings.databaseUrl
     ? postgresEngine(settings.databaseUrl)
     : await startEmbedded(settings.dataDir)
@@ -50,7 +52,10 @@ export async function openDatabase(): Promise<() => Promise<void>> {
     await engine.stop()
   }
   try {
-    sessionKey = createSecretKey(await migrate(pool, settings.mode), "utf8")
+    sessionKey = createSecretKey(
+      await migrate(pool, settings.mode, load),
+      "utf8",
+    )
   } catch (error) {
     await close()
     throw error

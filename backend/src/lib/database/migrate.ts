@@ -5,6 +5,12 @@ import { paths } from "../paths"
 import { randomToken } from "../secrets"
 import type { Mode } from "../settings"
 
+/** Fills the database before it is migrated, as a restore does. */
+export type Loader = (
+  client: pg.PoolClient,
+  schema: Postgrator,
+) => Promise<void>
+
 const MIGRATION_LOCK = 7_262_001
 
 const WRONG_KIND: Record<Mode, string> = {
@@ -12,7 +18,21 @@ const WRONG_KIND: Record<Mode, string> = {
   shop: "This database holds the demo. Give a real shop an empty one.",
 }
 
-async function claim(client: pg.PoolClient, mode: Mode): Promise<string> {
+export async function requireKnownVersion(
+  schema: Postgrator,
+  version: number,
+): Promise<void> {
+  if (version <= (await schema.getMaxVersion())) return
+  throw new OperatorError(
+    "This data was written by a newer chat-orders. Upgrade to open it.",
+  )
+}
+
+/** Marks a new database as the demo's or as real, and refuses the other kind. */
+export async function claim(
+  client: pg.PoolClient,
+  mode: Mode,
+): Promise<string> {
   await client.query(
     `INSERT INTO installation (kind, session_secret) VALUES ($1, $2)
      ON CONFLICT DO NOTHING`,
@@ -27,8 +47,16 @@ async function claim(client: pg.PoolClient, mode: Mode): Promise<string> {
  * Brings the schema up to date and returns the session secret. It is one
  * transaction, so a database that is refused stays untouched.
  */
-export async function migrate(pool: pg.Pool, mode: Mode): Promise<string> {
-  const client = await pool.connect()
+export async function migrate(
+  pool: pg.Pool,
+  mode: Mode,
+  load?: Loader,
+): Promise<string> {
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(
+      `DATABASE_URL leads to no usable database: ${error.message || error.code}`,
+    )
+  })
   const postgrator = new Postgrator({
     driver: "pg",
     currentSchema: "public",
@@ -40,12 +68,8 @@ export async function migrate(pool: pg.Pool, mode: Mode): Promise<string> {
   try {
     await client.query("BEGIN")
     await client.query("SELECT pg_advisory_xact_lock($1)", [MIGRATION_LOCK])
-    const stored = await postgrator.getDatabaseVersion()
-    if (stored > (await postgrator.getMaxVersion())) {
-      throw new OperatorError(
-        "This data was written by a newer chat-orders. Upgrade to open it.",
-      )
-    }
+    await requireKnownVersion(postgrator, await postgrator.getDatabaseVersion())
+    await load?.(client, postgrator)
     await postgrator.migrate()
     const secret = await claim(client, mode)
     await client.query("COMMIT")

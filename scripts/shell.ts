@@ -1,0 +1,31 @@
+import { spawn } from "node:child_process"
+import { once } from "node:events"
+
+/** Keeps the build tools off the network. */
+const OFFLINE = {
+  CHECKPOINT_DISABLE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_OFFLINE: "1",
+}
+
+type Place = { cwd?: string; env?: NodeJS.ProcessEnv }
+
+/** Runs a command and returns what it printed, or throws with that text. */
+export async function run(
+  command: string,
+  { cwd, env }: Place = {},
+): Promise<string> {
+  const child = spawn(command, {
+    cwd,
+    shell: true,
+    env: { ...process.env, ...OFFLINE, ...env },
+    stdio: ["ignore", "pipe", "pipe"],
+  })
+  let output = ""
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding("utf8").on("data", (text: string) => (output += text))
+  }
+  const [status] = await once(child, "close")
+  if (status !== 0) throw new Error(`${output}\n"${command}" failed.`)
+  return output
+}

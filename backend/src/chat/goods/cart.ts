@@ -147,7 +147,8 @@ class Cart {
       ),
     )
     traits.delete(undefined)
-    if (!item.isEvery || families.size > 1 || traits.size > 1) return [entry]
+    const isAll = item.every && (item.every.value ?? products.length) === products.length
+    if (!isAll || families.size > 1 || traits.size > 1) return [entry]
     return products.map((product) => ({ ...entry, products: [product] }))
   }
 }

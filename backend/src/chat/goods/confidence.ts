@@ -3,7 +3,7 @@ import type { Catalogue } from "./catalogue"
 import type { Item } from "./context"
 import { roles, traitOf } from "./lexicon"
 import { Naming } from "./match"
-import type { Phrase } from "./phrases"
+import type { Phrase } from "./parts"
 import { Gap } from "./scan"
 import { isThai, looseSpelling } from "./spelling"
 import type { Token } from "./tokens"
@@ -38,7 +38,7 @@ function isOtherGoods(
   const isSlipOfName = ({ text }: Token): boolean =>
     text.length > 2 &&
     name.some(
-      (term) => distance(looseSpelling(text), looseSpelling(keyOf(term))) <= 1,
+      (term) => keyOf(term).endsWith(text) || distance(looseSpelling(text), looseSpelling(keyOf(term))) <= 1,
     )
   if (!tokens.some(({ term = -1 }) => name.includes(term))) return false
   const [first, last] = [tokens[0]!, tokens.at(-1)!]
@@ -77,7 +77,7 @@ export function confidenceIn(catalogue: Catalogue, item: Item): Confidence {
   const { products, naming, isUnsold } = item.match
   const [product] = products
   if (product === undefined) return "none"
-  const isOrdered = item.mood === "want" || item.quantity !== undefined
+  const isOrdered = item.mood === "want" || Boolean(item.quantity ?? item.every)
 
   if (naming === Naming.none) {
     if (!isOrdered || item.unknownWords > 0 || item.followsUnknown)

@@ -1,7 +1,8 @@
 import type { Catalogue } from "./catalogue"
 import { traitOf } from "./lexicon"
 import { matchProducts, Naming, narrow, type Match } from "./match"
-import { productsOf, type Phrase } from "./phrases"
+import type { Phrase } from "./parts"
+import { productsOf } from "./phrases"
 import type { Mention } from "./sentences"
 import { intersect, overlap } from "./sorted"
 import type { Token } from "./tokens"
@@ -137,7 +138,7 @@ function merged(catalogue: Catalogue, first: Item, second: Item): Item {
     mood: isWanted || isCounted ? "want" : isAsked ? "ask" : first.mood,
     quantity: second.quantity ?? first.quantity,
     extra: second.extra ?? first.extra,
-    isEvery: second.isEvery,
+    every: second.every,
     line: second.line,
   }
   return {

@@ -52,6 +52,7 @@ function readNumber(
   number: Token,
   before: Token | undefined,
   after: Token | undefined,
+  beyond: Token | undefined,
 ): Reading {
   const value = number.value ?? 0
   const termOf = (figure: Figure | undefined): number | undefined =>
@@ -83,8 +84,8 @@ function readNumber(
       .find((found) => found !== undefined)
     return { token: { ...number, role: undefined, trait: "figure", term } }
   }
-  // "ทั้ง 2 สี" counts variants, but "2 สีดำ" may count goods.
-  if (before?.text === "ทั้ง") return { token: { ...number, role: "every" } }
+  // "ทั้ง 2" and "2 สี อย่างละ" count variants, but "2 สีดำ" counts goods.
+  if (before?.text === "ทั้ง" || (after?.role === "label" && beyond?.role === "each")) return { token: { ...number, role: "every" } }
   if (/^0\d/.test(number.text)) return { token: { ...number, role: undefined } }
   if (after?.role === "dozen") {
     return withNext({ ...quantity, value: value * 12 })
@@ -116,7 +117,7 @@ export function readNumbers(
     const after = next && next.gap <= Gap.space ? next : undefined
 
     if (token.role === "number") {
-      const reading = readNumber(catalogue, token, before, after)
+      const reading = readNumber(catalogue, token, before, after, tokens[at + 2])
       if (reading.usesNext) used = after
       const isNoise = reading.token.role === "number" && isInFigure(text, token)
       read.push(isNoise ? { ...token, value: undefined } : reading.token)

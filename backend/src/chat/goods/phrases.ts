@@ -1,23 +1,9 @@
 import type { Catalogue } from "./catalogue"
+import { isPhrase, type Part } from "./parts"
 import { Gap } from "./scan"
 import { intersect, nothing, overlap, type Sorted } from "./sorted"
 import { isThai } from "./spelling"
 import type { Token } from "./tokens"
-
-/** Words in a row that describe one product. */
-export type Phrase = {
-  tokens: Token[]
-  /** The words on either side, which can show that other goods are meant. */
-  before?: Token
-  after?: Token
-}
-
-/** A message is phrases, and the tokens between them. */
-export type Part = Phrase | Token
-
-export function isPhrase(part: Part | undefined): part is Phrase {
-  return part !== undefined && "tokens" in part
-}
 
 /** Bounds the work on a message, far above the lines that an order can hold. */
 const MOST_PHRASES = 300

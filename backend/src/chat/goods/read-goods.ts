@@ -5,6 +5,7 @@ import { confidenceIn } from "./confidence"
 import { resolveItems, type Item } from "./context"
 import { Naming } from "./match"
 import { blankListMarkers, blankOffers, readNumbers } from "./numbers"
+import { isPhrase, isUnknown, type Part } from "./parts"
 import { readPhrases } from "./phrases"
 import { readMentions } from "./sentences"
 import { tidy } from "./spelling"
@@ -19,9 +20,13 @@ export type Goods = {
 const MOST_CHOICES = 20
 const MOST_OPTIONS = 24
 
-function readItems(catalogue: Catalogue, text: string): Item[] {
+function readParts(catalogue: Catalogue, text: string): Part[] {
   const tokens = readNumbers(catalogue, text, tokenise(catalogue, text))
-  return resolveItems(catalogue, readMentions(readPhrases(catalogue, tokens)))
+  return readPhrases(catalogue, tokens)
+}
+
+function readItems(catalogue: Catalogue, parts: Part[]): Item[] {
+  return resolveItems(catalogue, readMentions(parts))
 }
 
 function wordsOf(text: string, { item }: Entry): string {
@@ -36,7 +41,9 @@ export function readGoods(catalogue: Catalogue, message: string): Goods {
   const quantities = new Map<string, number>()
   const choices: Goods["choices"] = []
 
-  for (const entry of fillCart(catalogue, readItems(catalogue, text))) {
+  const items = readItems(catalogue, readParts(catalogue, text))
+
+  for (const entry of fillCart(catalogue, items)) {
     const ids = entry.products.slice(0, MOST_OPTIONS).map(catalogue.idOf)
     const qty = Math.min(entry.qty ?? 1, limits.lineQty)
     if (entry.isSure && ids[0]) {
@@ -52,11 +59,21 @@ export function readGoods(catalogue: Catalogue, message: string): Goods {
   }
 }
 
-/** Whether a piece of a message names goods, and so is no name or address. */
+/** Whether a piece of a message is about goods, and so is no name or address. */
 export function mentionsGoods(catalogue: Catalogue, fragment: string): boolean {
-  return readItems(catalogue, tidy(fragment)).some(
-    (item) =>
-      confidenceIn(catalogue, item) !== "none" &&
-      (item.match.naming >= Naming.part || item.unknownWords === 0),
+  const parts = readParts(catalogue, tidy(fragment))
+  const items = readItems(catalogue, parts)
+  if (parts.some(isUnknown)) {
+    // People and streets have words of goods in their names, but no counts.
+    return items.some(
+      (item) =>
+        (item.quantity !== undefined || item.mood === "want") &&
+        item.match.naming >= Naming.part &&
+        confidenceIn(catalogue, item) === "sure",
+    )
+  }
+  return (
+    parts.some((part) => !isPhrase(part) && part.role === "quantity") ||
+    items.some((item) => item.quantity ?? item.match.naming > Naming.none)
   )
 }

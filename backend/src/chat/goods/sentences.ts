@@ -1,5 +1,4 @@
-import { afterthoughts } from "./lexicon"
-import { isPhrase, type Part, type Phrase } from "./phrases"
+import { firstToken, isAfterthought, isEach, isPhrase, isQuantity, isUnknown, type Part, type Phrase } from "./parts"
 import { Gap } from "./scan"
 import { isThai } from "./spelling"
 import type { Token } from "./tokens"
@@ -15,8 +14,8 @@ export type Mention = Phrase & {
   extra?: number
   /** How it stands to the mention before it. */
   link?: "and" | "or" | "more" | "replaces" | "prefers"
-  /** Whether it wants every variant that fits, and not one of them. */
-  isEvery?: boolean
+  /** The word that asks for every variant that fits, and may say how many. */
+  every?: Token
   /** Whether other goods, unknown to the shop, came up since the last mention. */
   followsUnknown: boolean
   unknownWords: number
@@ -35,20 +34,6 @@ const moods: Partial<Record<string, Mood>> = {
   aside: "aside",
 }
 const clauseOpeners = new Set([...Object.keys(moods), "and", "or", "to", "end"])
-
-function firstToken(part: Part): Token {
-  return isPhrase(part) ? part.tokens[0]! : part
-}
-
-function isQuantity(part: Part | undefined): part is Token {
-  return (
-    !isPhrase(part) && (part?.role === "quantity" || part?.role === "number")
-  )
-}
-
-function isUnknown(part: Part): boolean {
-  return !isPhrase(part) && !part.role && part.text.length > 1
-}
 
 function splitClauses(parts: Part[]): Part[][] {
   const clauses: Part[][] = []
@@ -72,7 +57,7 @@ class SentenceReader {
   private subject: Mention | undefined
   private nextQuantity: Token | undefined
   private eachQuantity: Token | undefined
-  private isEvery = false
+  private every: Token | undefined
   private isChanging = false
 
   readClause(clause: Part[]): void {
@@ -155,7 +140,7 @@ class SentenceReader {
       mood: this.mood,
       link: this.link,
       quantity: this.nextQuantity ?? this.eachQuantity,
-      isEvery: this.isEvery,
+      every: this.every,
       followsUnknown: !this.subject && this.mentions.length > 0,
       unknownWords,
       line: this.line,
@@ -163,15 +148,15 @@ class SentenceReader {
     this.mentions.push(mention)
     this.sentence.push(mention)
     this.subject = mention
-    this.link = this.nextQuantity = undefined
-    this.isEvery = false
+    this.link = this.nextQuantity = this.every = undefined
   }
 
-  private readCue({ role }: Token, before?: Part, next?: Part): void {
+  private readCue(cue: Token, before?: Part, next?: Part): void {
+    const { role } = cue
     const last = this.sentence.at(-1)
     if (role === "every") {
-      if (this.subject) this.subject.isEvery = true
-      else this.isEvery = true
+      if (this.subject) this.subject.every = cue
+      else this.every = cue
     }
     if (role === "past" && last && (isPhrase(before) || isQuantity(before))) {
       last.mood = "ask"
@@ -196,13 +181,13 @@ class SentenceReader {
     const stated = isThai(each.text) ? [after, before] : [before, after]
     const quantity = stated.find(isQuantity) ?? { ...each, value: 1 }
     const counted = this.mentions.findLastIndex((mention) => mention.quantity)
-    const waiting = this.mentions.slice(counted + 1)
+    const waiting = this.mentions.slice(counted + 1).filter(({ line, unknownWords }) => line === this.line || unknownWords === 0)
     for (const mention of waiting) {
       mention.quantity = quantity
       if (mention.mood === "ask" && this.mood === "want") mention.mood = "want"
     }
     if (waiting.length === 0) this.eachQuantity = quantity
-    if (waiting.length === 1) waiting[0]!.isEvery = true
+    if (waiting.length === 1) waiting[0]!.every ??= each
   }
 
   private readQuantity(
@@ -277,14 +262,6 @@ class SentenceReader {
       this.mood = "plain"
     }
   }
-}
-
-function isAfterthought(part: Part): boolean {
-  return !isPhrase(part) && afterthoughts.has(part.text)
-}
-
-function isEach(part: Part | undefined): boolean {
-  return !isPhrase(part) && part?.role === "each"
 }
 
 export function readMentions(parts: Part[]): Mention[] {

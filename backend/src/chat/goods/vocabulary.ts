@@ -92,16 +92,13 @@ export class Vocabulary {
 }
 
 function isSlip(typed: string, known: string): boolean {
-  const allowed = known.length >= (isThai(known) ? 9 : 8) ? 2 : 1
-  if (known.length < 5 || Math.abs(typed.length - known.length) > allowed) {
-    return false
-  }
+  // Short words that differ in one letter are mostly different words, and a
+  // Thai syllable takes more letters than an English one.
+  const length = known.length - (isThai(known) ? 1 : 0)
+  const allowed = length >= 8 ? 2 : length >= 5 ? 1 : 0
+  if (Math.abs(typed.length - known.length) > allowed) return false
   const edits = distance(typed, known)
   const isSwap =
-    edits === 2 &&
-    typed.length === known.length &&
-    [...typed].sort().join("") === [...known].sort().join("")
-  // Short Thai words that differ in one letter are mostly different words.
-  const isOtherWord = isThai(known) && known.length === 5 && typed.length === 4
-  return (edits <= allowed && !isOtherWord) || isSwap
+    edits === 2 && [...typed].sort().join("") === [...known].sort().join("")
+  return edits <= allowed || isSwap
 }

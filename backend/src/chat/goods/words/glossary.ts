@@ -158,6 +158,12 @@ export const synonyms = `
   บราวนี่ brownie
   ครัวซองต์ ครัวซอง croissant
   ชีส cheese
+  โยเกิร์ต yogurt yoghurt
+  บลูเบอร์รี่ บลูเบอรี่ blueberry
+  เชอร์รี่ เชอรี่ cherry
+  อัลมอนด์ almond
+  คาราเมล caramel
+  มะนาว เลมอน lemon
   เนย butter
   น้ำผึ้ง honey
   มะม่วง mango

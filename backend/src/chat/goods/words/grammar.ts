@@ -23,7 +23,7 @@ export const grammar = {
   to: `เป็น to`,
   /** What follows takes the place of what went before. */
   rather: `เปลี่ยนเป็น เปลี่ยนไปเป็น แก้เป็น เปลี่ยนใจ เอ้ย เอ๊ย พิมพ์ผิด ลดเหลือ เพิ่มเป็น
-    make_it make_that i_mean i_meant`,
+    ไม่สิ ไม่ใช่สิ no_wait make_it make_that i_mean i_meant`,
   /** What follows takes the place of another variant of the same goods. */
   prefer: `ขอเป็น เอาเป็น actually`,
   /** What went before does. */
@@ -33,7 +33,7 @@ export const grammar = {
   /** What follows is only talked about. */
   ask: `มี ยังมี ถาม สอบถาม ขอถาม ขอสอบถาม ขอดู ขอรูป ขอราคา ขอทราบ ขอรายละเอียด
     ดู อยากรู้ อยากทราบ ได้รับ เคย เคยสั่ง เคยซื้อ ที่สั่ง ที่ซื้อ คืน ขอคืน เคลม ขอเคลม
-    ขอคิด รีวิว ใช้ ไม่ทราบว่า i_use do_you does is_there are_there is_the is_this are_the what what's
+    ขอคิด รีวิว ชอบ ใช้ ไม่ทราบว่า i_use do_you does is_there are_there is_the is_this are_the what what's
     whats which when where how price_of price_for received got bought ordered
     return refund love loved see know ask wondering`,
   /** What went before is only talked about. */

@@ -55,11 +55,6 @@ function entryOf(catalogue: Catalogue, item: Item, isSure: boolean): Entry {
   }
 }
 
-function shareProducts(a: Entry, b: Entry): boolean {
-  const products = new Set(a.products)
-  return b.products.some((product) => products.has(product))
-}
-
 function isSettled(entry: Entry): boolean {
   return entry.isSure && entry.products.length === 1
 }
@@ -72,7 +67,7 @@ class Cart {
   constructor(private readonly catalogue: Catalogue) {}
 
   refuse(entry: Entry): void {
-    const gone = this.entries.filter((other) => shareProducts(other, entry))
+    const gone = this.sharingProducts(entry)
     this.remove(gone)
     this.dropped = [entry, ...gone]
   }
@@ -80,7 +75,7 @@ class Cart {
   add(entry: Entry): void {
     const { link, variantOf } = entry.item
     const last = this.entries.at(-1)
-    const same = this.entries.filter((other) => shareProducts(other, entry))
+    const same = this.sharingProducts(entry)
     const variant = this.entries.filter((other) => other.item === variantOf)
 
     if (link === "or" && last) {
@@ -119,6 +114,13 @@ class Cart {
     if (last && isBeside && item.match.naming === Naming.none) last.qty ??= qty
   }
 
+  private sharingProducts(entry: Entry): Entry[] {
+    const products = new Set(entry.products)
+    return this.entries.filter((other) =>
+      other.products.some((product) => products.has(product)),
+    )
+  }
+
   private remove(gone: Entry[]): void {
     this.entries = this.entries.filter((entry) => !gone.includes(entry))
   }
@@ -147,7 +149,8 @@ class Cart {
       ),
     )
     traits.delete(undefined)
-    const isAll = item.every && (item.every.value ?? products.length) === products.length
+    const isAll =
+      item.every && (item.every.value ?? products.length) === products.length
     if (!isAll || families.size > 1 || traits.size > 1) return [entry]
     return products.map((product) => ({ ...entry, products: [product] }))
   }
@@ -166,7 +169,7 @@ export function fillCart(catalogue: Catalogue, items: Item[]): Entry[] {
     const confidence = confidenceIn(catalogue, item)
     const entry = entryOf(catalogue, item, confidence === "sure")
     if (item.mood === "refuse") cart.refuse(entry)
-    else if (item.mood === "ask") continue
+    else if (item.mood === "ask" || cart.entries.length > 2 * limits.orderLines) continue
     else if (confidence === "none") cart.passOver(entry)
     else if (item.mood !== "aside" || item.quantity) cart.add(entry)
   }

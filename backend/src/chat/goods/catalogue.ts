@@ -18,6 +18,7 @@ export type Catalogue = {
   vocabulary: Vocabulary
   idOf(product: number): string
   nameOf(product: number): Int32Array
+  nameLength(product: number): number
   variantOf(product: number): Int32Array
   /** The same number for all variants of one name. */
   familyOf(product: number): number
@@ -25,6 +26,8 @@ export type Catalogue = {
   /** Whether some name or variant has the two terms side by side. */
   hasPair(first: number, second: number): boolean
   opensName(term: number): boolean
+  /** Whether some product has the term twice, as น้ำพริกน้ำปลา has น้ำ. */
+  isDoubled(term: number): boolean
 }
 
 const pairCode = (first: number, second: number): number =>
@@ -62,6 +65,7 @@ export class CatalogueBuilder {
   private readonly splits = new Map<string, string[]>()
   private readonly pairs = new Set<number>()
   private readonly openers = new Set<number>()
+  private readonly doubled = new Set<number>()
   private readonly ids: string[] = []
   private readonly names: number[] = []
   private readonly variants: number[] = []
@@ -74,7 +78,11 @@ export class CatalogueBuilder {
     const nameTerms = this.texts.termsOf(name)
     if (nameTerms[0] !== undefined) this.openers.add(nameTerms[0])
 
-    const terms = new Set([...nameTerms, ...this.texts.termsOf(variant)])
+    const terms = new Set<number>()
+    for (const term of [...nameTerms, ...this.texts.termsOf(variant)]) {
+      if (terms.has(term)) this.doubled.add(term)
+      terms.add(term)
+    }
     for (const term of terms) terms.add(this.bareNumber(term) ?? term)
     const sku = skuKey(tidy(entry.sku))
     if (sku) terms.add(this.vocabulary.add(sku))
@@ -93,6 +101,7 @@ export class CatalogueBuilder {
       vocabulary,
       ids,
       openers,
+      doubled: this.doubled,
       texts: this.texts.packed(),
       names: Int32Array.from(this.names),
       variants: Int32Array.from(this.variants),
@@ -133,6 +142,7 @@ function catalogueOf(parts: {
   vocabulary: Vocabulary
   ids: string[]
   openers: Set<number>
+  doubled: Set<number>
   texts: PackedLists
   names: Int32Array
   variants: Int32Array
@@ -145,11 +155,13 @@ function catalogueOf(parts: {
     vocabulary,
     idOf: (product) => ids[product]!,
     nameOf: (product) => texts.at(names[product]!),
+    nameLength: (product) => texts.lengthAt(names[product]!),
     variantOf: (product) => texts.at(variants[product]!),
     familyOf: (product) => names[product]!,
     productsWith: (term) => parts.postings.at(term),
     hasPair: (first, second) => includes(pairs, pairCode(first, second)),
     opensName: (term) => openers.has(term),
+    isDoubled: (term) => parts.doubled.has(term),
   }
 }
 

@@ -38,7 +38,9 @@ function isOtherGoods(
   const isSlipOfName = ({ text }: Token): boolean =>
     text.length > 2 &&
     name.some(
-      (term) => keyOf(term).endsWith(text) || distance(looseSpelling(text), looseSpelling(keyOf(term))) <= 1,
+      (term) =>
+        keyOf(term).endsWith(text) ||
+        distance(looseSpelling(text), looseSpelling(keyOf(term))) <= 1,
     )
   if (!tokens.some(({ term = -1 }) => name.includes(term))) return false
   const [first, last] = [tokens[0]!, tokens.at(-1)!]
@@ -74,7 +76,7 @@ function isOtherGoods(
 }
 
 export function confidenceIn(catalogue: Catalogue, item: Item): Confidence {
-  const { products, naming, isUnsold } = item.match
+  const { products, naming, isNear } = item.match
   const [product] = products
   if (product === undefined) return "none"
   const isOrdered = item.mood === "want" || Boolean(item.quantity ?? item.every)
@@ -85,7 +87,7 @@ export function confidenceIn(catalogue: Catalogue, item: Item): Confidence {
     const saysEnough =
       item.words.length >= catalogue.variantOf(product).length &&
       (item.words.length > 1 || item.words.some((word) => !word.trait))
-    return saysEnough && !isUnsold ? "sure" : "unsure"
+    return saysEnough && !isNear ? "sure" : "unsure"
   }
   if (item.phrases.some((phrase) => isOtherGoods(catalogue, phrase, product))) {
     const saysMore = naming >= Naming.part || item.words.length > 1
@@ -99,5 +101,5 @@ export function confidenceIn(catalogue: Catalogue, item: Item): Confidence {
   const isLoneWord = naming === Naming.word && item.words.length === 1
   if (!isOrdered && item.unknownWords > (isLoneWord ? 0 : 2)) return "none"
   if (isLoneWord && !isOrdered && item.words[0]!.text.length < 5) return "none"
-  return isUnsold ? "unsure" : "sure"
+  return isNear ? "unsure" : "sure"
 }

@@ -2,7 +2,7 @@ import type { Catalogue } from "./catalogue"
 import { traitOf } from "./lexicon"
 import { matchProducts, Naming, narrow, type Match } from "./match"
 import type { Phrase } from "./parts"
-import { productsOf } from "./phrases"
+import { productsOf, SAMPLE } from "./phrases"
 import type { Mention } from "./sentences"
 import { intersect, overlap } from "./sorted"
 import type { Token } from "./tokens"
@@ -59,7 +59,7 @@ function wordsTaken(
   if (!anchor) return undefined
   const { fitting, strays } = narrow(catalogue, [anchor, ...own])
   if (strays.some((stray) => !stray.trait)) return undefined
-  const isInVariants = fitting.subarray(0, 200).some((product) => {
+  const isInVariants = fitting.subarray(0, SAMPLE).some((product) => {
     const variant = catalogue.variantOf(product)
     return own.every(({ term = -1 }) => variant.includes(term))
   })

@@ -1,7 +1,7 @@
 import type { Catalogue } from "./catalogue"
 import { figureOfKey, isBulkWeight, multipleOf } from "./figures"
 import { roles, traitOf } from "./lexicon"
-import { productsOf } from "./phrases"
+import { productsOf, SAMPLE } from "./phrases"
 import { intersect, nothing, type Sorted } from "./sorted"
 import { isThai } from "./spelling"
 import type { Token } from "./tokens"
@@ -13,12 +13,12 @@ export type Match = {
   /** The products that the words may mean, likeliest first. */
   products: number[]
   naming: number
-  /** Whether a colour or size was asked for that the products do not come in. */
-  isUnsold: boolean
+  /**
+   * Whether they are only near what was asked for: they lack its colour or
+   * size, or are a sample of very many.
+   */
+  isNear: boolean
 }
-
-/** Words that fit more products than this name none of them. */
-const MOST_CANDIDATES = 1500
 
 /** The products that fit the words. Colours and sizes that fit none are strays. */
 export function narrow(
@@ -136,11 +136,21 @@ function contradicts(
   )
 }
 
+/** Names short enough to have been said in full come first. */
+function sampleOf(catalogue: Catalogue, fitting: Sorted, words: number): number[] {
+  if (fitting.length <= SAMPLE) return Array.from(fitting)
+  const short: number[] = []
+  const long: number[] = []
+  for (const product of fitting) {
+    const kept = catalogue.nameLength(product) <= words ? short : long
+    if (kept.length < SAMPLE) kept.push(product)
+    if (short.length === SAMPLE) break
+  }
+  return [...short, ...long].slice(0, SAMPLE)
+}
+
 export function matchProducts(catalogue: Catalogue, tokens: Token[]): Match {
   const { fitting, strays } = narrow(catalogue, tokens)
-  if (fitting.length === 0 || fitting.length > MOST_CANDIDATES) {
-    return { products: [], naming: Naming.none, isUnsold: false }
-  }
   const { vocabulary } = catalogue
   const said = new Set(tokens.map((token) => token.term))
   const verdicts = new Map<number, boolean>()
@@ -159,7 +169,7 @@ export function matchProducts(catalogue: Catalogue, tokens: Token[]): Match {
     return verdict
   }
 
-  const all = Array.from(fitting, (product) =>
+  const all = sampleOf(catalogue, fitting, tokens.length).map((product) =>
     assess(catalogue, tokens, isSaid, product),
   )
   const isUnsold = strays.some(
@@ -172,9 +182,10 @@ export function matchProducts(catalogue: Catalogue, tokens: Token[]): Match {
       ),
   )
   const best = likeliest(all)
+  const naming = best[0]?.naming ?? Naming.none
   return {
     products: best.map((candidate) => candidate.product),
-    naming: best[0]?.naming ?? Naming.none,
-    isUnsold,
+    naming,
+    isNear: isUnsold || (fitting.length > SAMPLE && naming < Naming.whole),
   }
 }

@@ -85,7 +85,11 @@ function readNumber(
     return { token: { ...number, role: undefined, trait: "figure", term } }
   }
   // "ทั้ง 2" and "2 สี อย่างละ" count variants, but "2 สีดำ" counts goods.
-  if (before?.text === "ทั้ง" || (after?.role === "label" && beyond?.role === "each")) return { token: { ...number, role: "every" } }
+  if (
+    before?.text === "ทั้ง" ||
+    (after?.role === "label" && beyond?.role === "each")
+  )
+    return { token: { ...number, role: "every" } }
   if (/^0\d/.test(number.text)) return { token: { ...number, role: undefined } }
   if (after?.role === "dozen") {
     return withNext({ ...quantity, value: value * 12 })
@@ -117,7 +121,13 @@ export function readNumbers(
     const after = next && next.gap <= Gap.space ? next : undefined
 
     if (token.role === "number") {
-      const reading = readNumber(catalogue, token, before, after, tokens[at + 2])
+      const reading = readNumber(
+        catalogue,
+        token,
+        before,
+        after,
+        tokens[at + 2],
+      )
       if (reading.usesNext) used = after
       const isNoise = reading.token.role === "number" && isInFigure(text, token)
       read.push(isNoise ? { ...token, value: undefined } : reading.token)

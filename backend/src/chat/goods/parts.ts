@@ -37,4 +37,3 @@ export function isAfterthought(part: Part): boolean {
 export function isEach(part: Part | undefined): boolean {
   return !isPhrase(part) && part?.role === "each"
 }
-

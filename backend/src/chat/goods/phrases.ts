@@ -8,6 +8,8 @@ import type { Token } from "./tokens"
 /** Bounds the work on a message, far above the lines that an order can hold. */
 const MOST_PHRASES = 300
 const LONGEST_PHRASE = 40
+/** How many products are looked at one by one, where very many fit. */
+export const SAMPLE = 120
 /** A bare number above this is more likely a price than a quantity. */
 const LARGEST_BARE_QUANTITY = 50
 
@@ -98,21 +100,23 @@ class PhraseReader {
 
   private fits(token: Token): boolean {
     return (
-      overlap(this.fitting, productsOf(this.catalogue, token)) &&
-      !this.repeats(token)
+      !this.repeats(token) &&
+      overlap(this.fitting, productsOf(this.catalogue, token))
     )
   }
 
   /** A word said again opens the next phrase, unless a name has it twice. */
-  private repeats({ term }: Token): boolean {
+  private repeats({ term = -1 }: Token): boolean {
     const times = this.open.filter((said) => said.term === term).length
-    return (
-      times > 0 &&
-      !this.fitting.subarray(0, 200).some((product) => {
-        const { nameOf, variantOf } = this.catalogue
-        const terms = [...nameOf(product), ...variantOf(product)]
-        return terms.filter((other) => other === term).length > times
-      })
+    if (times === 0) return false
+    const { isDoubled, nameOf, variantOf } = this.catalogue
+    const count = (terms: Int32Array): number =>
+      terms.reduce((sum, other) => sum + Number(other === term), 0)
+    return !(
+      isDoubled(term) &&
+      this.fitting
+        .subarray(0, SAMPLE)
+        .some((product) => count(nameOf(product)) + count(variantOf(product)) > times)
     )
   }
 

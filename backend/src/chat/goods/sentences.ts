@@ -1,4 +1,13 @@
-import { firstToken, isAfterthought, isEach, isPhrase, isQuantity, isUnknown, type Part, type Phrase } from "./parts"
+import {
+  firstToken,
+  isAfterthought,
+  isEach,
+  isPhrase,
+  isQuantity,
+  isUnknown,
+  type Part,
+  type Phrase,
+} from "./parts"
 import { Gap } from "./scan"
 import { isThai } from "./spelling"
 import type { Token } from "./tokens"
@@ -181,7 +190,11 @@ class SentenceReader {
     const stated = isThai(each.text) ? [after, before] : [before, after]
     const quantity = stated.find(isQuantity) ?? { ...each, value: 1 }
     const counted = this.mentions.findLastIndex((mention) => mention.quantity)
-    const waiting = this.mentions.slice(counted + 1).filter(({ line, unknownWords }) => line === this.line || unknownWords === 0)
+    const waiting = this.mentions
+      .slice(counted + 1)
+      .filter(
+        ({ line, unknownWords }) => line === this.line || unknownWords === 0,
+      )
     for (const mention of waiting) {
       mention.quantity = quantity
       if (mention.mood === "ask" && this.mood === "want") mention.mood = "want"

@@ -3,29 +3,48 @@ export type Sorted = Int32Array
 
 export const nothing: Sorted = new Int32Array()
 
-export function includes(sorted: ArrayLike<number>, value: number): boolean {
-  let low = 0
-  let high = sorted.length
+/** The first place at or after `from` that holds `value` or more. */
+function seek(sorted: Sorted | Float64Array, value: number, from: number): number {
+  let low = from
+  let high = from
+  // Strides double, so that a near answer is found in a few steps.
+  for (let stride = 1; high < sorted.length && sorted[high]! < value; stride *= 2) {
+    low = high + 1
+    high += stride
+  }
+  high = Math.min(high, sorted.length)
   while (low < high) {
     const middle = (low + high) >>> 1
-    if ((sorted[middle] ?? value) < value) low = middle + 1
+    if (sorted[middle]! < value) low = middle + 1
     else high = middle
   }
-  return sorted[low] === value
+  return low
 }
 
-export function intersect(a: Sorted, b: Sorted): Sorted {
-  if (a.length > b.length) return intersect(b, a)
-  const common = new Int32Array(a.length)
-  let size = 0
-  for (const value of a) if (includes(b, value)) common[size++] = value
+export function includes(sorted: Float64Array, value: number): boolean {
+  return sorted[seek(sorted, value, 0)] === value
+}
+
+/** What both hold, or its first `most` values. */
+export function intersect(a: Sorted, b: Sorted, most = Infinity): Sorted {
+  const common = new Int32Array(Math.min(a.length, b.length, most))
+  let [size, inA, inB] = [0, 0, 0]
+  while (size < common.length && inA < a.length && inB < b.length) {
+    const left = a[inA]!
+    const right = b[inB]!
+    if (left < right) inA = seek(a, right, inA + 1)
+    else if (right < left) inB = seek(b, left, inB + 1)
+    else {
+      common[size++] = left
+      inA++
+      inB++
+    }
+  }
   return common.subarray(0, size)
 }
 
 export function overlap(a: Sorted, b: Sorted): boolean {
-  return a.length > b.length
-    ? overlap(b, a)
-    : a.some((value) => includes(b, value))
+  return intersect(a, b, 1).length > 0
 }
 
 /** Many short lists of numbers, packed end to end. */
@@ -42,6 +61,10 @@ export class PackedLists {
 
   at(list: number): Int32Array {
     return this.values.subarray(this.starts[list], this.starts[list + 1])
+  }
+
+  lengthAt(list: number): number {
+    return this.starts[list + 1]! - this.starts[list]!
   }
 
   /** For each value below `size`, the lists that hold it, in order. */

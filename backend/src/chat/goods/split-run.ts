@@ -1,5 +1,12 @@
-/** How well a piece of text is known as a word: exactly, loosely or not. */
-export type Recogniser = (piece: string) => "exact" | "loose" | undefined
+export type KnownWords = {
+  /** How well a piece of text is known as a word: exactly, loosely or not. */
+  recognise(piece: string): "exact" | "loose" | undefined
+  /** Whether two words are known to stand side by side. */
+  belongTogether?(first: string, second: string): boolean
+}
+
+/** A word, and the cheapest way of splitting the text up to its end. */
+type Step = { word: string; cost: number; before?: Step }
 
 const segmenter = new Intl.Segmenter("th", { granularity: "word" })
 
@@ -17,6 +24,8 @@ const costs = {
   strayCut: 3,
   /** For leaving part of such a word unexplained. */
   remnant: 16,
+  /** Favours the split that the catalogue's own names were given. */
+  together: -9,
 }
 
 function dictionaryCuts(run: string): Set<number> {
@@ -38,42 +47,47 @@ function splitsSyllable(run: string, at: number): boolean {
  * words lead, since the dictionary lacks loanwords, brands and typos. The
  * dictionary keeps them from being found inside other words (ชา in ชาย).
  */
-export function splitRun(run: string, recognise: Recogniser): string[] {
+export function splitRun(run: string, known: KnownWords): string[] {
   const cuts = dictionaryCuts(run)
-  const best = new Float64Array(run.length + 1).fill(Infinity).fill(0, 0, 1)
-  const wordStart = new Int32Array(run.length + 1)
-  const ends = Array.from(
-    best,
+  const canEnd = Array.from(
+    { length: run.length + 1 },
     (_, at) => cuts.has(at) || !splitsSyllable(run, at),
   )
+  const endingAt = canEnd.map((_, at): Step[] => (at ? [] : [{ word: "", cost: 0 }]))
 
-  for (let from = 0; from < run.length; from++) {
-    const sofar = best[from] ?? Infinity
-    if (sofar === Infinity) continue
+  endingAt.forEach((earlier, from) => {
     let withinWord = true
-    for (let to = from + 1; to <= run.length; to++) {
-      if (!withinWord && to - from > LONGEST_WORD) break
-      if (!ends[to]) continue
-      const known =
-        to - from <= LONGEST_WORD ? recognise(run.slice(from, to)) : undefined
-      let cost = Infinity
-      if (known) cost = costs[known]
-      else if (withinWord) {
-        cost = costs.unknown + costs.unknownLetter * (to - from)
-        if (!cuts.has(from) || !cuts.has(to)) cost += costs.remnant
+    for (let to = from + 1; earlier.length > 0 && to <= run.length; to++) {
+      const isShort = to - from <= LONGEST_WORD
+      if (!withinWord && !isShort) break
+      if (!canEnd[to] || !(isShort || cuts.has(to))) continue
+      const word = run.slice(from, to)
+      const match = isShort ? known.recognise(word) : undefined
+      if (match || withinWord) {
+        const isWhole = cuts.has(from) && cuts.has(to)
+        const own =
+          (match ? costs[match] : unknownCost(word, isWhole)) +
+          (cuts.has(to) ? 0 : costs.strayCut)
+        const steps = earlier.map((before) => {
+          const isPair = match === "exact" && known.belongTogether?.(before.word, word)
+          return { word, before, cost: before.cost + own + (isPair ? costs.together : 0) }
+        })
+        endingAt[to]?.push(cheapest(steps))
       }
       if (cuts.has(to)) withinWord = false
-      else cost += costs.strayCut
-      if (sofar + cost < (best[to] ?? 0)) {
-        best[to] = sofar + cost
-        wordStart[to] = from
-      }
     }
-  }
+  })
 
   const words: string[] = []
-  for (let to = run.length; to > 0; to = wordStart[to] ?? 0) {
-    words.push(run.slice(wordStart[to], to))
-  }
+  let step = cheapest(endingAt[run.length] ?? [])
+  for (; step.before; step = step.before) words.push(step.word)
   return words.reverse()
+}
+
+function unknownCost(piece: string, isWhole: boolean): number {
+  return costs.unknown + costs.unknownLetter * piece.length + (isWhole ? 0 : costs.remnant)
+}
+
+function cheapest(steps: Step[]): Step {
+  return steps.reduce((best, step) => (step.cost < best.cost ? step : best))
 }

@@ -11,7 +11,7 @@ import {
 import { skuKey } from "./product-keys"
 import { Gap, joinExpressions, joinStretches, scan, type Word } from "./scan"
 import { isThai } from "./spelling"
-import { splitRun } from "./split-run"
+import { type KnownWords, splitRun } from "./split-run"
 import type { Vocabulary } from "./vocabulary"
 
 /** A word of a message, with all that it might mean. */
@@ -165,15 +165,23 @@ function claimForNames(catalogue: Catalogue, tokens: Token[]): void {
   }
 }
 
+function knownWords({ vocabulary, hasPair }: Catalogue): KnownWords {
+  return {
+    recognise(piece) {
+      if (isListed(piece) || vocabulary.termOf(piece) !== undefined) return "exact"
+      return vocabulary.spelledLike(piece) ? "loose" : undefined
+    },
+    belongTogether(first, second) {
+      const [left, right] = [vocabulary.termOf(first), vocabulary.termOf(second)]
+      return left !== undefined && right !== undefined && hasPair(left, right)
+    },
+  }
+}
+
 export function tokenise(catalogue: Catalogue, text: string): Token[] {
   const { vocabulary } = catalogue
-  const words = scan(text, (run) =>
-    splitRun(run, (piece) => {
-      if (isListed(piece) || vocabulary.termOf(piece) !== undefined)
-        return "exact"
-      return vocabulary.spelledLike(piece) ? "loose" : undefined
-    }),
-  )
+  const known = knownWords(catalogue)
+  const words = scan(text, (run) => splitRun(run, known))
   const tokens = mendTypos(
     vocabulary,
     joinExpressions(joinSkus(vocabulary, text, words), isListed),

@@ -169,7 +169,8 @@ export function fillCart(catalogue: Catalogue, items: Item[]): Entry[] {
     const confidence = confidenceIn(catalogue, item)
     const entry = entryOf(catalogue, item, confidence === "sure")
     if (item.mood === "refuse") cart.refuse(entry)
-    else if (item.mood === "ask" || cart.entries.length > 2 * limits.orderLines) continue
+    else if (item.mood === "ask" || cart.entries.length > 2 * limits.orderLines)
+      continue
     else if (confidence === "none") cart.passOver(entry)
     else if (item.mood !== "aside" || item.quantity) cart.add(entry)
   }

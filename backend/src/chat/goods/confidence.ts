@@ -31,6 +31,7 @@ function isOtherGoods(
   catalogue: Catalogue,
   { tokens, before, after }: Phrase,
   product: number,
+  isCounted: boolean,
 ): boolean {
   if (tokens.some((token) => token.isSku)) return false
   const keyOf = (term: number): string => catalogue.vocabulary.keyOf(term)
@@ -71,7 +72,7 @@ function isOtherGoods(
     isStrange(after) &&
     runTogether(last, after) &&
     !isSlipOfName(after) &&
-    !catalogue.opensName(after.term ?? -1)
+    !(isCounted && catalogue.opensName(after.term ?? -1))
   return isQualified || isContinued
 }
 
@@ -85,11 +86,15 @@ export function confidenceIn(catalogue: Catalogue, item: Item): Confidence {
     if (!isOrdered || item.unknownWords > 0 || item.followsUnknown)
       return "none"
     const saysEnough =
-      item.words.length >= catalogue.variantOf(product).length &&
+      item.match.saysVariant &&
       (item.words.length > 1 || item.words.some((word) => !word.trait))
     return saysEnough && !isNear ? "sure" : "unsure"
   }
-  if (item.phrases.some((phrase) => isOtherGoods(catalogue, phrase, product))) {
+  if (
+    item.phrases.some((phrase) =>
+      isOtherGoods(catalogue, phrase, product, item.quantity !== undefined),
+    )
+  ) {
     const saysMore = naming >= Naming.part || item.words.length > 1
     return saysMore && isOrdered ? "unsure" : "none"
   }

@@ -18,6 +18,8 @@ export type Match = {
    * size, or are a sample of very many.
    */
   isNear: boolean
+  /** Whether the likeliest has a variant, and all of it was said. */
+  saysVariant: boolean
 }
 
 /** The products that fit the words. Colours and sizes that fit none are strays. */
@@ -53,10 +55,15 @@ function assess(
   isSaid: (term: number) => boolean,
   product: number,
 ): Candidate {
-  const name = Array.from(catalogue.nameOf(product))
-  const variant = Array.from(catalogue.variantOf(product))
-  const unsaidName = name.filter((term) => !isSaid(term))
-  const unsaidVariant = variant.filter((term) => !isSaid(term))
+  const name = catalogue.nameOf(product)
+  const variant = catalogue.variantOf(product)
+  const unsaid = (terms: Int32Array): number[] => {
+    const left: number[] = []
+    for (const term of terms) if (!isSaid(term)) left.push(term)
+    return left
+  }
+  const unsaidName = unsaid(name)
+  const unsaidVariant = unsaid(variant)
   // In Thai a colour word that opens a name is a thing: ส้ม, ครีม, น้ำตาล.
   const naming = tokens.filter(
     ({ term = -1, trait, labelled, text }) =>
@@ -137,7 +144,11 @@ function contradicts(
 }
 
 /** Names short enough to have been said in full come first. */
-function sampleOf(catalogue: Catalogue, fitting: Sorted, words: number): number[] {
+function sampleOf(
+  catalogue: Catalogue,
+  fitting: Sorted,
+  words: number,
+): number[] {
   if (fitting.length <= SAMPLE) return Array.from(fitting)
   const short: number[] = []
   const long: number[] = []
@@ -186,6 +197,8 @@ export function matchProducts(catalogue: Catalogue, tokens: Token[]): Match {
   return {
     products: best.map((candidate) => candidate.product),
     naming,
+    saysVariant:
+      !!best[0]?.saidVariantCount && best[0].unsaidVariant.length === 0,
     isNear: isUnsold || (fitting.length > SAMPLE && naming < Naming.whole),
   }
 }

@@ -48,7 +48,7 @@ function isInFigure(text: string, { start, end }: Token): boolean {
 type Reading = { token: Token; usesNext?: boolean }
 
 function readNumber(
-  { vocabulary }: Catalogue,
+  { vocabulary, hasPair }: Catalogue,
   number: Token,
   before: Token | undefined,
   after: Token | undefined,
@@ -64,12 +64,21 @@ function readNumber(
   const quantity = { role: "quantity", term: undefined } as const
   const noise = { token: { ...number, role: "everyday" } } as const
 
-  const count = after?.role && countOf(value, after.text)
-  if (after?.role === "afterFigure") return { ...noise, usesNext: true }
+  // In "42 คู่นึง" the classifier goes with the word after it.
+  const isCountedAfter = beyond?.gap === Gap.none && /^(นึง|เดียว)$/.test(beyond.text)
+  const count = after?.role && !isCountedAfter && countOf(value, after.text)
+  if (after?.role === "afterFigure") {
+    // Children's sizes are ages: "3-6 เดือน".
+    const isVariant = hasPair(number.term ?? -1, after.term ?? -1)
+    return withNext({ role: isVariant ? undefined : "everyday" })
+  }
   if (before?.role === "beforeFigure" && !count) return noise
   if (after?.text === "฿") return noise
 
-  const doubtful = after && doubtfulMeasureOf(value, after.text)
+  // "S 1 M 2" is a run of sizes, even where cable is sold by the metre.
+  const isAmongSizes = before?.trait === "size" || before?.role === "times"
+  const doubtful =
+    after && !isAmongSizes ? doubtfulMeasureOf(value, after.text) : undefined
   const measure =
     termOf(doubtful) === undefined
       ? after && measureOf(value, after.text)

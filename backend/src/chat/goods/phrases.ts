@@ -6,7 +6,7 @@ import { isThai } from "./spelling"
 import type { Token } from "./tokens"
 
 /** Bounds the work on a message, far above the lines that an order can hold. */
-const MOST_PHRASES = 300
+const MOST_PHRASES = 250
 const LONGEST_PHRASE = 40
 /** How many products are looked at one by one, where very many fit. */
 export const SAMPLE = 120
@@ -116,7 +116,10 @@ class PhraseReader {
       isDoubled(term) &&
       this.fitting
         .subarray(0, SAMPLE)
-        .some((product) => count(nameOf(product)) + count(variantOf(product)) > times)
+        .some(
+          (product) =>
+            count(nameOf(product)) + count(variantOf(product)) > times,
+        )
     )
   }
 

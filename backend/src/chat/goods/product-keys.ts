@@ -22,7 +22,9 @@ export function skuKey(sku: string): string | undefined {
 }
 
 export function splitName(run: string): string[] {
-  return splitRun(run, { recognise: (piece) => (isTradeWord(piece) ? "exact" : undefined) })
+  return splitRun(run, {
+    recognise: (piece) => (isTradeWord(piece) ? "exact" : undefined),
+  })
 }
 
 /** The keys of a product's name or variant, in the order written. */

@@ -170,6 +170,7 @@ class SentenceReader {
     if (role === "past" && last && (isPhrase(before) || isQuantity(before))) {
       last.mood = "ask"
     }
+    if (role === "out" && last && isPhrase(before)) last.mood = "refuse"
     if (role === "better" && last) last.link = "prefers"
     if (role === "instead" && last) {
       const namesWhatGoes = isPhrase(next) && firstToken(next).gap === Gap.none

@@ -4,11 +4,19 @@ export type Sorted = Int32Array
 export const nothing: Sorted = new Int32Array()
 
 /** The first place at or after `from` that holds `value` or more. */
-function seek(sorted: Sorted | Float64Array, value: number, from: number): number {
+function seek(
+  sorted: Sorted | Float64Array,
+  value: number,
+  from: number,
+): number {
   let low = from
   let high = from
   // Strides double, so that a near answer is found in a few steps.
-  for (let stride = 1; high < sorted.length && sorted[high]! < value; stride *= 2) {
+  for (
+    let stride = 1;
+    high < sorted.length && sorted[high]! < value;
+    stride *= 2
+  ) {
     low = high + 1
     high += stride
   }

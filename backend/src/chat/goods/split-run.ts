@@ -24,6 +24,8 @@ const costs = {
   strayCut: 3,
   /** For leaving part of such a word unexplained. */
   remnant: 16,
+  /** A long known word is believed, even against the dictionary. */
+  long: -12,
   /** Favours the split that the catalogue's own names were given. */
   together: -9,
 }
@@ -53,7 +55,9 @@ export function splitRun(run: string, known: KnownWords): string[] {
     { length: run.length + 1 },
     (_, at) => cuts.has(at) || !splitsSyllable(run, at),
   )
-  const endingAt = canEnd.map((_, at): Step[] => (at ? [] : [{ word: "", cost: 0 }]))
+  const endingAt = canEnd.map((_, at): Step[] =>
+    at ? [] : [{ word: "", cost: 0 }],
+  )
 
   endingAt.forEach((earlier, from) => {
     let withinWord = true
@@ -67,10 +71,16 @@ export function splitRun(run: string, known: KnownWords): string[] {
         const isWhole = cuts.has(from) && cuts.has(to)
         const own =
           (match ? costs[match] : unknownCost(word, isWhole)) +
-          (cuts.has(to) ? 0 : costs.strayCut)
+          (cuts.has(to) ? 0 : costs.strayCut) +
+          (match === "exact" && !isWhole && word.length >= 5 ? costs.long : 0)
         const steps = earlier.map((before) => {
-          const isPair = match === "exact" && known.belongTogether?.(before.word, word)
-          return { word, before, cost: before.cost + own + (isPair ? costs.together : 0) }
+          const isPair =
+            match && known.belongTogether?.(before.word, word)
+          return {
+            word,
+            before,
+            cost: before.cost + own + (isPair ? costs.together : 0),
+          }
         })
         endingAt[to]?.push(cheapest(steps))
       }
@@ -85,7 +95,11 @@ export function splitRun(run: string, known: KnownWords): string[] {
 }
 
 function unknownCost(piece: string, isWhole: boolean): number {
-  return costs.unknown + costs.unknownLetter * piece.length + (isWhole ? 0 : costs.remnant)
+  return (
+    costs.unknown +
+    costs.unknownLetter * piece.length +
+    (isWhole ? 0 : costs.remnant)
+  )
 }
 
 function cheapest(steps: Step[]): Step {

@@ -160,19 +160,30 @@ function claimForNames(catalogue: Catalogue, tokens: Token[]): void {
   }
   for (const { left, right } of neighbours.reverse()) {
     const { term: second } = right
-    if (second === undefined || right.role) continue
+    const isCode = right.gap === Gap.none && /^[a-z]\d/.test(left.text + right.text)
+    if (second === undefined || (right.role && !isCode)) continue
     claim(left, (first) => catalogue.hasPair(first, second))
   }
 }
 
 function knownWords({ vocabulary, hasPair }: Catalogue): KnownWords {
+  const terms = new Map<string, number>()
+  const termOf = (word: string): number => {
+    const term = terms.get(word) ?? vocabulary.termOf(word) ?? vocabulary.termOf(vocabulary.spelledLike(word) ?? "") ?? -1
+    terms.set(word, term)
+    return term
+  }
   return {
     recognise(piece) {
-      if (isListed(piece) || vocabulary.termOf(piece) !== undefined) return "exact"
+      if (isListed(piece) || vocabulary.termOf(piece) !== undefined)
+        return "exact"
       return vocabulary.spelledLike(piece) ? "loose" : undefined
     },
     belongTogether(first, second) {
-      const [left, right] = [vocabulary.termOf(first), vocabulary.termOf(second)]
+      const [left, right] = [
+        vocabulary.termOf(first),
+        vocabulary.termOf(second),
+      ]
       return left !== undefined && right !== undefined && hasPair(left, right)
     },
   }

@@ -174,5 +174,12 @@ export const synonyms = `
   แมว cat
   สติกเกอร์ สติ๊กเกอร์ sticker
   สมุด notebook
+  เทป tape
+  เวย์ whey
+  โปรตีน protein
+  โยคะ yoga
+  เสื่อ mat
+  ร่ม umbrella
+  หมอน pillow
   ปากกา pen
   พวงกุญแจ keychain keyring`

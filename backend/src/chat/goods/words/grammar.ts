@@ -18,6 +18,8 @@ export const grammar = {
   /** What follows is not wanted. */
   not: `ไม่ ไม่ใช่ ไม่ใส่ ตัด ลบ ยกเว้น no not don't dont without except
     no_more instead_of rather_than`,
+  /** The goods just before it are not wanted: "เอาหมวกออก". */
+  out: `ออก out off`,
   /** Opens a change: what follows gives way to what comes after "to". */
   change: `เปลี่ยน เปลี่ยนจาก แก้ แก้จาก change switch swap replace`,
   to: `เป็น to`,
@@ -38,7 +40,7 @@ export const grammar = {
     return refund love loved see know ask wondering`,
   /** What went before is only talked about. */
   question: `? ไหม มั้ย มั๊ย มัย ไหมคะ หรอ เหรอ หรือเปล่า รึเปล่า ป่าว หรือไม่ หรือยัง ยังไง
-    อย่างไร อะไร ไหน เมื่อไหร่ เมื่อไร สวย สวยมาก ดีมาก ชอบมาก ถูกใจ ถึงแล้ว ได้แล้ว
+    อย่างไร อะไร ไหน เมื่อไหร่ เมื่อไร สวย สวยมาก น่ารักมาก ดีมาก ชอบมาก ถูกใจ ถึงแล้ว ได้แล้ว
     ยังไม่ได้ ยังไม่ถึง หมด ชำรุด อร่อยมาก ใช้ดี รอบที่แล้ว คราวที่แล้ว ครั้งที่แล้ว
     last_time available in_stock arrived restock`,
   /** The goods just before it were ordered on another day. */

@@ -6,6 +6,7 @@ import {
   DELIVERY_LABELS,
   NAME_LABELS,
   NOT_TITLES,
+  RELATIONS,
   SURNAME_LABELS,
   TITLES,
 } from "./words"
@@ -33,7 +34,7 @@ const BOUNDARY = new RegExp(
     `(?<delivery>${anyOf(DELIVERY_LABELS)}(?!อยู่|บ้าน|ทำงาน)|^to\\b|\\bto:|(?<![ก-๛])ถึง(?=[ :]))`,
     `(?<aside>${anyOf(ASIDE_LABELS)})`,
     `(?<address>${anyOf(ADDRESS_LABELS)})`,
-    `(?<name>(?<![เ-ไ])${anyOf(NAME_LABELS)}(?!ร้าน|หมู่บ้าน|บริษัท|อาคาร))`,
+    `(?<name>(?<![เ-ไ])${anyOf(NAME_LABELS)}(?:${anyOf(RELATIONS)}(?=[ :]))?(?!ร้าน|หมู่บ้าน|บริษัท|อาคาร))`,
     `(?<title>${TITLE})`,
     `(?<quantity>${QUANTITY})`,
     // The number of an entry in a list.
@@ -92,4 +93,9 @@ export function splitClauses(message: string): Clause[] {
   }
   close(message.length, false)
   return clauses
+}
+
+/** Whether it is plainly about something other than the delivery. */
+export function isAside({ isGoods, label }: Clause): boolean {
+  return isGoods || label === "aside"
 }

@@ -13,7 +13,8 @@ const MOST_PARTS = { thai: 2, latin: 4 }
 const WORD = /\p{L}[\p{L}\p{M}'’-]*(?:(?<=\b[A-Z])\.)?/gu
 const BUILDING = new RegExp(STREET_CLOSER, "i")
 const SURNAME_LABEL = new RegExp(`^${anyOf(SURNAME_LABELS)}`, "i")
-const DELIVERY_VERB = /^(?:ส่ง|ถึง)(?=[ก-ฮเ-ไ].{3})/
+/** "Send to" or "I am", typed against the name. */
+const LEAD_IN = /^(?:ส่ง|ถึง|ผม|ดิฉัน)(?=[ก-ฮเ-ไ].{3})/
 const LINKS = new Set(NAME_LINKS)
 
 type Word = Span & { text: string; script: keyof typeof MOST_PARTS }
@@ -66,7 +67,7 @@ function toRun(words: Word[]): NameRun[] {
     .map(({ text }) => text)
     .filter(Boolean)
     .join(" ")
-    .replace(DELIVERY_VERB, "")
+    .replace(LEAD_IN, "")
     .replace(/^[a-z -]+$/, capitalise)
   const isFull = partsIn(run) > 1
   return name.length > 1

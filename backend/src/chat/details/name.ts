@@ -1,4 +1,4 @@
-import type { Clause } from "./clauses"
+import { type Clause, isAside } from "./clauses"
 import { type Context, leadsToPlaces } from "./context"
 import { type NameRun, nameRuns } from "./name-words"
 import { PARTICLE, STREET_SIGN, STREET_START } from "./patterns"
@@ -51,28 +51,36 @@ function bareNames(context: Context, clause: Clause): Candidate[] {
   if (tail && !STREET_SIGN.test(tail) && !leadsToPlaces(context, clause)) {
     return []
   }
-  return nameRuns(head, false)
-    .filter(
-      ({ name, isFull }) => isFull || tail || name.length <= LONGEST_FIRST_NAME,
-    )
-    .filter(({ name }) => !context.mentionsGoods(name))
-    .map((run) => {
-      const isBesideDetails =
-        tail !== "" ||
-        DETAILS_NEXT.test(after(context.text, clause.start + run.end)) ||
-        DETAILS_JUST_BEFORE.test(before(context.text, clause.start + run.start))
-      const isAmidWords = /\p{L}/u.test(
-        head.slice(0, run.start) + head.slice(run.end),
+  return (
+    nameRuns(head, false)
+      .filter(
+        ({ name, isFull }) =>
+          isFull || tail || name.length <= LONGEST_FIRST_NAME,
       )
-      const score =
-        (run.isFull ? POINTS.full : 0) +
-        (isBesideDetails ? POINTS.besideDetails : 0) +
-        (isAmidWords ? POINTS.amidOtherWords : 0) +
-        (clause.label === "delivery" ? POINTS.afterDeliveryLabel : 0) +
-        (clause.label === "address" ? POINTS.afterAddressLabel : 0)
-      return candidate(clause, run, score)
-    })
-    .filter(({ score }) => score > 0)
+      // A full name before a street stands, though the shop sells แก้ว or Rose.
+      .filter(
+        ({ name, isFull }) => (isFull && tail) || !context.mentionsGoods(name),
+      )
+      .map((run) => {
+        const isBesideDetails =
+          tail !== "" ||
+          DETAILS_NEXT.test(after(context.text, clause.start + run.end)) ||
+          DETAILS_JUST_BEFORE.test(
+            before(context.text, clause.start + run.start),
+          )
+        const isAmidWords = /\p{L}/u.test(
+          head.slice(0, run.start) + head.slice(run.end),
+        )
+        const score =
+          (run.isFull ? POINTS.full : 0) +
+          (isBesideDetails ? POINTS.besideDetails : 0) +
+          (isAmidWords ? POINTS.amidOtherWords : 0) +
+          (clause.label === "delivery" ? POINTS.afterDeliveryLabel : 0) +
+          (clause.label === "address" ? POINTS.afterAddressLabel : 0)
+        return candidate(clause, run, score)
+      })
+      .filter(({ score }) => score > 0)
+  )
 }
 
 /** In an address written from the province down, the name may end the street. */
@@ -112,11 +120,10 @@ export function findName(
 ): Name | undefined {
   const hasDetails = hasContact || context.places !== undefined
   const candidates = context.clauses.flatMap((clause) => {
-    if (clause.isGoods || clause.label === "aside") return []
     if (clause.label === "name" || clause.label === "title") {
       return labelledNames(clause, hasDetails)
     }
-    if (context.needsLabels || !hasDetails) return []
+    if (isAside(clause) || context.needsLabels || !hasDetails) return []
     return [
       ...bareNames(context, clause),
       ...namesAfterStreet(context, clause),

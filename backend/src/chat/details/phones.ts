@@ -1,7 +1,12 @@
 import { type Country, normalisePhone } from "@chat-orders/common/rules/phone"
 import { isValidPhoneNumber } from "libphonenumber-js/min"
 import { after, anyOf, before, type Span, spansOf } from "./text"
-import { ACCOUNT_LABELS, PHONE_LABELS, RECIPIENT_LABELS } from "./words"
+import {
+  ACCOUNT_LABELS,
+  PHONE_LABELS,
+  RECIPIENT_LABELS,
+  RELATIONS,
+} from "./words"
 
 /** Its span includes its label. */
 export type Phone = Span & { e164: string; isRecipients: boolean }
@@ -11,14 +16,27 @@ const MOST_ATTEMPTS = 40
 const FEWEST_DIGITS = 7
 const MOST_DIGITS = 15
 
-// A number starts a group of digits, or follows a postcode without a space.
-const START =
-  /\(?\+ ?\d|\(?(?<![\d+])\d|(?<=(?<!\d)[1-9]\d{4})0(?=\d{8,9}(?!\d))|(?<![a-z])o(?=[689]\d)/gi
+const START = new RegExp(
+  [
+    "\\(?\\+ ?\\d",
+    "\\(?(?<![\\d+])\\d",
+    // Straight after a postcode, with no space.
+    "(?<=(?<!\\d)[1-9]\\d{4})0(?=\\d{8,9}(?!\\d))",
+    // The letter O, typed for a zero.
+    "(?<![a-z])o(?=[689]\\d)",
+  ].join("|"),
+  "gi",
+)
 const RUN = /^[(+o ]{0,3}\d+(?:(?:\)? ?[-.]? ?\(?)\d+)*/i
 const THAI_START = /^\(?(?:\+|[0o]|66|[689]\d{8}(?!\d))/i
 const DATE = /^\d\d?([-.])\d\d?\1(?:20|25)\d\d(?!\d)/
+const LABEL_WORD = anyOf([
+  ...PHONE_LABELS,
+  ...RELATIONS.map((each) => `เบอร์${each}`),
+])
+// เมโทร, as in the name of a building, ends like the label โทร.
 const LABEL = new RegExp(
-  `(?:(?<!เม)${anyOf(PHONE_LABELS)}[ .:=-]{0,4}){1,4}$|(?<![a-z])t[.:] ?$`,
+  `(?:(?<!เม)${LABEL_WORD}[ .:=-]{0,4}){1,4}$|(?<![a-z])t[.:] ?$`,
   "i",
 )
 const ACCOUNT = new RegExp(
@@ -49,6 +67,15 @@ function leadingPhone(
   )
 }
 
+function namesRecipient(label: string, message: string): boolean {
+  return (
+    RECIPIENT.test(label) ||
+    RELATIONS.some(
+      (each) => label.includes(each) && message.includes(`ให้${each}`),
+    )
+  )
+}
+
 export function findPhones(text: string, country: Country): Phone[] {
   const phones: Phone[] = []
   let attempts = 0
@@ -69,7 +96,7 @@ export function findPhones(text: string, country: Country): Phone[] {
       start: Math.max(read, index - label.length),
       end: index + phone.length + tail.length,
       e164: phone.e164,
-      isRecipients: RECIPIENT.test(label + tail),
+      isRecipients: namesRecipient(label + tail, text),
     })
   }
   return phones

@@ -1,4 +1,4 @@
-import type { Clause } from "./clauses"
+import { type Clause, isAside } from "./clauses"
 import { type Context, leadsToPlaces } from "./context"
 import { LANDMARK, STREET_OPENER, STREET_SIGN, STREET_START } from "./patterns"
 import { isSmallTalk } from "./small-talk"
@@ -8,7 +8,10 @@ import type { Span } from "./text"
 export type Street = { line1?: string; spans: Span[] }
 
 const OPENS_WITH_LANDMARK = new RegExp(`^\\(?${LANDMARK}`, "i")
-const HOUSE_AND_ROAD = new RegExp(`^(?:บ้านเลขที่ ?)?\\d.*${STREET_OPENER}`, "i")
+const HOUSE_AND_ROAD = new RegExp(
+  `^(?:บ้านเลขที่ ?)?\\d.*(?:${STREET_OPENER}| (?:road|rd|street)\\b)`,
+  "i",
+)
 const QUESTION = /(?:ไหม|มั้ย|มั๊ย|เท่าไหร่|หรอ|เหรอ)(?<!สายไหม)$/
 const HOUSE_NUMBER = /^\d|\d\/\d/
 /** "The", "New" and "Tower A" are part of a name where they have capitals. */
@@ -16,10 +19,6 @@ const CAPITALISED = /\b[A-Z][A-Za-z]*/g
 
 function isTalk(text: string, { mentionsGoods }: Context): boolean {
   return /\p{L}/u.test(text) && (isSmallTalk(text) || mentionsGoods(text))
-}
-
-function isAside({ isGoods, label }: Clause): boolean {
-  return isGoods || label === "aside"
 }
 
 /** Drops the talk before the street: "โอนแล้ว 99/1 ม.2" is "99/1 ม.2". */

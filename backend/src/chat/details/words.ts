@@ -6,6 +6,9 @@ export const PARTICLES = words(`
 /** These soften a particle that follows them: ด้วยนะคะ. */
 export const SOFTENERS = words("นะ น่ะ ด้วย หน่อย เลย")
 
+/** Whom a parcel is sent for: ส่งให้แม่, then ชื่อแม่ and เบอร์แม่. */
+export const RELATIONS = words("แม่ พ่อ แฟน เพื่อน ลูก น้อง พี่ ยาย ป้า")
+
 export const NAME_LABELS = words(`
   ชื่อ ชื่อ_นามสกุล ชื่อ_สกุล ชื่อจริง ชื่อผู้รับ ชื่อคนรับ ชื่อลูกค้า ผู้รับ คนรับ
   ผู้รับสินค้า ผู้รับของ ผู้รับพัสดุ ชื่อผู้รับสินค้า my_name_is name_is full_name name recipient receiver recipient_name attn`)

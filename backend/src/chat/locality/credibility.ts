@@ -22,6 +22,11 @@ export function adjoins(text: string, a: Span, b: Span): boolean {
   )
 }
 
+/** "อยู่เชียงใหม่" says where the customer is, and is no written address. */
+export function isWhereabouts(text: string, { start }: Span): boolean {
+  return SAYS_WHERE.test(before(text, start))
+}
+
 function followsStreet(text: string, { start }: Span): boolean {
   const left = before(text, start)
   return STREET_SIGN.test(left) && /\d/.test(left)
@@ -48,7 +53,7 @@ function standsAlone(text: string, mention: Mention): boolean {
   if (isWeak(mention) || area.level === "subdistrict") return false
   return (
     (!joinedLeft && followsStreet(text, mention)) ||
-    (area.level === "province" && SAYS_WHERE.test(before(text, mention.start)))
+    (area.level === "province" && isWhereabouts(text, mention))
   )
 }
 

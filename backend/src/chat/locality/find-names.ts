@@ -1,14 +1,9 @@
 import { BANGKOK } from "@chat-orders/common/rules/address"
-import { distance } from "fastest-levenshtein"
+
 import { PARTICLE } from "../details/patterns"
 import { anyOf, cover, type Span, spansOf, textOf } from "../details/text"
 import { type Area, type Gazetteer, provinceOf } from "../gazetteer/gazetteer"
-import {
-  isThai,
-  skeletonOf,
-  spellingKey,
-  thaiLetterKey,
-} from "../gazetteer/spelling"
+import { spellingKey, thaiLetterKey } from "../gazetteer/spelling"
 import {
   ANY_PREFIX,
   isAnyCapital,
@@ -17,6 +12,7 @@ import {
   type Phrase,
   phraseAt,
 } from "./mentions"
+import { nearMentions } from "./misspellings"
 import type { Postcode } from "./postcodes"
 import { LEVEL_SUFFIXES } from "./words"
 
@@ -29,8 +25,6 @@ const MOST_PROVINCES = 6
 const REACH = 70
 /** A name that differs only in tone marks or like-sounding letters. */
 const RESPELLING = 0.2
-/** A romanised name with the right consonants and other vowels. */
-const SOUNDS_ALIKE = 1.8
 
 const MARKER = new RegExp(
   `${ANY_PREFIX}|${anyOf(Object.values(LEVEL_SUFFIXES).flat())}`,
@@ -55,6 +49,7 @@ function thaiNames(text: string, gazetteer: Gazetteer): Spelled[] {
       if (/[ .-]/.test(letter)) {
         if (/[ .-]/.test(next)) break
       } else if (gazetteer.byKey.has(key) && !/[ฯ-ู็-์]/.test(next)) {
+        // "คลอง 1" is a name; "คลอง 12" and "คลอง 1/4" do not hold it.
         if (!/\d[\d/]/.test(letter + next)) found.push({ start, end, key })
       }
     }
@@ -90,54 +85,6 @@ function exactMentions(phrase: Phrase, areas: Area[]): Mention[] {
       area,
       slips: isRespelled(area) ? RESPELLING : 0,
     }))
-}
-
-function allowedSlips(key: string, { marked }: Phrase): number {
-  const lengths = marked ? [3, 6, 11] : [5, 8, 13]
-  return lengths.filter((length) => key.length >= length).length
-}
-
-/** Names get cut short: อ.กันทรฯ, จ.ฉะเชิง, คลองเตย for คลองเตยเหนือ. */
-function mayBeCutShort(key: string, phrase: Phrase, area: Area): boolean {
-  if (key.length < 4 || isAnyCapital(phrase)) return false
-  if (phrase.marked === area.level || phrase.written.endsWith("ฯ")) return true
-  return (
-    area.level === "subdistrict" &&
-    key.length >= 7 &&
-    !area.parent?.keys.includes(key)
-  )
-}
-
-function slipsBetween(key: string, known: string, allowed: number): number {
-  if (Math.abs(known.length - key.length) > allowed + 1) return Infinity
-  const slips = distance(key, known)
-  const soundsAlike =
-    slips > 1 &&
-    slips <= allowed + 2 &&
-    key[0] === known[0] &&
-    !isThai(key) &&
-    skeletonOf(key).length >= 3 &&
-    skeletonOf(key) === skeletonOf(known)
-  if (soundsAlike) return Math.min(slips, SOUNDS_ALIKE)
-  return slips <= allowed ? slips : Infinity
-}
-
-function nearMentions(key: string, phrase: Phrase, pool: Area[]): Mention[] {
-  const allowed = allowedSlips(key, phrase)
-  const found: Mention[] = []
-  for (const area of allowed ? pool : []) {
-    let slips = Infinity
-    for (const known of area.keys) {
-      const isCut = known.startsWith(key) && mayBeCutShort(key, phrase, area)
-      slips = Math.min(
-        slips,
-        slipsBetween(key, known, allowed),
-        isCut ? 1 : slips,
-      )
-    }
-    if (slips > 0 && slips < Infinity) found.push({ ...phrase, area, slips })
-  }
-  return found
 }
 
 /** Whether it is sure enough to say in which province to look for the rest. */
@@ -237,6 +184,11 @@ export function findMentions(
   const pool = areasNear(clues, gazetteer)
   return [
     ...exact,
-    ...guesses.flatMap((phrase) => nearMentions(phrase.key, phrase, pool)),
+    ...guesses.flatMap((phrase) =>
+      nearMentions(
+        { ...phrase, isRealName: gazetteer.byKey.has(phrase.key) },
+        pool,
+      ),
+    ),
   ]
 }

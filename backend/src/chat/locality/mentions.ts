@@ -50,6 +50,7 @@ const NAMES_SOMETHING = new RegExp(
   ].join("|"),
   "i",
 )
+const IS_DENIED = new RegExp(`ไม่ใช่ ?${ANY_PREFIX}? ?$`)
 const IS_NAMED = new RegExp(`^(?:-[a-z ]+)?[ \\d]+${anyOf(NAMED_WORDS)}`, "i")
 /** Some subdistricts are named after a road, and follow the road itself. */
 const HAS_ROAD = /ถนน|ถ\.|\b(?:road|rd|thanon)\b/i
@@ -88,7 +89,7 @@ export function phraseAt(text: string, name: Span): Phrase | undefined {
     NAMES_SOMETHING.test(left) ||
     IS_NAMED.test(right) ||
     (/^(?:ถนน|thanon)/i.test(written) && !HAS_ROAD.test(left))
-  if (!marked && isOther) return undefined
+  if ((!marked && isOther) || IS_DENIED.test(left)) return undefined
   const thai = isThai(written)
   return {
     start: name.start - (prefix?.text.length ?? 0),

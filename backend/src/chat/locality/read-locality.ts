@@ -8,10 +8,11 @@ import {
   provinceOf,
   subdistrictsOf,
 } from "../gazetteer/gazetteer"
+import { adjoins, isWhereabouts } from "./credibility"
 import { findMentions } from "./find-names"
 import { isRightlyMarked, type Mention } from "./mentions"
 import { findPostcodes, type Postcode } from "./postcodes"
-import { adjoins } from "./credibility"
+
 import { rankReadings, type Reading } from "./readings"
 import { COUNTRY_NAMES } from "./words"
 
@@ -20,6 +21,7 @@ export type Locality = { place: Place; spans: Span[] }
 
 /** Readings this close to the best are as likely, and must agree with it. */
 const TIE = 0.15
+const MOST_EXTRAS = 30
 
 const COUNTRY = new RegExp(
   `(?<![ก-๛])${anyOf(COUNTRY_NAMES)}(?![ก-๛\\d])`,
@@ -54,7 +56,7 @@ function withAdjoining(text: string, spans: Span[], extras: Span[]): Span[] {
   const inOrder = extras
     .filter(({ start }) => start >= first)
     .sort((a, b) => a.start - b.start || b.end - a.end)
-  for (const extra of inOrder.slice(0, 30)) {
+  for (const extra of inOrder.slice(0, MOST_EXTRAS)) {
     if (grown.some((span) => overlaps(span, extra))) continue
     if (grown.some((span) => adjoins(text, span, extra))) grown.push(extra)
   }
@@ -127,5 +129,7 @@ export function readLocality(text: string, gazetteer: Gazetteer): Locality {
     ) ??
     only(candidates.flatMap((each) => each.postcodes))
   if (postcode) place.postcode = postcode
-  return { place, spans }
+  const isInPassing =
+    spans.length === 1 && spans.every((span) => isWhereabouts(text, span))
+  return { place, spans: isInPassing ? [] : spans }
 }

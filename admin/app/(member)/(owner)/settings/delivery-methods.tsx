@@ -1,0 +1,1 @@
+export { DeliveryMethodsScreen as default } from "@/components/settings/delivery-methods-screen"

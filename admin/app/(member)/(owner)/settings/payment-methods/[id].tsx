@@ -1,0 +1,1 @@
+export { EditPaymentMethodScreen as default } from "@/components/settings/payment-method-form"

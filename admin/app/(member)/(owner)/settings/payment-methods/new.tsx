@@ -1,0 +1,1 @@
+export { PaymentMethodForm as default } from "@/components/settings/payment-method-form"

@@ -1,0 +1,1 @@
+export { ShopProfileScreen as default } from "@/components/settings/shop-profile-screen"

@@ -1,0 +1,1 @@
+export { StorefrontKeysScreen as default } from "@/components/settings/storefront-keys-screen"

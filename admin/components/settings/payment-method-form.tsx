@@ -1,0 +1,172 @@
+import {
+  paymentKinds,
+  type PaymentMethod,
+  paymentMethodInputSchema,
+} from "@chat-orders/common/schemas/method"
+import { Redirect, useLocalSearchParams } from "expo-router"
+import { type ReactNode, useState } from "react"
+import { type Control, useController } from "react-hook-form"
+import { z } from "zod"
+import { finishing, FormScreen, useExit } from "@/components/forms/form-frames"
+import { ChoiceGroup, ChoiceRow } from "@/components/ui/choices"
+import { Field } from "@/components/ui/field"
+import { Notice } from "@/components/ui/notice"
+import { Screen } from "@/components/ui/screen"
+import { SectionCard } from "@/components/ui/section"
+import { Unloaded } from "@/components/ui/states"
+import { useSchemaForm } from "@/lib/form"
+import { t } from "@/lib/i18n"
+import { goBack } from "@/lib/navigation"
+import { useProfile, useShop } from "@/providers/member"
+import {
+  useDeletePaymentMethod,
+  usePaymentMethods,
+  useSavePaymentMethod,
+} from "@/queries/methods"
+import { DeleteMethodButton, MethodRemoval } from "./method-parts"
+
+type Typed = z.input<typeof paymentMethodInputSchema>
+
+/** Bank details typed before choosing Online are hidden, so they must not count. */
+const formSchema = z
+  .transform((typed: Typed): Typed =>
+    typed.kind === "online" ? { kind: typed.kind, label: typed.label } : typed,
+  )
+  .pipe(paymentMethodInputSchema)
+
+type TransferFieldsProps = {
+  control: Control<Typed, unknown, z.output<typeof formSchema>>
+}
+
+function TransferFields({ control }: TransferFieldsProps): ReactNode {
+  const { currency } = useShop()
+  return (
+    <>
+      <SectionCard title={t("settings.bankAccount")}>
+        <Field control={control} name="bank_name" label={t("settings.bank")} />
+        <Field
+          control={control}
+          name="account_name"
+          label={t("settings.accountName")}
+        />
+        <Field
+          control={control}
+          name="account_number"
+          // Account numbers abroad have letters.
+          kind={currency === "THB" ? "digits" : "code"}
+          label={t("settings.accountNumber")}
+        />
+      </SectionCard>
+      {currency === "THB" && (
+        <SectionCard title={t("settings.promptPay")}>
+          <Field
+            optional
+            control={control}
+            name="promptpay_id"
+            kind="phone"
+            label={t("settings.promptPayId")}
+            hint={t("settings.promptPayHint")}
+          />
+        </SectionCard>
+      )}
+    </>
+  )
+}
+
+export function PaymentMethodForm({
+  method,
+}: {
+  method?: PaymentMethod
+}): ReactNode {
+  const { server } = useProfile()
+  const [deleting, setDeleting] = useState(false)
+  const { leaving, leave } = useExit()
+  const form = useSchemaForm(formSchema, {
+    defaultValues: {
+      kind: method?.kind ?? "bank_transfer",
+      label: method?.label ?? "",
+      bank_name: method?.bank_name ?? "",
+      account_name: method?.account_name ?? "",
+      account_number: method?.account_number ?? "",
+      promptpay_id: method?.promptpay_id ?? "",
+    },
+  })
+  const kind = useController({ control: form.control, name: "kind" }).field
+  const save = useSavePaymentMethod({
+    form,
+    inline: true,
+    onDone: finishing(() => leave(goBack)),
+  })
+  const remove = useDeletePaymentMethod({
+    inline: true,
+    onDone: finishing(() => leave(goBack), t("settings.methodDeleted")),
+  })
+
+  return (
+    <FormScreen
+      title={t(method ? "settings.editPayment" : "settings.addPayment")}
+      dirty={form.formState.isDirty && !leaving}
+      write={save}
+      onSubmit={form.handleSubmit((fields) =>
+        save.run({ id: method?.id, ...fields }),
+      )}
+    >
+      {!method && (
+        <ChoiceGroup label={t("settings.kind")}>
+          {paymentKinds.map((choice) => (
+            <ChoiceRow
+              key={choice}
+              label={t(`settings.${choice}`)}
+              chosen={choice === kind.value}
+              onPress={() => kind.onChange(choice)}
+            />
+          ))}
+        </ChoiceGroup>
+      )}
+      {kind.value === "online" && !server.takes_online_payment && (
+        <Notice message={t("settings.noProvider")} />
+      )}
+      <SectionCard>
+        <Field
+          control={form.control}
+          name="label"
+          label={t("settings.label")}
+          hint={t("settings.labelHint")}
+        />
+      </SectionCard>
+      {kind.value === "bank_transfer" && (
+        <TransferFields control={form.control} />
+      )}
+      {method && (
+        <DeleteMethodButton method={method} onPress={() => setDeleting(true)} />
+      )}
+      {method && deleting && !leaving && (
+        <MethodRemoval
+          id={method.id}
+          name={method.label}
+          write={remove}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </FormScreen>
+  )
+}
+
+export function EditPaymentMethodScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const methods = usePaymentMethods()
+  const listed = methods.data?.find((method) => method.id === id)
+  // Once open, the form outlives its method, so that deleting can finish.
+  const [opened, setOpened] = useState(listed)
+  if (listed && !opened) setOpened(listed)
+
+  if (opened) return <PaymentMethodForm method={listed ?? opened} />
+  if (methods.data && !methods.isFetching && !listed) {
+    return <Redirect href="/settings/payment-methods" />
+  }
+  return (
+    <Screen title={t("settings.editPayment")}>
+      <Unloaded query={methods} />
+    </Screen>
+  )
+}

@@ -1,0 +1,158 @@
+import { currencies, type Currency } from "@chat-orders/common/rules/money"
+import { shopInputSchema } from "@chat-orders/common/schemas/shop"
+import { languages, type Wording } from "@chat-orders/common/words/language"
+import { type ReactNode, useState } from "react"
+import { useController } from "react-hook-form"
+import { View } from "react-native"
+import { editedFields } from "@/components/forms/edited-fields"
+import { finishing, FormScreen, useExit } from "@/components/forms/form-frames"
+import { PictureField } from "@/components/forms/picture-field"
+import { Button } from "@/components/ui/button"
+import { Chip, ChoiceGroup } from "@/components/ui/choices"
+import { Field } from "@/components/ui/field"
+import { SectionCard } from "@/components/ui/section"
+import { Sheet } from "@/components/ui/sheet"
+import { Text } from "@/components/ui/text"
+import { useSchemaForm } from "@/lib/form"
+import { t } from "@/lib/i18n"
+import { goBack } from "@/lib/navigation"
+import { useShop } from "@/providers/member"
+import { useEditShop } from "@/queries/shop"
+
+const OWN_NAMES: Wording = { en: "English", th: "ไทย" }
+
+type CurrencyFieldProps = {
+  value: Currency
+  onChange: (currency: Currency) => void
+}
+
+function CurrencyField({ value, onChange }: CurrencyFieldProps): ReactNode {
+  const [choosing, setChoosing] = useState(false)
+  return (
+    <View className="gap-1">
+      <Text variant="caption" weight="medium" tone="body">
+        {t("settings.currency")}
+      </Text>
+      <Button
+        look="outlined"
+        icon="swap-horizontal"
+        label={value}
+        spokenLabel={`${t("settings.currency")}, ${value}`}
+        onPress={() => setChoosing(true)}
+        className="self-start"
+      />
+      <Text variant="caption">{t("settings.currencyHint")}</Text>
+      {choosing && (
+        <Sheet
+          title={t("settings.currency")}
+          onClose={() => setChoosing(false)}
+        >
+          <ChoiceGroup
+            label={t("settings.currency")}
+            className="flex-row flex-wrap gap-x-2"
+          >
+            {currencies.map((currency) => (
+              <Chip
+                key={currency}
+                label={currency}
+                chosen={currency === value}
+                onPress={() => {
+                  onChange(currency)
+                  setChoosing(false)
+                }}
+              />
+            ))}
+          </ChoiceGroup>
+        </Sheet>
+      )}
+    </View>
+  )
+}
+
+export function ShopProfileScreen(): ReactNode {
+  const shop = useShop()
+  const { leaving, leave } = useExit()
+  const form = useSchemaForm(shopInputSchema, {
+    defaultValues: { ...shop, contact_phone: shop.contact_phone ?? "" },
+  })
+  const { control } = form
+  const { isDirty, dirtyFields } = form.formState
+  const logo = useController({ control, name: "logo_url" }).field
+  const language = useController({ control, name: "language" }).field
+  const currency = useController({ control, name: "currency" }).field
+  // A fixed currency is reported by the button, since its field may be out of view.
+  const save = useEditShop({
+    inline: true,
+    onDone: finishing(() => leave(goBack)),
+  })
+
+  return (
+    <FormScreen
+      title={t("settings.profile")}
+      dirty={isDirty && !leaving}
+      write={save}
+      onSubmit={form.handleSubmit((fields) =>
+        save.run(editedFields(fields, dirtyFields)),
+      )}
+    >
+      <SectionCard title={t("settings.shownToCustomers")}>
+        <PictureField
+          label={t("settings.logo")}
+          url={logo.value}
+          onChange={logo.onChange}
+        />
+        <Field control={control} name="name" label={t("settings.shopName")} />
+        <Field
+          control={control}
+          name="contact_email"
+          kind="email"
+          label={t("settings.contactEmail")}
+          hint={t("settings.contactEmailHint")}
+        />
+        <Field
+          optional
+          control={control}
+          name="contact_phone"
+          kind="phone"
+          label={t("settings.contactPhone")}
+        />
+        <View>
+          <Text variant="caption" weight="medium" tone="body">
+            {t("settings.language")}
+          </Text>
+          <ChoiceGroup
+            label={t("settings.language")}
+            className="flex-row gap-2"
+          >
+            {languages.map((code) => (
+              <Chip
+                key={code}
+                label={OWN_NAMES[code]}
+                chosen={code === language.value}
+                onPress={() => language.onChange(code)}
+              />
+            ))}
+          </ChoiceGroup>
+        </View>
+      </SectionCard>
+      <SectionCard title={t("settings.region")}>
+        <Field
+          control={control}
+          name="country"
+          kind="code"
+          autoCapitalize="characters"
+          label={t("settings.country")}
+          hint={t("settings.countryHint")}
+        />
+        <Field
+          control={control}
+          name="time_zone"
+          kind="code"
+          label={t("settings.timeZone")}
+          hint={t("settings.timeZoneHint")}
+        />
+        <CurrencyField value={currency.value} onChange={currency.onChange} />
+      </SectionCard>
+    </FormScreen>
+  )
+}

@@ -1,0 +1,146 @@
+import { limits } from "@chat-orders/common/rules/limits"
+import {
+  type Member,
+  memberPasswordSchema,
+  newMemberSchema,
+} from "@chat-orders/common/schemas/account"
+import { type ReactNode, useState } from "react"
+import { finishing, FormSheet } from "@/components/forms/form-frames"
+import { RemovalSheet } from "@/components/forms/removal-sheet"
+import { Button } from "@/components/ui/button"
+import { Field } from "@/components/ui/field"
+import { SettingsRow } from "@/components/ui/section"
+import { Text } from "@/components/ui/text"
+import { useSchemaForm } from "@/lib/form"
+import { t } from "@/lib/i18n"
+import {
+  useAddStaff,
+  useStaff,
+  useRemoveStaff,
+  useSetStaffPassword,
+} from "@/queries/members"
+import { ListScreen } from "./list-screen"
+
+const passwordProps = {
+  kind: "password",
+  autoComplete: "new-password",
+  hint: t("settings.passwordHint", { min: limits.passwordMinLength }),
+} as const
+
+function NewStaffSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const form = useSchemaForm(newMemberSchema, {
+    defaultValues: { name: "", email: "", password: "" },
+  })
+  const add = useAddStaff({ form, inline: true, onDone: finishing(onClose) })
+  return (
+    <FormSheet
+      title={t("settings.addStaff")}
+      dirty={form.formState.isDirty}
+      write={add}
+      onSubmit={form.handleSubmit((member) => add.run(member))}
+      onClose={onClose}
+    >
+      <Text tone="body">{t("settings.tellStaff")}</Text>
+      <Field control={form.control} name="name" label={t("settings.name")} />
+      <Field
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t("settings.email")}
+      />
+      <Field
+        {...passwordProps}
+        control={form.control}
+        name="password"
+        label={t("settings.password")}
+      />
+    </FormSheet>
+  )
+}
+
+type StaffSheetProps = { member: Member; onClose: () => void }
+
+function StaffSheet({ member, onClose }: StaffSheetProps): ReactNode {
+  const [removing, setRemoving] = useState(false)
+  const form = useSchemaForm(memberPasswordSchema, {
+    defaultValues: { password: "" },
+  })
+  const save = useSetStaffPassword(member.id, {
+    form,
+    inline: true,
+    onDone: finishing(onClose, t("settings.passwordChanged")),
+  })
+  const remove = useRemoveStaff({
+    inline: true,
+    onDone: finishing(onClose, t("settings.staffRemoved")),
+  })
+
+  if (removing) {
+    return (
+      <RemovalSheet
+        title={t("settings.removeQuestion", { name: member.name })}
+        message={t("settings.removeWarning")}
+        confirmLabel={t("settings.remove")}
+        write={remove}
+        id={member.id}
+        onClose={() => setRemoving(false)}
+      />
+    )
+  }
+  return (
+    <FormSheet
+      title={member.name}
+      dirty={form.formState.isDirty}
+      write={save}
+      submitLabel={t("settings.setPassword")}
+      onSubmit={form.handleSubmit(({ password }) => save.run(password))}
+      onClose={onClose}
+    >
+      <Text tone="body">
+        {t("settings.staffPasswordEffect", { email: member.email })}
+      </Text>
+      <Field
+        {...passwordProps}
+        control={form.control}
+        name="password"
+        label={t("settings.newPassword")}
+      />
+      <Button
+        look="danger"
+        label={t("settings.removeStaff")}
+        onPress={() => setRemoving(true)}
+      />
+    </FormSheet>
+  )
+}
+
+export function StaffScreen(): ReactNode {
+  const [open, setOpen] = useState<Member | "new">()
+  const handleClose = (): void => setOpen(undefined)
+  return (
+    <ListScreen
+      title={t("settings.staff")}
+      icon="people-outline"
+      purpose={t("settings.staffPurpose")}
+      emptyTitle={t("settings.noStaff")}
+      addLabel={t("settings.addStaff")}
+      onAdd={() => setOpen("new")}
+      query={useStaff()}
+      renderRow={(member) => (
+        <SettingsRow
+          key={member.id}
+          icon="person-outline"
+          title={member.name}
+          caption={member.email}
+          onPress={() => setOpen(member)}
+        />
+      )}
+    >
+      {open === "new" ? (
+        <NewStaffSheet onClose={handleClose} />
+      ) : (
+        open && <StaffSheet member={open} onClose={handleClose} />
+      )}
+    </ListScreen>
+  )
+}

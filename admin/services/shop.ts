@@ -1,0 +1,9 @@
+import type { Picture, Shop, ShopPatch } from "@chat-orders/common/schemas/shop"
+import { multipart, type PickedFile } from "@/lib/files"
+import { api } from "./client"
+
+export const shopApi = {
+  edit: (patch: ShopPatch): Promise<Shop> => api.patch("/shop", patch),
+  storePicture: async (file: PickedFile): Promise<Picture> =>
+    api.upload("/images", await multipart({ file })),
+}

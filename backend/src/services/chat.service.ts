@@ -2,9 +2,9 @@ import type { ChatReading, Place } from "@chat-orders/common/schemas/chat"
 import type { Customer } from "@chat-orders/common/schemas/customer"
 import type { Page } from "@chat-orders/common/schemas/envelope"
 import type { Shop } from "@chat-orders/common/schemas/shop"
-import { type Goods, mentionsGoods, readGoods } from "../chat/goods/read-goods"
+import type { Goods } from "../chat/goods/read-goods"
 import { completePlace } from "../chat/places"
-import { readDetails } from "../chat/read-details"
+import { readChat } from "../chat/read-chat"
 import { findSavedAddress } from "../chat/saved-address"
 import { catalogueIndex } from "./catalogue-index.service"
 import { listCustomers } from "./customer.service"
@@ -58,16 +58,17 @@ export async function readMessage(
   text: string,
 ): Promise<ChatReading> {
   const catalogue = await catalogueIndex(shop.id, catalogue_version)
-  const { contact, address, rest } = await readDetails(text, {
-    country: shop.country,
-    mentionsGoods: (fragment) => mentionsGoods(catalogue, fragment),
-  })
-  const [customer, goods] = await Promise.all([
+  const { contact, address, goods } = await readChat(
+    text,
+    shop.country,
+    catalogue,
+  )
+  const [customer, inStock] = await Promise.all([
     findReturning(shop, contact),
-    withinStock(shop.id, readGoods(catalogue, rest)),
+    withinStock(shop.id, goods),
   ])
   const address_id = customer && findSavedAddress(customer.addresses, address)
-  return { contact, address, customer, address_id, ...goods }
+  return { contact, address, customer, address_id, ...inStock }
 }
 
 /** The gazetteer covers Thailand alone. */

@@ -159,7 +159,8 @@ function catalogueOf(parts: {
     variantOf: (product) => texts.at(variants[product]!),
     familyOf: (product) => names[product]!,
     productsWith: (term) => parts.postings.at(term),
-    hasPair: (first, second) => first >= 0 && second >= 0 && includes(pairs, pairCode(first, second)),
+    hasPair: (first, second) =>
+      first >= 0 && second >= 0 && includes(pairs, pairCode(first, second)),
     opensName: (term) => openers.has(term),
     isDoubled: (term) => parts.doubled.has(term),
   }

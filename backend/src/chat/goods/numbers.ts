@@ -65,7 +65,8 @@ function readNumber(
   const noise = { token: { ...number, role: "everyday" } } as const
 
   // In "42 คู่นึง" the classifier goes with the word after it.
-  const isCountedAfter = beyond?.gap === Gap.none && /^(นึง|เดียว)$/.test(beyond.text)
+  const isCountedAfter =
+    beyond?.gap === Gap.none && /^(นึง|เดียว)$/.test(beyond.text)
   const count = after?.role && !isCountedAfter && countOf(value, after.text)
   if (after?.role === "afterFigure") {
     // Children's sizes are ages: "3-6 เดือน".

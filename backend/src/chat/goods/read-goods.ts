@@ -74,6 +74,11 @@ export function mentionsGoods(catalogue: Catalogue, fragment: string): boolean {
   }
   return (
     parts.some((part) => !isPhrase(part) && part.role === "quantity") ||
-    items.some((item) => item.quantity ?? item.match.naming > Naming.none)
+    items.some(
+      (item) =>
+        item.quantity ??
+        (item.match.naming > Naming.none &&
+          item.tokens.some((token) => token.text.length > 4 || token.isSku)),
+    )
   )
 }

@@ -74,8 +74,7 @@ export function splitRun(run: string, known: KnownWords): string[] {
           (cuts.has(to) ? 0 : costs.strayCut) +
           (match === "exact" && !isWhole && word.length >= 5 ? costs.long : 0)
         const steps = earlier.map((before) => {
-          const isPair =
-            match && known.belongTogether?.(before.word, word)
+          const isPair = match && known.belongTogether?.(before.word, word)
           return {
             word,
             before,

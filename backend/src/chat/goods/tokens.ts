@@ -160,7 +160,8 @@ function claimForNames(catalogue: Catalogue, tokens: Token[]): void {
   }
   for (const { left, right } of neighbours.reverse()) {
     const { term: second } = right
-    const isCode = right.gap === Gap.none && /^[a-z]\d/.test(left.text + right.text)
+    const isCode =
+      right.gap === Gap.none && /^[a-z]\d/.test(left.text + right.text)
     if (second === undefined || (right.role && !isCode)) continue
     claim(left, (first) => catalogue.hasPair(first, second))
   }
@@ -169,7 +170,11 @@ function claimForNames(catalogue: Catalogue, tokens: Token[]): void {
 function knownWords({ vocabulary, hasPair }: Catalogue): KnownWords {
   const terms = new Map<string, number>()
   const termOf = (word: string): number => {
-    const term = terms.get(word) ?? vocabulary.termOf(word) ?? vocabulary.termOf(vocabulary.spelledLike(word) ?? "") ?? -1
+    const term =
+      terms.get(word) ??
+      vocabulary.termOf(word) ??
+      vocabulary.termOf(vocabulary.spelledLike(word) ?? "") ??
+      -1
     terms.set(word, term)
     return term
   }
@@ -179,13 +184,7 @@ function knownWords({ vocabulary, hasPair }: Catalogue): KnownWords {
         return "exact"
       return vocabulary.spelledLike(piece) ? "loose" : undefined
     },
-    belongTogether(first, second) {
-      const [left, right] = [
-        vocabulary.termOf(first),
-        vocabulary.termOf(second),
-      ]
-      return left !== undefined && right !== undefined && hasPair(left, right)
-    },
+    belongTogether: (first, second) => hasPair(termOf(first), termOf(second)),
   }
 }
 

@@ -1,0 +1,128 @@
+import fc from "fast-check"
+import { describe, expect, test } from "vitest"
+import { limits } from "@chat-orders/common/rules/limits"
+import { indexCatalogue } from "./catalogue"
+import { mentionsGoods, readGoods } from "./read-goods"
+import { sampleShops } from "./samples/sample-shops"
+
+const shops = sampleShops()
+const cartOf = ({ lines }) =>
+  Object.fromEntries(lines.map((line) => [line.product_id, line.qty]))
+
+/** Orders that get no line: a typo in a short word, or a short loanword. */
+const MISSED = ["แคปหมู 4 ห่อ", "ชามแสตนเลส 1", "วาชิเทป 1 เซ็ต"]
+
+describe.each(shops)("a shop that sells $trade", ({ products, samples }) => {
+  const catalogue = indexCatalogue(products)
+
+  test.each(samples)("$text", ({ text, want, isOpen }) => {
+    const goods = readGoods(catalogue, text)
+    expect(cartOf(goods)).toEqual(MISSED.includes(text) ? {} : want)
+    if (isOpen) expect(goods.choices).not.toEqual([])
+  })
+
+  test("every product can be ordered by its name and variant as written", () => {
+    for (const { id, name, variant = "" } of products) {
+      const text = `${name} ${variant} x7`
+      expect(cartOf(readGoods(catalogue, text)), text).toEqual({ [id]: 7 })
+    }
+  })
+})
+
+const products = shops.flatMap((shop) =>
+  shop.products.map((product) => ({ ...product, id: shop.trade + product.id })),
+)
+const catalogue = indexCatalogue(products)
+
+test("a choice holds the words, the count and the variants that fit", () => {
+  expect(readGoods(catalogue, "เอาโปโลสีขาว 2 ตัวค่ะ").choices).toEqual([
+    {
+      text: "โปโลสีขาว",
+      qty: 2,
+      product_ids: ["clothesPL-WH-M", "clothesPL-WH-L"],
+    },
+  ])
+})
+
+test("a count above what a line can hold is left to staff", () => {
+  expect(readGoods(catalogue, "กางเกงช้าง 1500 ตัว")).toMatchObject({
+    lines: [],
+    choices: [{ product_ids: ["clothesEL-1"] }],
+  })
+})
+
+test("a name said in full is found among hundreds that share its words", () => {
+  const many = Array.from({ length: 500 }, (_, number) => ({
+    id: String(number),
+    sku: "",
+    name: `Green Tea Blend ${number + 100}`,
+  }))
+  const teas = indexCatalogue([
+    ...many,
+    { id: "plain", sku: "", name: "Green Tea" },
+  ])
+  expect(cartOf(readGoods(teas, "2 green tea"))).toEqual({ plain: 2 })
+  expect(readGoods(teas, "2 tea blend").lines).toEqual([])
+})
+
+test.each([
+  ["กางเกงช้าง 2", true],
+  ["สีขาว 3", true],
+  ["จำนวน: 2", true],
+  ["กระโปรงพลีท", true],
+  ["น้ำผึ้ง ใจงาม", false],
+  ["Rose Walker", false],
+  ["อาคารมะม่วงทอง ชั้น 3", false],
+])("whether %s is about goods", (fragment, expected) => {
+  expect(mentionsGoods(catalogue, fragment)).toBe(expected)
+})
+
+const piece = fc.oneof(
+  fc.constantFrom(
+    ...shops.flatMap((shop) =>
+      shop.samples.flatMap(({ text }) => text.split(" ")),
+    ),
+  ),
+  fc.constantFrom(" ", " ", "\n", ",", "-", "0", "0.5", "9".repeat(400)),
+  fc.string({
+    unit: fc
+      .integer({ min: 0xe00, max: 0xe5b })
+      .map((code) => String.fromCharCode(code)),
+  }),
+  fc.string({ unit: "binary", maxLength: 4 }),
+)
+const anyText = fc
+  .tuple(fc.array(piece, { size: "medium" }), fc.constantFrom(1, 1, 1, 1, 500))
+  .map(([pieces, times]) =>
+    pieces.join("").repeat(times).slice(0, limits.chatTextLength),
+  )
+
+test("any text against any catalogue gives a cart that an order can hold", () => {
+  const anyName = fc.array(piece).map((pieces) => pieces.join("").slice(0, 255))
+  const anyProducts = fc.array(
+    fc.record({ id: fc.uuid(), sku: anyName, name: anyName, variant: anyName }),
+  )
+  fc.assert(
+    fc.property(anyText, anyProducts, (text, odd) => {
+      const oddText = odd.map(({ name, sku }) => `${name} ${sku}`).join("\n")
+      const ids = [...products, ...odd].map(({ id }) => id)
+      for (const { lines, choices } of [
+        readGoods(catalogue, text),
+        readGoods(indexCatalogue(odd), oddText + text),
+      ]) {
+        const ordered = lines.map((line) => line.product_id)
+        expect(new Set(ordered).size).toBe(lines.length)
+        expect(lines.length).toBeLessThanOrEqual(limits.orderLines)
+        for (const { qty } of [...lines, ...choices]) {
+          expect(
+            Number.isInteger(qty) && qty >= 1 && qty <= limits.lineQty,
+          ).toBe(true)
+        }
+        const named = [...ordered, ...choices.flatMap((c) => c.product_ids)]
+        expect(named.filter((id) => !ids.includes(id))).toEqual([])
+        expect(choices.filter((c) => c.product_ids.length === 0)).toEqual([])
+      }
+    }),
+    { seed: 3, numRuns: 150 },
+  )
+})

@@ -10,6 +10,7 @@ import { findStamps } from "./details/stamps"
 import { findStreet } from "./details/street"
 import { cover, spansOf, tidyMessage } from "./details/text"
 import { loadGazetteer } from "./gazetteer/gazetteer"
+import { DENIED_PLACE } from "./locality/mentions"
 import { type Locality, readLocality } from "./locality/read-locality"
 
 export type DetailsOptions = {
@@ -37,6 +38,7 @@ export async function readDetails(
   const message = tidyMessage(text)
   const ignored = [
     ...spansOf(message, LINK),
+    ...spansOf(message, DENIED_PLACE),
     ...findStamps(message),
     ...findSenderLines(message, mentionsGoods),
   ]

@@ -39,6 +39,8 @@ function levelGroups(markers: Record<Level, string[]>): string {
 }
 
 export const ANY_PREFIX = anyOf(Object.values(LEVEL_PREFIXES).flat())
+/** "Not ต.ป่าแดด", in a message that corrects an address. */
+export const DENIED_PLACE = new RegExp(`ไม่ใช่ ?${ANY_PREFIX} ?[ก-๛]+`, "g")
 const PREFIX = new RegExp(`${levelGroups(LEVEL_PREFIXES)}[ .:]{0,4}$`, "i")
 const LETTER_PREFIX = /(?<![ก-๛])([ตอจ])[ ,:]{0,2}$/
 const SUFFIX = new RegExp(`^ ${levelGroups(LEVEL_SUFFIXES)}(?! ?:)`, "i")
@@ -50,7 +52,6 @@ const NAMES_SOMETHING = new RegExp(
   ].join("|"),
   "i",
 )
-const IS_DENIED = new RegExp(`ไม่ใช่ ?${ANY_PREFIX}? ?$`)
 const IS_NAMED = new RegExp(`^(?:-[a-z ]+)?[ \\d]+${anyOf(NAMED_WORDS)}`, "i")
 /** Some subdistricts are named after a road, and follow the road itself. */
 const HAS_ROAD = /ถนน|ถ\.|\b(?:road|rd|thanon)\b/i
@@ -89,7 +90,7 @@ export function phraseAt(text: string, name: Span): Phrase | undefined {
     NAMES_SOMETHING.test(left) ||
     IS_NAMED.test(right) ||
     (/^(?:ถนน|thanon)/i.test(written) && !HAS_ROAD.test(left))
-  if ((!marked && isOther) || IS_DENIED.test(left)) return undefined
+  if (!marked && isOther) return undefined
   const thai = isThai(written)
   return {
     start: name.start - (prefix?.text.length ?? 0),

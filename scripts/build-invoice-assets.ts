@@ -1,7 +1,7 @@
 import { copyFile } from "node:fs/promises"
 import { join } from "node:path"
 import { build } from "esbuild"
-import { builtPages } from "../backend/src/pages/built"
+import { paths } from "../backend/src/lib/paths"
 import { fontFaces } from "../backend/src/pages/fonts"
 
 /** Puts the invoice page's script and the pages' fonts in backend/dist. */
@@ -9,7 +9,7 @@ export async function buildInvoiceAssets(): Promise<void> {
   await build({
     absWorkingDir: join(import.meta.dirname, ".."),
     entryPoints: { invoice: "backend/src/pages/invoice/browser/main.ts" },
-    outdir: builtPages,
+    outdir: paths.pages,
     bundle: true,
     minify: true,
     // Chat apps use the phone's own browser engine, which may be years old.
@@ -17,6 +17,6 @@ export async function buildInvoiceAssets(): Promise<void> {
   })
   for (const { source, file } of fontFaces) {
     const font = import.meta.resolve(`@fontsource/${source}/files/${file}`)
-    await copyFile(new URL(font), join(builtPages, file))
+    await copyFile(new URL(font), join(paths.pages, file))
   }
 }

@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { builtPages } from "../pages/built"
+import { paths } from "../lib/paths"
 import { fontFaces } from "../pages/fonts"
 import { action } from "./action"
 
@@ -9,7 +9,7 @@ export const font = action(
   { params: fontParams, sends: "font/woff2" },
   ({ params, res }) =>
     res.sendFile(params.file, {
-      root: builtPages,
+      root: paths.pages,
       headers: { "Cache-Control": "public, max-age=2592000" },
     }),
 )

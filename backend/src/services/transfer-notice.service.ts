@@ -1,13 +1,17 @@
-import type { Order } from "@chat-orders/common/schemas/order"
-import { transferFormSchema } from "@chat-orders/common/schemas/transfer-notice"
-import type { Language } from "@chat-orders/common/words/language"
-import type { Shop } from "@chat-orders/common/schemas/shop"
-import { fail } from "@chat-orders/common/schemas/fields"
 import { z } from "zod"
+import { canMove } from "@chat-orders/common/rules/order-status"
+import { fail } from "@chat-orders/common/schemas/fields"
+import type { Order } from "@chat-orders/common/schemas/order"
+import type { Shop } from "@chat-orders/common/schemas/shop"
+import {
+  SLIP_LONGEST_SIDE,
+  transferFormSchema,
+} from "@chat-orders/common/schemas/transfer-notice"
+import type { Language } from "@chat-orders/common/words/language"
 import { db, type Tx } from "../lib/database/connection"
 import { cleanImage, type StoredImage } from "../lib/images"
 import { parseInput } from "../lib/parse"
-import { found } from "../lib/refusal"
+import { found, Refusal } from "../lib/refusal"
 import { sha256 } from "../lib/secrets"
 import { readSlipReference } from "../lib/slip-reference"
 import { fromWallClock } from "../lib/wall-clock"
@@ -20,8 +24,6 @@ import {
 } from "./order-status.service"
 import type { Caller } from "./session.service"
 
-/** Keeps a phone's screenshot readable, and its small QR too. */
-const SLIP_LONGEST_SIDE = 2000
 const DAY_MS = 24 * 3600_000
 
 /** The transfer form as it was posted. */
@@ -137,9 +139,15 @@ export async function reportTransfer(
 ): Promise<void> {
   const notice = await readNotice(shop, posted)
   await withLockedOrder({ invoice_token }, async (tx, order) => {
+    if (canMove(order.status, "transfer_reported")) {
+      return fileNotice(tx, order, notice, "customer")
+    }
     const inReview = order.status === "payment_review"
     if (inReview && (await isWaitingAlready(tx, order.id, notice))) return
-    await fileNotice(tx, order, notice, "customer")
+    throw new Refusal(409, "move_not_allowed", {
+      en: "This transfer was not recorded, because the order is no longer awaiting payment. Send your slip to the shop in the chat",
+      th: "ยังไม่ได้บันทึกการโอนนี้ เพราะออเดอร์ไม่ได้รอชำระเงินแล้ว โปรดส่งสลิปให้ร้านทางแชท",
+    })
   })
 }
 

@@ -8,6 +8,9 @@ import {
   typedAmountField,
 } from "./fields"
 
+/** Slips are scaled down to this, at which their small QR still reads. */
+export const SLIP_LONGEST_SIDE = 2000
+
 /** The form fields beside the multipart `slip`, for customers and staff. */
 export const transferFormSchema = schemaPer((currency: Currency) =>
   z.object({

@@ -50,7 +50,7 @@ function entryOf(catalogue: Catalogue, item: Item, isSure: boolean): Entry {
   return {
     item,
     products: item.match.products,
-    isSure: isSure && Number.isInteger(qty ?? 1),
+    isSure: isSure && Number.isInteger(qty ?? 1) && !item.quantity?.isGuess,
     qty: qty && Math.ceil(qty),
   }
 }
@@ -81,6 +81,9 @@ class Cart {
     if (link === "or" && last) {
       last.products = [...new Set([...last.products, ...entry.products])]
       last.qty ??= entry.qty
+    } else if (link === "recounts") {
+      this.remove(same)
+      this.entries.push(entry)
     } else if (link === "replaces" || link === "prefers") {
       const related = same.length > 0 ? same : variant
       const isOutright = link === "replaces" && related.length === 0

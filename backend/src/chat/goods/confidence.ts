@@ -80,7 +80,10 @@ export function confidenceIn(catalogue: Catalogue, item: Item): Confidence {
   const { products, naming, isNear } = item.match
   const [product] = products
   if (product === undefined) return "none"
-  const isOrdered = item.mood === "want" || Boolean(item.quantity ?? item.every)
+  const isOrdered =
+    item.mood === "want" ||
+    item.quantity !== undefined ||
+    (item.every !== undefined && products.length > 1)
 
   if (naming === Naming.none) {
     if (!isOrdered || item.unknownWords > 0 || item.followsUnknown)
@@ -106,5 +109,5 @@ export function confidenceIn(catalogue: Catalogue, item: Item): Confidence {
   const isLoneWord = naming === Naming.word && item.words.length === 1
   if (!isOrdered && item.unknownWords > (isLoneWord ? 0 : 2)) return "none"
   if (isLoneWord && !isOrdered && item.words[0]!.text.length < 5) return "none"
-  return isNear ? "unsure" : "sure"
+  return isNear || item.words.every((word) => word.isGuess) ? "unsure" : "sure"
 }

@@ -63,9 +63,12 @@ function wordsTaken(
     const variant = catalogue.variantOf(product)
     return own.every(({ term = -1 }) => variant.includes(term))
   })
+  const opener = own[0]?.term ?? -1
   const isOwnName =
     item.match.naming === Naming.whole ||
-    (item.match.naming > Naming.none && catalogue.opensName(own[0]?.term ?? -1))
+    (item.match.naming > Naming.none &&
+      catalogue.opensName(opener) &&
+      !catalogue.hasPair(anchor.term ?? -1, opener))
   if (isOwnName && !isInVariants) return undefined
 
   let products = fitting

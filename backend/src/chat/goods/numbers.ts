@@ -94,10 +94,10 @@ function readNumber(
       .find((found) => found !== undefined)
     return { token: { ...number, role: undefined, trait: "figure", term } }
   }
-  // "ทั้ง 2" and "2 สี อย่างละ" count variants, but "2 สีดำ" counts goods.
+  // "ทั้ง 2" and "2 สีเลย" count variants, but "2 สีดำ" counts goods.
   if (
     before?.text === "ทั้ง" ||
-    (after?.role === "label" && beyond?.role === "each")
+    (after?.role === "label" && (!beyond || beyond.role))
   )
     return { token: { ...number, role: "every" } }
   if (/^0\d/.test(number.text)) return { token: { ...number, role: undefined } }
@@ -105,7 +105,16 @@ function readNumber(
     return withNext({ ...quantity, value: value * 12 })
   }
   if (count) {
-    return withNext({ ...quantity, term: termOf(count), figure: count })
+    const isRange =
+      before?.role === "number" &&
+      before.value === undefined &&
+      Number(before.text) < value
+    return withNext({
+      ...quantity,
+      term: termOf(count),
+      figure: count,
+      isGuess: isRange,
+    })
   }
   if (before?.role === "times" || before?.role === "each") {
     return { token: { ...number, ...quantity } }

@@ -76,6 +76,7 @@ class PhraseReader {
         this.catalogue.opensName(term)
       )
     }
+    if (role === "every") return fits
     if (role === "everyday") {
       return token.value === undefined && fits && previous?.role === "label"
     }

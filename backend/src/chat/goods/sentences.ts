@@ -22,7 +22,7 @@ export type Mention = Phrase & {
   /** Later words that raise or lower it: "เพิ่มอีก 1", "make it 3". */
   extra?: number
   /** How it stands to the mention before it. */
-  link?: "and" | "or" | "more" | "replaces" | "prefers"
+  link?: "and" | "or" | "more" | "replaces" | "prefers" | "recounts"
   /** The word that asks for every variant that fits, and may say how many. */
   every?: Token
   /** Whether other goods, unknown to the shop, came up since the last mention. */
@@ -239,6 +239,11 @@ class SentenceReader {
       this.link = undefined
     } else if (isOpen || this.corrects(subject, isMarked, place.isFirst)) {
       subject.quantity = quantity
+      if (
+        place.isFirst &&
+        (this.link === "replaces" || this.link === "prefers")
+      )
+        subject.link ??= "recounts"
       if (place.isFirst) this.link = undefined
     }
     if (place.isFirst && this.mood === "want") subject.mood = "want"

@@ -24,6 +24,8 @@ export type Token = Word & {
   isSku?: boolean
   /** Whether a word such as สี or "size" introduces it. */
   labelled?: boolean
+  /** The start of a longer word, or the end of a range such as 2-3. */
+  isGuess?: boolean
   value?: number
   figure?: Figure
 }
@@ -73,47 +75,38 @@ function joinSkus(
 
 /** A typo can break a Thai word into several pieces, some of them words. */
 function mendTypos(vocabulary: Vocabulary, tokens: Token[]): Token[] {
-  const isStrange = (token: Token): boolean =>
-    !token.isSku &&
-    /^\p{L}/u.test(token.text) &&
-    !isKnown(vocabulary, token.text)
-  const mended = new Map<string, string | undefined>()
+  const strange = new Set(
+    tokens.filter(
+      ({ text, isSku }) =>
+        !isSku && /^\p{L}/u.test(text) && !isKnown(vocabulary, text),
+    ),
+  )
+  // Neither a whole word nor "ที่" or "เอา" is part of its neighbour's typo.
+  const standsAlone = (token: Token, at: number): boolean =>
+    !strange.has(token) &&
+    (token.text.length > 4 ||
+      (at === 0 &&
+        token.text.length > 2 &&
+        (roles.get(token.text) ?? "classifier") !== "classifier"))
 
   return joinStretches(tokens, 5, (stretch) => {
     const [first, ...rest] = stretch
-    if (!first || !stretch.some(isStrange)) return undefined
+    if (!first || !stretch.some((token) => strange.has(token))) return undefined
     const typed = stretch.map((token) => token.text).join("")
     if (!rest.every((token) => token.gap === Gap.none && isThai(token.text))) {
-      return vocabulary.termOf(typed) === undefined
-        ? undefined
-        : { ...first, text: typed }
+      const isWord = vocabulary.termOf(typed) !== undefined
+      return isWord ? { ...first, text: typed } : undefined
     }
-    // Neither a whole word nor "ที่" or "เอา" is part of its neighbour's typo.
-    if (
-      rest.length &&
-      first.text.length > 2 &&
-      roles.has(first.text) &&
-      roles.get(first.text) !== "classifier"
-    )
-      return undefined
-    if (
-      rest.length &&
-      stretch.some((t) => t.text.length > 4 && !isStrange(t))
-    ) {
-      return undefined
-    }
-    if (!mended.has(typed)) {
-      const isForeign = isStrange(first) && isStrange(rest.at(-1) ?? first)
-      mended.set(
-        typed,
-        vocabulary.spelledLike(typed) ??
-          vocabulary.nearest(typed) ??
-          vocabulary.completion(typed) ??
-          (isForeign ? vocabulary.soundingLike(typed) : undefined),
-      )
-    }
-    const text = mended.get(typed)
-    return text ? { ...first, text } : undefined
+    if (stretch.some(standsAlone)) return undefined
+
+    const isForeign = strange.has(first) && strange.has(rest.at(-1) ?? first)
+    const text =
+      vocabulary.spelledLike(typed) ??
+      vocabulary.nearest(typed) ??
+      (isForeign ? vocabulary.soundingLike(typed) : undefined)
+    if (text) return { ...first, text }
+    const longer = vocabulary.completion(typed)
+    return longer ? { ...first, text: longer, isGuess: true } : undefined
   })
 }
 
@@ -141,7 +134,10 @@ function claimForNames(catalogue: Catalogue, tokens: Token[]): void {
   const claim = (token: Token, pairs: (term: number) => boolean): void => {
     if (token.isSku || numeralValue(token.text) !== undefined) return
     const alike = vocabulary.termOf(vocabulary.spelledLike(token.text) ?? "")
-    const term = [token.term, alike].find((t) => t !== undefined && pairs(t))
+    const longer = vocabulary.termOf(vocabulary.completion(token.text) ?? "")
+    const term = [token.term, alike, longer].find(
+      (t) => t !== undefined && pairs(t),
+    )
     if (term === undefined) return
     const trait = traitOf(vocabulary.keyOf(term))
     Object.assign(token, { term, trait, role: undefined, value: undefined })
@@ -155,7 +151,11 @@ function claimForNames(catalogue: Catalogue, tokens: Token[]): void {
 
   for (const { left, right } of neighbours) {
     const { term: first } = left
-    if (first === undefined || left.role) continue
+    if (
+      first === undefined ||
+      (left.role && (left.role !== "classifier" || right.term !== undefined))
+    )
+      continue
     claim(right, (second) => catalogue.hasPair(first, second))
   }
   for (const { left, right } of neighbours.reverse()) {

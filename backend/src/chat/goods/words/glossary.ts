@@ -124,6 +124,8 @@ export const synonyms = `
   คุชชั่น cushion
   รองพื้น foundation
   มาสคาร่า mascara
+  คิ้ว เขียนคิ้ว eyebrow brow
+  ดินสอ pencil
   อายไลเนอร์ eyeliner
   คอลลาเจน collagen
   แชมพู ยาสระผม shampoo

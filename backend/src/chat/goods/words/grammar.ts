@@ -7,12 +7,12 @@ export const grammar = {
   want: `เอา รับ สั่ง สั่งซื้อ ซื้อ ขอ จอง อยากได้ ต้องการ จัด จัดมา เอฟ ซีเอฟ ตกลง
     ยืนยัน คอนเฟิร์ม รายการ เหลือแค่ เหลือแต่ cf f want wanna take order buy need
     like get reserve book confirm send_me give_me can_i_have could_i_have
-    may_i_have i'll_have ill_have go_with keep`,
+    may_i_have i'll_have ill_have go_with keep i'd_love would_love`,
   /** What follows comes on top of what was said. */
   more: `เพิ่ม อีก more another add extra`,
   /** What follows, or else what went before, is not wanted. */
   cancel: `ไม่เอา ไม่ต้อง ไม่รับ ไม่สั่ง ไม่ซื้อ ไม่ต้องการ ไม่อยากได้ ยกเลิก แคนเซิล งด เอาออก
-    ตัดออก ไว้ก่อน ไว้คราวหน้า ไว้รอบหน้า ไว้ทีหลัง cancel cc remove drop skip forget
+    ตัดออก ขอผ่าน ไว้ก่อน ไว้คราวหน้า ไว้รอบหน้า ไว้ทีหลัง cancel cc remove drop skip forget
     scratch nevermind never_mind don't_want dont_want do_not_want don't_need
     dont_need do_not_need no_need no_longer_want no_longer_need take_out`,
   /** What follows is not wanted. */

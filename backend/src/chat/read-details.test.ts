@@ -72,6 +72,21 @@ describe("the rest", () => {
     ])
   })
 
+  test.each([
+    ["เสื้อโปโล ขาว M 2 กรม L 1", () => false],
+    ["บ้านแมว L 1", (fragment: string) => fragment.includes("บ้านแมว")],
+  ])(
+    "keeps %s, which looks like part of a street",
+    async (goods, mentionsGoods) => {
+      const { address, rest } = await readDetails(
+        `${goods}\nดาว ประกายแสง ${ADDRESS}\n${goods}`,
+        { country: "TH", mentionsGoods },
+      )
+      expect(address.line1).toBe("8/2 ม.4")
+      expect(rest.split("\n").map(squeezed)).toEqual([goods, "", goods])
+    },
+  )
+
   test("keeps goods that follow the sender, but not the sender", async () => {
     const { rest } = await read(
       `ผู้รับ ดาว 0897654321 ${ADDRESS}\nผู้ส่ง เดือน 0890001111\nผ้าพันคอ 2 ผืน`,

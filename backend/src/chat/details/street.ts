@@ -13,6 +13,7 @@ const HOUSE_AND_ROAD = new RegExp(
   "i",
 )
 const QUESTION = /(?:ไหม|มั้ย|มั๊ย|เท่าไหร่|หรอ|เหรอ)(?<!สายไหม)$/
+const NUMBERED_HOUSE = new RegExp(`${HOUSE_AND_ROAD.source}|\\d/\\d`, "i")
 const HOUSE_NUMBER = /^\d|\d\/\d/
 /** "The", "New" and "Tower A" are part of a name where they have capitals. */
 const CAPITALISED = /\b[A-Z][A-Za-z]*/g
@@ -33,6 +34,7 @@ function withoutLeadingTalk(clause: Clause, context: Context): Clause {
 
 /** Whether its own words show it to be part of a street address. */
 function isStreet({ text }: Clause, context: Context): boolean {
+  if (!NUMBERED_HOUSE.test(text) && context.mentionsGoods(text)) return false
   if (OPENS_WITH_LANDMARK.test(text)) return true
   if (!STREET_SIGN.test(text) || QUESTION.test(text)) return false
   const lead = text.slice(0, text.search(STREET_SIGN))
@@ -79,8 +81,10 @@ function streetBefore(context: Context, places: Span, name?: Span): Clause[] {
     const isOnPlacesLine =
       leadsToPlaces(context, whole) &&
       !context.text.slice(whole.end, places.start).includes("\n")
+    // On a line of its own, talk gives way only to a house number, since the
+    // names of goods hold street words too.
     const clause =
-      isOnPlacesLine || isStreet(trimmed, context) ? trimmed : whole
+      isOnPlacesLine || NUMBERED_HOUSE.test(trimmed.text) ? trimmed : whole
     const isHouse = isOnPlacesLine && /^\d/.test(clause.text)
     const verdict = isHouse ? "street" : judge(clause, kept, context, name)
     if (verdict === "street") {

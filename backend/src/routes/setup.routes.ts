@@ -1,3 +1,9 @@
-import type { Route } from "./route"
+import * as setup from "../controllers/setup.controller"
+import { type Route, route } from "./route"
 
-export const setupRoutes: Route[] = []
+const asPage = { before: [setup.admit], onError: setup.showError }
+
+export const setupRoutes: Route[] = [
+  route("GET /setup/:token", "public", setup.show, asPage),
+  route("POST /setup/:token", "public", setup.complete, asPage),
+]

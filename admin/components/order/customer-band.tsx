@@ -16,6 +16,7 @@ export function CustomerBand({ order }: { order: Order }): ReactNode {
   const { country } = useShop()
   const display = useDisplay()
   const { name, phone, email } = order.customer
+  const contacts = [display.phone(phone), email].filter(Boolean)
   const address = order.address_snapshot
   const parcelLabel = [
     address.recipient_name ?? name,
@@ -27,7 +28,7 @@ export function CustomerBand({ order }: { order: Order }): ReactNode {
     <Band title={t("order.customer")}>
       <View className="flex-row items-center gap-2 rounded-lg bg-inset pr-3">
         <Tappable
-          label={t("order.openCustomer", { name })}
+          label={`${name}, ${contacts.join(", ")}`}
           onPress={() => router.push(`/customers/${order.customer_id}`)}
           className="flex-1 p-3"
         >
@@ -35,7 +36,7 @@ export function CustomerBand({ order }: { order: Order }): ReactNode {
             {name}
           </Text>
           <Text variant="caption" tone="muted-strong">
-            {[display.phone(phone), email].filter(Boolean).join("\n")}
+            {contacts.join("\n")}
           </Text>
         </Tappable>
         <IconButton

@@ -24,13 +24,17 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
   const { money, moment } = useDisplay()
   const action = nextAction(order)
   const tone = order.has_stray_payment ? "danger" : "action"
+  const items = t("common.items", { count: order.item_count })
+  // In the order shown, so that voice control finds the row by what is seen.
   const spoken = [
     `#${order.number}`,
-    order.customer.name,
-    money(order.total_minor),
+    moment(order.created_at),
     statusWords[order.status][language],
-    t(`common.${order.source}`),
+    order.customer.name,
+    items,
+    money(order.total_minor),
     action,
+    t(`common.${order.source}`),
   ]
 
   return (
@@ -53,9 +57,7 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
             <Text variant="row" numberOfLines={1}>
               {order.customer.name}
             </Text>
-            <Text variant="caption">
-              {t("common.items", { count: order.item_count })}
-            </Text>
+            <Text variant="caption">{items}</Text>
           </View>
           <Text variant="total">{money(order.total_minor)}</Text>
         </View>

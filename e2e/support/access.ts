@@ -1,0 +1,27 @@
+import { expect } from "@playwright/test"
+import axe from "axe-core"
+
+const CONTROLS =
+  "button, input, textarea, select, [role=button], [role=radio], [role=switch], [role=tab]"
+
+/** axe-core finds nothing on the page, and every control is at least 44 pt. */
+export async function expectAccessible(page) {
+  // Evaluated, since the page's security policy refuses a script tag.
+  await page.evaluate(axe.source)
+  await expect(async () => {
+    const { violations } = await page.evaluate(() => window.axe.run())
+    const problems = violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 300)}`),
+    )
+    const small = await page.locator(CONTROLS).evaluateAll((controls) =>
+      controls
+        .filter((control) => {
+          const { width, height } = control.getBoundingClientRect()
+          const visible = control.checkVisibility({ visibilityProperty: true })
+          return visible && Math.round(Math.min(width, height)) < 44
+        })
+        .map((control) => `under 44 pt: ${control.outerHTML.slice(0, 300)}`),
+    )
+    expect([...problems, ...small]).toEqual([])
+  }).toPass({ timeout: 15_000 })
+}

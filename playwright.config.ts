@@ -1,0 +1,26 @@
+import { defineConfig } from "@playwright/test"
+import { installedChromium } from "./e2e/support/chromium"
+
+export default defineConfig({
+  testDir: "e2e",
+  // tsx loads these: see e2e/support/server.ts.
+  build: {
+    external: ["**/{backend,common}/{src,test}/**", "**/server-source.ts"],
+  },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    launchOptions: { executablePath: installedChromium() },
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    // Far from the shop's, so that a time shown in the device's zone is noticed.
+    timezoneId: "America/New_York",
+    permissions: ["clipboard-read", "clipboard-write"],
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+})

@@ -7,24 +7,20 @@ import type {
 } from "@chat-orders/common/schemas/account"
 import type { Shop } from "@chat-orders/common/schemas/shop"
 import { displayMoment } from "@chat-orders/common/words/moments"
-import { replaceEqualDeep, useQuery } from "@tanstack/react-query"
+import { useQuery } from "@tanstack/react-query"
 import { createContext, type ReactNode, use, useMemo } from "react"
 import { language } from "@/lib/i18n"
 import { sessionApi } from "@/services/session"
 import { useLiveUpdates } from "./live-updates"
 import { MemberCache } from "./member-cache"
 import { useConnectionWatch } from "./online"
-import { adoptSession, useSession } from "./session"
+import { adoptProfile } from "./session"
 
 const ProfileContext = createContext<Profile | null>(null)
 
 async function refreshProfile(): Promise<Profile> {
   const profile = await sessionApi.profile()
-  const { session } = useSession.getState()
-  if (session?.member.id === profile.member.id) {
-    const next = replaceEqualDeep(session, { ...session, ...profile })
-    if (next !== session) await adoptSession(next)
-  }
+  await adoptProfile(profile)
   return profile
 }
 

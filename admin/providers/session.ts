@@ -1,4 +1,9 @@
-import type { Session, SignInInput } from "@chat-orders/common/schemas/account"
+import type {
+  Profile,
+  Session,
+  SignInInput,
+} from "@chat-orders/common/schemas/account"
+import { replaceEqualDeep } from "@tanstack/react-query"
 import { create } from "zustand"
 import { setBearer } from "@/services/client"
 import { chooseServer, restoreServerAddress } from "@/services/server-address"
@@ -47,10 +52,19 @@ export async function restoreSession(): Promise<void> {
   useSession.setState({ restored: true })
 }
 
-/** After signing in, and whenever the token or profile changes. */
-export async function adoptSession(session: Session): Promise<void> {
+async function adoptSession(session: Session): Promise<void> {
   enter(session)
   await storeSession(session)
+}
+
+/** Takes in a change to the shop or member, under the same token. */
+export async function adoptProfile(profile: Profile): Promise<void> {
+  const { session } = useSession.getState()
+  if (session?.member.id !== profile.member.id) return
+  const next = replaceEqualDeep(session, { ...session, ...profile })
+  if (next === session) return
+  useSession.setState({ session: next })
+  await storeSession(next)
 }
 
 export async function signIn(
@@ -59,6 +73,26 @@ export async function signIn(
 ): Promise<void> {
   await chooseServer(server)
   await adoptSession(await sessionApi.open(credentials))
+}
+
+/**
+ * Swaps the session for the one that `open` returns. The server ends the old
+ * one before it answers, so a 401 meanwhile counts only if `open` fails.
+ */
+export async function renewSession(
+  open: () => Promise<Session>,
+): Promise<void> {
+  const { session } = useSession.getState()
+  if (!session) return
+  let expired = false
+  setBearer({ token: session.token, onExpired: () => (expired = true) })
+  try {
+    await adoptSession(await open())
+  } catch (error) {
+    if (expired) await leave(session.member.email)
+    else if (useSession.getState().session) enter(session)
+    throw error
+  }
 }
 
 /** Works offline too; the server then ends the session when it expires. */

@@ -4,7 +4,7 @@ import type {
   PasswordChange,
 } from "@chat-orders/common/schemas/account"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
-import { adoptSession } from "@/providers/session"
+import { renewSession } from "@/providers/session"
 import { membersApi } from "@/services/members"
 import { useWrite, type Write, type WriteOptions } from "./write"
 
@@ -39,7 +39,7 @@ export function useSetStaffPassword(
 export function useChangeOwnPassword(
   options?: WriteOptions<void>,
 ): Write<PasswordChange> {
-  const send = async (change: PasswordChange): Promise<void> =>
-    adoptSession(await membersApi.changeOwnPassword(change))
+  const send = (change: PasswordChange): Promise<void> =>
+    renewSession(() => membersApi.changeOwnPassword(change))
   return useWrite({ send, changes: [] }, options)
 }

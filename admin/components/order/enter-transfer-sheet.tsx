@@ -4,15 +4,14 @@ import { Image } from "expo-image"
 import { type ReactNode, useState } from "react"
 import { Controller } from "react-hook-form"
 import { View } from "react-native"
+import { FormSheet } from "@/components/forms/form-frames"
 import { Button } from "@/components/ui/button"
 import { ClockInput } from "@/components/ui/clock-input"
 import { Field, Labelled } from "@/components/ui/field"
-import { WriteNotice } from "@/components/ui/notice"
-import { Sheet } from "@/components/ui/sheet"
-import { wallClock } from "@/lib/wall-clock"
 import { type PickedFile, pickPicture } from "@/lib/files"
 import { useSchemaForm } from "@/lib/form"
 import { t } from "@/lib/i18n"
+import { wallClock } from "@/lib/wall-clock"
 import { useDisplay, useShop } from "@/providers/member"
 import { useEnterTransfer } from "@/queries/orders"
 import type { OrderSheetProps } from "./move-sheets"
@@ -44,20 +43,13 @@ export function EnterTransferSheet({
   )
 
   return (
-    <Sheet
+    <FormSheet
       title={t("order.enterSlip")}
       dirty={form.formState.isDirty || slip !== null}
       onClose={onClose}
-      footer={
-        <>
-          <WriteNotice write={entry} onRetry={handleSubmit} />
-          <Button
-            label={t("order.saveTransfer")}
-            busy={entry.pending}
-            onPress={handleSubmit}
-          />
-        </>
-      }
+      write={entry}
+      submitLabel={t("order.saveTransfer")}
+      onSubmit={handleSubmit}
     >
       <Labelled optional label={t("order.slip")}>
         {slip ? (
@@ -110,6 +102,6 @@ export function EnterTransferSheet({
         name="note"
         label={t("order.note")}
       />
-    </Sheet>
+    </FormSheet>
   )
 }

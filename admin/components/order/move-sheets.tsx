@@ -4,11 +4,10 @@ import {
   shipRequestSchema,
 } from "@chat-orders/common/schemas/order-request"
 import type { ReactNode } from "react"
-import { Button } from "@/components/ui/button"
+import { FormSheet } from "@/components/forms/form-frames"
 import { ConfirmSheet } from "@/components/ui/confirm-sheet"
 import { Field } from "@/components/ui/field"
 import { Notice, WriteNotice } from "@/components/ui/notice"
-import { Sheet } from "@/components/ui/sheet"
 import { useSchemaForm } from "@/lib/form"
 import { t } from "@/lib/i18n"
 import { useDisplay } from "@/providers/member"
@@ -74,21 +73,13 @@ export function RejectSheet({ order, onClose }: OrderSheetProps): ReactNode {
     move.run({ action: "reject-payment", reason }),
   )
   return (
-    <Sheet
+    <FormSheet
       title={t("order.rejectTitle")}
       dirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <WriteNotice write={move} onRetry={handleSubmit} />
-          <Button
-            look="danger"
-            label={t("order.reject")}
-            busy={move.pending}
-            onPress={handleSubmit}
-          />
-        </>
-      }
+      write={move}
+      submitLabel={t("order.reject")}
+      onSubmit={handleSubmit}
     >
       <Field
         optional
@@ -98,7 +89,7 @@ export function RejectSheet({ order, onClose }: OrderSheetProps): ReactNode {
         label={t("order.reason")}
         hint={t("order.reasonHint")}
       />
-    </Sheet>
+    </FormSheet>
   )
 }
 
@@ -111,20 +102,13 @@ export function ShipSheet({ order, onClose }: OrderSheetProps): ReactNode {
     move.run({ action: "ship", tracking_no }),
   )
   return (
-    <Sheet
+    <FormSheet
       title={t("order.ship")}
       dirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <WriteNotice write={move} onRetry={handleSubmit} />
-          <Button
-            label={t("order.ship")}
-            busy={move.pending}
-            onPress={handleSubmit}
-          />
-        </>
-      }
+      write={move}
+      submitLabel={t("order.ship")}
+      onSubmit={handleSubmit}
     >
       <Field
         optional
@@ -136,6 +120,6 @@ export function ShipSheet({ order, onClose }: OrderSheetProps): ReactNode {
         hint={t("order.trackingHint")}
         onSubmitEditing={() => handleSubmit()}
       />
-    </Sheet>
+    </FormSheet>
   )
 }

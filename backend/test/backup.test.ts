@@ -1,14 +1,16 @@
-import { readFileSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
-import { gunzipSync, gzipSync } from "node:zlib"
 import { expect, test } from "vitest"
 import { command } from "../../scripts/program"
 import { expectBooksBalance } from "./support/books"
 import { ok } from "./support/client"
-import { demoOwner, inspect, runServer, scratch } from "./support/program"
-
-const FIRST_FORMAT = join(import.meta.dirname, "fixtures/format-1.backup")
-const restore = (file, env) => command(["restore", file, "--demo"], env)
+import {
+  demoOwner,
+  FIRST_FORMAT,
+  inspect,
+  restore,
+  runServer,
+  scratch,
+} from "./support/program"
 
 test("a backup in the first format opens, and the shop carries on from it", async () => {
   const env = await scratch()
@@ -50,27 +52,4 @@ test("a backup in the first format opens, and the shop carries on from it", asyn
   const copy = await scratch()
   expect((await restore(join(env.DATA_DIR, "busy.backup"), copy)).code).toBe(0)
   await inspect(copy, expectBooksBalance)
-})
-
-test("a damaged, foreign or newer backup is refused, and nothing is restored", async () => {
-  const env = await scratch()
-  const whole = readFileSync(FIRST_FORMAT)
-  const text = gunzipSync(whole).toString()
-  for (const [bytes, words] of [
-    [Buffer.from("sku,name\n"), "not a whole"],
-    [whole.subarray(0, whole.length / 2), "not a whole"],
-    [gzipSync(text.replace(/.*\n$/, "")), "not a whole"],
-    [
-      gzipSync(text.replace(/"schema_version":\d+/, '"schema_version":999')),
-      "newer",
-    ],
-    [gzipSync(text.replace('"kind":"demo"', '"kind":"shop"')), "real shop"],
-  ]) {
-    writeFileSync(join(env.DATA_DIR, "bad"), bytes)
-    expect(await restore("bad", env)).toEqual({
-      code: 1,
-      output: expect.stringContaining(words),
-    })
-  }
-  expect((await restore(FIRST_FORMAT, env)).code).toBe(0)
 })

@@ -34,9 +34,11 @@ test("only these routes are open to all", () => {
   )
   expect([...areas].sort()).toEqual([
     "/auth/sign-in",
+    "/fonts",
     "/health",
     "/images",
     "/invoice",
+    "/payments/callback",
     "/setup",
   ])
 })

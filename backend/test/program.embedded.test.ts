@@ -12,10 +12,16 @@ import { keepDailyBackup } from "../src/backup/daily"
 import { openDatabase } from "../src/lib/database/connection"
 import { configure } from "../src/lib/settings"
 import { client, ok } from "./support/client"
-import { demoOwner, inspect, runServer, scratch } from "./support/program"
+import {
+  demoOwner,
+  FIRST_FORMAT,
+  inspect,
+  restore,
+  runServer,
+  scratch,
+} from "./support/program"
 
 const refusal = (words) => ({ code: 1, output: expect.stringContaining(words) })
-const FIRST_FORMAT = join(import.meta.dirname, "fixtures/format-1.backup")
 
 test.each([
   ["PORT", "http"],
@@ -99,7 +105,7 @@ test("the demo's data is not served as a shop, nor a newer version's at all", as
 
 test("a daily backup is made once a day, and seven are kept", async () => {
   const env = await scratch()
-  await command(["restore", FIRST_FORMAT, "--demo"], env)
+  await restore(FIRST_FORMAT, env)
   const folder = join(env.DATA_DIR, "demo/backups")
   mkdirSync(folder)
   for (let day = 1; day <= 9; day++)
@@ -115,8 +121,5 @@ test("a daily backup is made once a day, and seven are kept", async () => {
   const today = `${new Date().toISOString().slice(0, 10)}.backup`
   const older = [4, 5, 6, 7, 8, 9].map((day) => `2020-01-0${day}.backup`)
   expect(readdirSync(folder)).toEqual([...older, today, "mine.backup"])
-  expect(
-    (await command(["restore", join(folder, today), "--demo"], await scratch()))
-      .code,
-  ).toBe(0)
+  expect((await restore(join(folder, today), await scratch())).code).toBe(0)
 })

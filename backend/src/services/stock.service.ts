@@ -167,3 +167,26 @@ export async function moveStock(
   const run = changes.length > FEW ? select : prepared
   await run(tx, sql`WITH ${stockClauses(changes, cause)} SELECT 1`)
 }
+
+/**
+ * Inserts many products with their `opening_stock` already counted, which is
+ * twice as fast as moving it afterwards. `rows` selects it beside `columns`.
+ */
+export async function insertWithStock(
+  tx: Tx,
+  columns: Sql,
+  rows: Sql,
+  { member_id }: StockCause,
+): Promise<void> {
+  await tx.$executeRaw`
+    WITH opened AS (
+      INSERT INTO products (${columns}, stock_on_hand)
+      SELECT ${columns}, opening_stock FROM (${rows}) fresh
+      RETURNING id, stock_on_hand
+    )
+    INSERT INTO stock_movements (
+      product_id, kind, on_hand_delta, reserved_delta, member_id
+    )
+    SELECT id, 'open', stock_on_hand, 0, ${member_id ?? null}::uuid
+    FROM opened WHERE stock_on_hand > 0`
+}

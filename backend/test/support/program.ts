@@ -1,11 +1,20 @@
 import { rmSync } from "node:fs"
+import { join } from "node:path"
 import pg from "pg"
 import { onTestFinished } from "vitest"
-import { startProgram } from "../../../scripts/program"
+import { command, startProgram } from "../../../scripts/program"
 import { startEmbedded } from "../../src/lib/database/embedded"
 import { client, ok } from "./client"
 import { blankEnvironment } from "./server"
 import { ADDRESS } from "./shop"
+
+/** The demo, backed up by the first release. It must open in every later one. */
+export const FIRST_FORMAT = join(
+  import.meta.dirname,
+  "../fixtures/format-1.backup",
+)
+
+export const restore = (file, env) => command(["restore", file, "--demo"], env)
 
 /** Settings for a database that lasts as long as the test. */
 export async function scratch(mode = "demo") {

@@ -1,7 +1,9 @@
+import { readFileSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
+import { gunzipSync, gzipSync } from "node:zlib"
 import { expect, test } from "vitest"
 import { command } from "../../scripts/program"
-import { inspect, scratch } from "./support/program"
+import { FIRST_FORMAT, inspect, restore, scratch } from "./support/program"
 
 async function everyTable(pool) {
   const { rows } = await pool.query(
@@ -23,10 +25,10 @@ test("a shop moves from PostgreSQL to the embedded database and back, every tabl
     { DATA_DIR: (await scratch()).DATA_DIR },
     await scratch(),
   ]
-  let file = join(import.meta.dirname, "fixtures/format-1.backup")
+  let file = FIRST_FORMAT
   const contents = []
   for (const env of homes) {
-    expect((await command(["restore", file, "--demo"], env)).code).toBe(0)
+    expect((await restore(file, env)).code).toBe(0)
     file = join(env.DATA_DIR, "moved.backup")
     expect((await command(["backup", file, "--demo"], env)).code).toBe(0)
     contents.push(await inspect(env, everyTable))
@@ -35,3 +37,26 @@ test("a shop moves from PostgreSQL to the embedded database and back, every tabl
   expect(contents[1]).toEqual(contents[0])
   expect(contents[2]).toEqual(contents[0])
 }, 120_000)
+
+test("a damaged, foreign or newer backup is refused, and nothing is restored", async () => {
+  const env = await scratch()
+  const whole = readFileSync(FIRST_FORMAT)
+  const text = gunzipSync(whole).toString()
+  for (const [bytes, words] of [
+    [Buffer.from("sku,name\n"), "not a whole"],
+    [whole.subarray(0, whole.length / 2), "not a whole"],
+    [gzipSync(text.replace(/.*\n$/, "")), "not a whole"],
+    [
+      gzipSync(text.replace(/"schema_version":\d+/, '"schema_version":999')),
+      "newer",
+    ],
+    [gzipSync(text.replace('"kind":"demo"', '"kind":"shop"')), "real shop"],
+  ]) {
+    writeFileSync(join(env.DATA_DIR, "bad"), bytes)
+    expect(await restore("bad", env)).toEqual({
+      code: 1,
+      output: expect.stringContaining(words),
+    })
+  }
+  expect((await restore(FIRST_FORMAT, env)).code).toBe(0)
+})

@@ -46,7 +46,7 @@ export const emailWords: Record<Language, EmailWords> = {
       subject: (shop, number) =>
         `Payment received for order #${number} from ${shop}`,
       title: "Payment received",
-      lead: "Thank you. Your order is paid in full.",
+      lead: "Thank you. We have your payment for this order.",
     },
     greeting: (name) => `Hello ${name},`,
     order: (number) => `Order #${number}`,
@@ -70,7 +70,7 @@ export const emailWords: Record<Language, EmailWords> = {
     payment_received: {
       subject: (shop, number) => `${shop} ได้รับชำระเงินออเดอร์ #${number} แล้ว`,
       title: "ได้รับชำระเงินแล้ว",
-      lead: "ขอบคุณที่อุดหนุน ออเดอร์ของคุณชำระเงินครบแล้ว",
+      lead: "ขอบคุณที่อุดหนุน ร้านได้รับชำระเงินสำหรับออเดอร์นี้แล้ว",
     },
     greeting: (name) => `สวัสดี ${name}`,
     order: (number) => `ออเดอร์ #${number}`,

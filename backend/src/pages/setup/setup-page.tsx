@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactNode } from "react"
-import { palette } from "@chat-orders/common/look/palette"
 import { limits } from "@chat-orders/common/rules/limits"
 import type { Failure } from "@chat-orders/common/schemas/envelope"
 import type { Language } from "@chat-orders/common/words/language"
@@ -24,12 +23,6 @@ const styles = css`
   }
   .next {
     text-align: center;
-  }
-  code {
-    padding: 12px;
-    border-radius: 8px;
-    background: ${palette.inset};
-    font-size: 0.875rem;
   }
 `
 
@@ -122,7 +115,6 @@ export function spentLinkPage(language: Language): HtmlPage {
       <p>{words.spentIfDone}</p>
       <LinkButton href="/app">{words.signIn}</LinkButton>
       <p className="caption">{words.spentIfNot}</p>
-      <code>npx chat-orders add-shop</code>
     </Card>,
   )
 }

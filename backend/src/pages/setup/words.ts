@@ -27,7 +27,8 @@ const en = {
   spent: "This link was used or has expired",
   spentIfDone: "If your shop is already set up, sign in to it.",
   signIn: "Go to sign in",
-  spentIfNot: "For a new link, run this on the server:",
+  spentIfNot:
+    "If not, restart the server, which prints a new link. Its add-shop command prints one too.",
 }
 
 const th: typeof en = {
@@ -53,7 +54,7 @@ const th: typeof en = {
   spent: "ลิงก์นี้ถูกใช้แล้วหรือหมดอายุ",
   spentIfDone: "หากตั้งค่าร้านเรียบร้อยแล้ว เข้าสู่ระบบได้เลย",
   signIn: "ไปหน้าเข้าสู่ระบบ",
-  spentIfNot: "หากต้องการลิงก์ใหม่ ให้รันคำสั่งนี้ที่เซิร์ฟเวอร์",
+  spentIfNot: "หากยังไม่ได้ตั้งค่า ให้เริ่มเซิร์ฟเวอร์ใหม่หรือใช้คำสั่ง add-shop เพื่อรับลิงก์ใหม่",
 }
 
 export const setupWords: Record<Language, typeof en> = { en, th }

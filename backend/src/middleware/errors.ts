@@ -1,5 +1,5 @@
 import type { ErrorRequestHandler, Request } from "express"
-import { isOutage } from "../lib/database/errors"
+import { isDiskFull, isOutage } from "../lib/database/errors"
 import { log } from "../lib/log"
 import { notFound, Refusal } from "../lib/refusal"
 import { languageOf } from "./language"
@@ -25,6 +25,12 @@ export function toRefusal(error: unknown, req: Request): Refusal {
   // The route's pattern, never its URL, which can hold a token.
   const route = `${req.method} ${req.route?.path}`
   log.error({ err: error, route }, "request failed")
+  if (isDiskFull(error)) {
+    return new Refusal(503, "disk_full", {
+      en: "The server's disk is full, so nothing can be saved. Free some space and try again",
+      th: "พื้นที่ดิสก์ของเซิร์ฟเวอร์เต็ม จึงบันทึกไม่ได้ โปรดเพิ่มพื้นที่แล้วลองอีกครั้ง",
+    })
+  }
   return isOutage(error)
     ? new Refusal(503, "unavailable", {
         en: "The shop's database is unavailable. Try again shortly",

@@ -26,7 +26,11 @@ export function violates(
   return sqlState(error) === states[constraint]
 }
 
-/** The database is down, full or out of reach, through no fault of a request. */
+export function isDiskFull(error: unknown): boolean {
+  return sqlState(error) === "53100"
+}
+
+/** The database is down or out of reach, through no fault of a request. */
 export function isOutage(error: unknown): boolean {
   const { message = "" } = (error ?? {}) as DatabaseError
   return (

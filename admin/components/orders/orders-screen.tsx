@@ -6,6 +6,7 @@ import { statusWords } from "@chat-orders/common/words/order"
 import { router } from "expo-router"
 import { type ReactNode, useState } from "react"
 import { ScrollView, View } from "react-native"
+import { DraftShelf } from "@/components/drafts/draft-shelf"
 import { Chip, ChoiceGroup } from "@/components/ui/choices"
 import { Icon } from "@/components/ui/icon"
 import { PagedList } from "@/components/ui/paged-list"
@@ -70,6 +71,7 @@ export function OrdersScreen(): ReactNode {
         key={`${status} ${q}`}
         query={orders}
         renderRow={(order) => <OrderRow order={order} />}
+        header={!narrowed && <DraftShelf />}
         bottomSpace={88}
         empty={
           narrowed ? (

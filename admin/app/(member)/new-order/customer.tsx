@@ -1,0 +1,1 @@
+export { CustomerStep as default } from "@/components/new-order/customer-step"

@@ -1,0 +1,1 @@
+export { ProductsStep as default } from "@/components/new-order/products-step"

@@ -1,0 +1,1 @@
+export { MethodsStep as default } from "@/components/new-order/methods-step"

@@ -1,0 +1,145 @@
+import type { Product } from "@chat-orders/common/schemas/product"
+import { useIsFocused } from "@react-navigation/native"
+import {
+  memo,
+  type ReactElement,
+  type ReactNode,
+  useMemo,
+  useState,
+} from "react"
+import { PagedList } from "@/components/ui/paged-list"
+import { EmptyState } from "@/components/ui/states"
+import { Text } from "@/components/ui/text"
+import { t } from "@/lib/i18n"
+import { useMember } from "@/providers/member"
+import {
+  useProducts,
+  useProductsByIds,
+  useRecentProducts,
+} from "@/queries/products"
+import { isShort, offerOf } from "@/store/cart"
+import { useDraft, useDraftHandle } from "@/store/current-draft"
+import type { Offer } from "@/store/draft"
+import { DraftNotices } from "./draft-notices"
+import { HoldsSheet } from "./holds-sheet"
+import { leaveForSettings } from "./navigation"
+import { PasteNotice } from "./paste"
+import { ProductRow } from "./product-row"
+import { VariantQuestions } from "./variant-questions"
+
+type Row = { id: string; offer: Offer } | { id: string; heading: string }
+type Section = { heading: string; offers: Offer[] }
+
+/** Each product once, in the first section that has it. A lone list needs no heading. */
+function toRows(sections: Section[]): Row[] {
+  const seen = new Set<string>()
+  return sections.flatMap(({ heading, offers }, index) => {
+    const rows = offers
+      .filter(({ product_id }) => !seen.has(product_id))
+      .map((offer) => ({ id: offer.product_id, offer }))
+    const alone = seen.size === 0 && index === sections.length - 1
+    rows.forEach(({ id }) => seen.add(id))
+    return alone || rows.length === 0
+      ? rows
+      : [{ id: heading, heading }, ...rows]
+  })
+}
+
+/**
+ * The cart as it was when the list opened or a variant was picked, short lines
+ * first. Stepping leaves it alone, so that no row moves from under a thumb.
+ */
+function useCartSection(q: string): Offer[] {
+  const { read } = useDraftHandle()
+  const questions = useDraft((draft) => draft.questions.length)
+  const occasion = `${q} ${questions} ${useIsFocused()}`
+  const take = (): Offer[] =>
+    [...read().lines].sort((a, b) => Number(isShort(b)) - Number(isShort(a)))
+  const [taken, setTaken] = useState(() => ({ occasion, offers: take() }))
+  if (taken.occasion !== occasion) setTaken({ occasion, offers: take() })
+  return taken.offers
+}
+
+const header = (
+  <>
+    <PasteNotice className="mb-3" />
+    <DraftNotices className="mb-3" />
+    <VariantQuestions />
+  </>
+)
+
+function NoProducts({ q }: { q: string }): ReactNode {
+  const owner = useMember().role === "owner"
+  if (q) return <EmptyState icon="search-outline" title={t("wizard.noMatch")} />
+  const action = { label: t("wizard.openSettings"), onPress: leaveForSettings }
+  return (
+    <EmptyState
+      icon="pricetags-outline"
+      title={t("wizard.noProducts")}
+      caption={t(owner ? "wizard.addProducts" : "wizard.askOwner")}
+      action={owner ? action : undefined}
+    />
+  )
+}
+
+/** A search's matches, or else the cart, what was lately ordered, and the rest. */
+export const Catalogue = memo(function Catalogue({
+  q,
+}: {
+  q: string
+}): ReactNode {
+  const agreed = useDraft((draft) => draft.agreed)
+  const cart = useCartSection(q)
+  const current = useProductsByIds(cart.map((line) => line.product_id)).data
+  const recent = useRecentProducts().data
+  const products = useProducts({ q, active: true })
+  const listed = products.data
+  const [holdsOf, setHoldsOf] = useState<Offer | null>(null)
+
+  const rows = useMemo(() => {
+    const offers = (from: Product[] = []): Offer[] =>
+      from.map((product) => offerOf(product, agreed))
+    const all = { heading: t("wizard.allProducts"), offers: offers(listed) }
+    if (q) return listed && toRows([all])
+    const renewed = offers(current)
+    const inOrder = cart.map(
+      (line) =>
+        renewed.find((offer) => offer.product_id === line.product_id) ?? line,
+    )
+    if (!listed && inOrder.length === 0) return undefined
+    return toRows([
+      { heading: t("wizard.inOrder"), offers: inOrder },
+      { heading: t("wizard.recent"), offers: offers(recent) },
+      all,
+    ])
+  }, [q, agreed, cart, current, recent, listed])
+
+  function renderRow(row: Row): ReactElement {
+    if ("offer" in row) {
+      return <ProductRow listed={row.offer} onShowHolds={setHoldsOf} />
+    }
+    return (
+      <Text variant="caption" weight="semibold" heading={2} className="-mb-1">
+        {row.heading}
+      </Text>
+    )
+  }
+
+  return (
+    <>
+      <PagedList
+        // A new search starts from its top.
+        key={q}
+        query={products}
+        rows={rows}
+        renderRow={renderRow}
+        getItemType={(row) => ("offer" in row ? "product" : "heading")}
+        header={!q && header}
+        empty={<NoProducts q={q} />}
+      />
+      {holdsOf && (
+        <HoldsSheet offer={holdsOf} onClose={() => setHoldsOf(null)} />
+      )}
+    </>
+  )
+})

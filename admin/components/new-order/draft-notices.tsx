@@ -1,0 +1,123 @@
+import { limits } from "@chat-orders/common/rules/limits"
+import { canMove } from "@chat-orders/common/rules/order-status"
+import { router } from "expo-router"
+import type { ReactNode } from "react"
+import { Notice } from "@/components/ui/notice"
+import { t } from "@/lib/i18n"
+import { useDisplay } from "@/providers/member"
+import { useOrder } from "@/queries/orders"
+import { fitToStock, isShort, labelOf } from "@/store/cart"
+import { useDraft, useDraftHandle } from "@/store/current-draft"
+import type { Agreed, Line, News } from "@/store/draft"
+import { closeDraft } from "@/store/drafts"
+import { leaveForOrder, returnToStep } from "./navigation"
+
+type Placed = { className?: string }
+
+function Overtaken({
+  agreed,
+  className,
+}: Placed & { agreed: Agreed }): ReactNode {
+  const { id } = useDraftHandle()
+  const { order_id, number, revision } = agreed
+  const order = useOrder(order_id).data
+  const closed = useDraft((draft) => draft.closed)
+  if (closed || !order || order.revision <= revision) return null
+  const editable = canMove(order.status, "edited")
+
+  function handleLeave(): void {
+    closeDraft(id)
+    if (!editable) return leaveForOrder(order_id)
+    router.dismissTo({ pathname: "/new-order", params: { edit: order_id } })
+  }
+
+  return (
+    <Notice
+      kind="danger"
+      message={t(editable ? "wizard.overtaken" : "wizard.notEditable", {
+        number: String(number),
+      })}
+      action={{
+        label: t(editable ? "wizard.startAgain" : "wizard.openOrder"),
+        onPress: handleLeave,
+      }}
+      className={className}
+    />
+  )
+}
+
+function shortageWords(line: Line): string {
+  const key = line.available > 0 ? "wizard.shortLine" : "wizard.goneLine"
+  return t(key, { label: labelOf(line), left: line.available, qty: line.qty })
+}
+
+function Shortages({ className }: Placed): ReactNode {
+  const { change } = useDraftHandle()
+  const short = useDraft((draft) => draft.lines.filter(isShort))
+  if (short.length === 0) return null
+  return (
+    <Notice
+      kind="danger"
+      message={short.map(shortageWords).join("\n")}
+      action={{ label: t("wizard.fit"), onPress: () => change(fitToStock) }}
+      className={className}
+    />
+  )
+}
+
+function newsWords(news: News, money: (minor: number) => string): string {
+  const { kind, label, from, to } = news
+  if (kind === "repriced") {
+    return t("wizard.repriced", { label, from: money(from), to: money(to) })
+  }
+  if (kind === "full")
+    return t("wizard.full", { label, most: limits.orderLines })
+  if (kind === "capped" && to === 0) return t("wizard.soldOut", { label })
+  return t(`wizard.${kind}`, { label, from, to })
+}
+
+function WhatChanged({ className }: Placed): ReactNode {
+  const { change } = useDraftHandle()
+  const { money } = useDisplay()
+  const news = useDraft((draft) => draft.news)
+  if (news.length === 0) return null
+  return (
+    <Notice
+      message={news.map((item) => newsWords(item, money)).join("\n")}
+      action={{
+        label: t("wizard.seen"),
+        onPress: () => change((draft) => ({ ...draft, news: [] })),
+      }}
+      className={className}
+    />
+  )
+}
+
+/** What has changed under a draft: the order that it edits, stock, prices. */
+export function DraftNotices({ className }: Placed): ReactNode {
+  const agreed = useDraft((draft) => (draft.unanswered ? null : draft.agreed))
+  return (
+    <>
+      {agreed && <Overtaken agreed={agreed} className={className} />}
+      <Shortages className={className} />
+      <WhatChanged className={className} />
+    </>
+  )
+}
+
+/** On later steps, so that goods with an open variant are not forgotten. */
+export function OpenQuestionsNotice(): ReactNode {
+  const { id } = useDraftHandle()
+  const texts = useDraft((draft) => draft.questions.map(({ text }) => text))
+  if (texts.length === 0) return null
+  return (
+    <Notice
+      icon="help-circle-outline"
+      message={t("wizard.stillOpen", { goods: texts.join(", ") })}
+      action={{
+        label: t("wizard.choose"),
+        onPress: () => returnToStep("products", id),
+      }}
+    />
+  )
+}

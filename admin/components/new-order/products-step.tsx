@@ -1,0 +1,90 @@
+import { countItems, orderTotals } from "@chat-orders/common/rules/totals"
+import { totalsWords } from "@chat-orders/common/words/order"
+import { type ReactNode, useState } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/ui/button"
+import { SearchBox } from "@/components/ui/search-box"
+import { Text } from "@/components/ui/text"
+import { useDebounced } from "@/lib/debounce"
+import { language, t } from "@/lib/i18n"
+import { useDisplay } from "@/providers/member"
+import { isShort } from "@/store/cart"
+import { isCartReady } from "@/store/checkout"
+import { useDraft, useDraftHandle } from "@/store/current-draft"
+import { Catalogue } from "./catalogue"
+import { DraftGate } from "./draft-gate"
+import { DraftStart } from "./draft-start"
+import { PasteButton } from "./paste"
+import { advanceTo, StepScreen } from "./step-screen"
+
+/** Short enough for results to keep up with typing. */
+const SEARCH_PAUSE_MS = 20
+
+function ProductSearch(): ReactNode {
+  const [search, setSearch] = useState("")
+  const q = useDebounced(search, SEARCH_PAUSE_MS).trim()
+  return (
+    <>
+      <SearchBox
+        label={t("wizard.searchProducts")}
+        value={search}
+        onChangeText={setSearch}
+        className="mx-4 mb-2 mt-3"
+      />
+      <Catalogue q={q} />
+    </>
+  )
+}
+
+function CartBar(): ReactNode {
+  const { id } = useDraftHandle()
+  const { money } = useDisplay()
+  const lines = useDraft((draft) => draft.lines)
+  const ready = useDraft(isCartReady)
+  const short = lines.some(isShort)
+  return (
+    <>
+      <View
+        accessible
+        aria-live="polite"
+        testID="cart-bar"
+        className="flex-row items-center gap-2"
+      >
+        <Text variant="row" tone={short ? "danger" : "body"} className="flex-1">
+          {short
+            ? t("wizard.notEnough")
+            : t("common.items", { count: countItems(lines) })}
+        </Text>
+        <Text variant="caption">{totalsWords.subtotal_minor[language]}</Text>
+        <Text variant="total">{money(orderTotals(lines).subtotal_minor)}</Text>
+      </View>
+      <View className="flex-row gap-3">
+        <PasteButton />
+        <Button
+          label={t("wizard.next")}
+          disabled={!ready}
+          onPress={() => advanceTo("customer", id)}
+          className="grow"
+        />
+      </View>
+    </>
+  )
+}
+
+function Products(): ReactNode {
+  const pastes = useDraft((draft) => draft.messages.length)
+  return (
+    <StepScreen step="products" layout="fixed" footer={<CartBar />}>
+      {/* A paste clears the search and shows its goods at the top. */}
+      <ProductSearch key={pastes} />
+    </StepScreen>
+  )
+}
+
+export function ProductsStep(): ReactNode {
+  return (
+    <DraftGate otherwise={<DraftStart />}>
+      <Products />
+    </DraftGate>
+  )
+}

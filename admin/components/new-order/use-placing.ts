@@ -1,0 +1,78 @@
+import type { Order } from "@chat-orders/common/schemas/order"
+import { useQueryClient } from "@tanstack/react-query"
+import { router, useNavigation } from "expo-router"
+import { t } from "@/lib/i18n"
+import { showToast } from "@/lib/toast"
+import { useShop } from "@/providers/member"
+import { useOnline } from "@/providers/online"
+import { refreshTopics } from "@/providers/refresher"
+import { useEditOrder, usePlaceOrder } from "@/queries/orders"
+import type { Write } from "@/queries/write"
+import type { CallFailure } from "@/services/failure"
+import { markShort } from "@/store/cart"
+import { billOf, firstOpenStep, requestOf } from "@/store/checkout"
+import { useDraft, useDraftHandle } from "@/store/current-draft"
+import { closeDraft } from "@/store/drafts"
+import { leaveForOrder, returnToStep } from "./navigation"
+
+/** After any other failure, an earlier try may still have placed the order. */
+const REFUSALS = [400, 404, 409]
+
+type Placing = Pick<Write<never>, "pending" | "failure"> & {
+  submit: () => Promise<void>
+}
+
+/** Sends the draft, as a new order or an edit, and acts on the answer. */
+export function usePlacing(): Placing {
+  const { id, read, change } = useDraftHandle()
+  const agreed = useDraft((draft) => draft.agreed)
+  const { currency } = useShop()
+  const online = useOnline()
+  const client = useQueryClient()
+  const navigation = useNavigation()
+
+  function onDone(order: Order): void {
+    closeDraft(id)
+    // Staff who left a slow answer behind are busy with another chat by now.
+    if (!navigation.isFocused()) {
+      return showToast(t("wizard.savedAs", { number: String(order.number) }))
+    }
+    if (agreed) router.dismissTo(`/orders/${order.id}`)
+    else leaveForOrder(order.id)
+  }
+
+  function onFailure({ status, code, body }: CallFailure): boolean {
+    if (!REFUSALS.includes(status)) return false
+    void change((draft) => ({
+      ...markShort(draft, body.lines ?? []),
+      unanswered: false,
+    }))
+    void refreshTopics(client, ["settings"])
+    if (code === "out_of_stock") {
+      if (navigation.isFocused()) returnToStep("products", id)
+      return true
+    }
+    // The draft's own notice explains these, and offers the way on.
+    return code === "stale_revision" || code === "move_not_allowed"
+  }
+
+  const place = usePlaceOrder({ inline: true, onDone, onFailure })
+  const edit = useEditOrder({ inline: true, onDone, onFailure })
+  const { pending, failure } = agreed ? edit : place
+
+  async function submit(): Promise<void> {
+    const draft = read()
+    const step = firstOpenStep(draft)
+    const { totals, problem } = billOf(draft, currency)
+    const body = requestOf(draft, totals)
+    if (step !== "review") return returnToStep(step, id)
+    if (!body || problem || draft.closed) return
+    // On the disk before it leaves, in case the app dies with the answer due.
+    if (online) await change((latest) => ({ ...latest, unanswered: true }))
+    if (!agreed) return place.run({ body, idempotencyKey: id })
+    const { order_id, revision } = agreed
+    edit.run({ id: order_id, body: { ...body, revision } })
+  }
+
+  return { submit, pending, failure }
+}

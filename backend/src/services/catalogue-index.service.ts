@@ -5,9 +5,8 @@ import {
   type CatalogueEntry,
 } from "../chat/goods/catalogue"
 import { db } from "../lib/database/connection"
-import { allOf, select, sql } from "../lib/database/sql"
+import { select, sql } from "../lib/database/sql"
 
-type Row = CatalogueEntry & { position: number }
 type Index = { version: number; catalogue: Promise<Catalogue> }
 
 /** Small enough that other requests are answered between two batches. */
@@ -18,26 +17,29 @@ const INDEX_WEIGHT = 300
 
 const indexes = new LRUCache<string, Index>({ maxSize: CACHED_PRODUCTS })
 
-function readBatch(shopId: string, after: Row | undefined): Promise<Row[]> {
-  return select<Row>(
+/**
+ * Reads by id, since paging by name sorts the whole table for every page until
+ * the database has analysed a fresh import.
+ */
+async function buildIndex(shopId: string): Promise<Catalogue> {
+  const batches = await select<{ ids: string }>(
     db,
     sql`
-      SELECT id, sku, name, variant, position FROM products
-      WHERE ${allOf([
-        sql`shop_id = ${shopId}::uuid AND active`,
-        after && sql`(name, position) > (${after.name}, ${after.position})`,
-      ])}
-      ORDER BY name, position LIMIT ${BATCH}`,
+      SELECT array_agg(id)::text AS ids FROM (
+        SELECT id, row_number() OVER (ORDER BY position) / ${BATCH}::int AS batch
+        FROM products WHERE shop_id = ${shopId}::uuid AND active
+      ) numbered
+      GROUP BY batch ORDER BY batch`,
   )
-}
-
-async function buildIndex(shopId: string): Promise<Catalogue> {
   const builder = new CatalogueBuilder()
-  let rows: Row[] = []
-  do {
-    rows = await readBatch(shopId, rows.at(-1))
-    for (const row of rows) builder.add(row)
-  } while (rows.length === BATCH)
+  for (const { ids } of batches) {
+    const entries = await select<CatalogueEntry>(
+      db,
+      sql`SELECT id, sku, name, variant FROM products
+          WHERE id = ANY(${ids}::text::uuid[]) ORDER BY position`,
+    )
+    for (const entry of entries) builder.add(entry)
+  }
   return builder.build()
 }
 

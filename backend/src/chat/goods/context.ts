@@ -50,8 +50,10 @@ function wordsTaken(
 ): Token[] | undefined {
   const kind = kindWord(catalogue, from)
   const own = item.tokens
-  if (!kind || own.some((t) => t.isSku || t.term === kind.term))
+  if (!kind) return undefined
+  if (own.some(({ isSku, term }) => isSku || term === kind.term)) {
     return undefined
+  }
 
   // A SKU stands for the words of its product.
   const source = kind.isSku ? wordsOfSku(catalogue, kind, from) : from.words
@@ -94,10 +96,8 @@ function wordsTaken(
 }
 
 function wordsOfSku(catalogue: Catalogue, sku: Token, item: Item): Token[] {
-  const [product, another] = item.match.products
-  const isShared = catalogue.productsWith(sku.term ?? -1).length > 1
-  if (product === undefined || another !== undefined || isShared)
-    return item.words
+  const [product, another] = productsOf(catalogue, sku)
+  if (product === undefined || another !== undefined) return item.words
   return [...catalogue.nameOf(product), ...catalogue.variantOf(product)].map(
     (term) => {
       const text = catalogue.vocabulary.keyOf(term)
@@ -134,7 +134,9 @@ function refines(catalogue: Catalogue, first: Item, second: Item): boolean {
 function merged(catalogue: Catalogue, first: Item, second: Item): Item {
   const isAsked = first.mood === "ask" || second.mood === "ask"
   const isWanted = second.mood === "want" || first.mood === "want"
-  const isCounted = second.mood === "plain" && second.quantity !== undefined
+  const isCounted = [first, second].some(
+    ({ mood, quantity }) => mood === "plain" && quantity,
+  )
   const mention: Mention = {
     ...first,
     tokens: [...first.tokens, ...second.tokens],
@@ -176,7 +178,7 @@ function shareBackwards(catalogue: Catalogue, items: Item[]): void {
   }
 }
 
-/** "2 black and 1 white tee": variants that come before the name of their goods. */
+/** "2 black and 1 white tee": variants may come before their name. */
 function nameEarlierVariants(catalogue: Catalogue, items: Item[]): void {
   for (let at = items.length - 2; at >= 0; at--) {
     const [item, next] = [items[at]!, items[at + 1]!]
@@ -185,13 +187,10 @@ function nameEarlierVariants(catalogue: Catalogue, items: Item[]): void {
     if (!taken) continue
     if (!next.link && refines(catalogue, next, item)) {
       items.splice(at, 2, merged(catalogue, next, item))
-    } else
-      items[at] = itemOf(
-        catalogue,
-        item,
-        [...taken, ...item.tokens],
-        next.phrases,
-      )
+    } else {
+      const words = [...taken, ...item.tokens]
+      items[at] = itemOf(catalogue, item, words, next.phrases)
+    }
   }
 }
 

@@ -222,6 +222,17 @@ test("an attempt left approved is settled after a restart", async () => {
   await expect.poll(async () => (await sale.latest()).status).toBe("paid")
 })
 
+test("while the provider is down, staff can move the order to a bank transfer", async () => {
+  const sale = await online()
+  const { payment, comeBack } = await payNow(sale)
+  company.before.capture = outage
+  payment.state = "approved"
+  await comeBack()
+  company.before.inspect = outage
+  await sale.edit(2, { payment_method_id: sale.shop.payment.id })
+  expect(await sale.customer.read()).toContain("Tell us you have paid")
+})
+
 test("after a closed tab, one of several servers' jobs claims the attempt", async () => {
   const sale = await online()
   const { payment } = await payNow(sale)

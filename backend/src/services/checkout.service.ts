@@ -24,8 +24,7 @@ type Visit = {
 }
 
 function requirePayable(invoice: Invoice, revision: number): PaymentProvider {
-  const underWay = invoice.attempt?.state === "approved"
-  if (!canMove(invoice.status, "paid_online") || underWay) {
+  if (!canMove(invoice.status, "paid_online") || invoice.confirming) {
     throw new Refusal(409, "move_not_allowed", {
       en: "There is nothing to pay on this order now",
       th: "ตอนนี้ออเดอร์นี้ไม่มียอดที่ต้องชำระ",

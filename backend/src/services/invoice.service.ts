@@ -40,6 +40,8 @@ export type Invoice = Totals &
     logo_url: string | null
     /** It was cancelled because its time limit passed. */
     expired: boolean
+    /** An online payment of it is approved, and about to be captured. */
+    confirming: boolean
     recipient: { name: string; phone: string; address: string[] }
     lines: Omit<OrderLine, "product_id" | "sku_snapshot">[]
     /** As it is now, so that a corrected typo reaches the customer. */
@@ -73,6 +75,10 @@ const INVOICE = sql`
   iso(o.expires_at) AS expires_at, iso(o.created_at) AS created_at,
   EXISTS (SELECT FROM payment_attempts WHERE order_id = o.id AND stray)
     AS has_stray_payment,
+  EXISTS (
+    SELECT FROM payment_attempts
+    WHERE order_id = o.id AND state = 'approved' AND order_revision = o.revision
+  ) AS confirming,
   ${jsonRow(sql`SELECT ${SHOP_COLUMNS} FROM shops WHERE id = o.shop_id`)} AS shop,
   (SELECT ${ownPicture(sql`logo_url`)} FROM shops WHERE id = o.shop_id) AS logo_url,
   ${jsonList(sql`
@@ -91,7 +97,7 @@ const INVOICE = sql`
   ${jsonRow(sql`
     SELECT state, order_revision <> o.revision AS outdated
     FROM payment_attempts WHERE order_id = o.id
-    ORDER BY state = 'approved' DESC, created_at DESC LIMIT 1`)} AS attempt`
+    ORDER BY created_at DESC LIMIT 1`)} AS attempt`
 
 /** Enough for its owner to know it, and too little for anyone else to call. */
 function maskPhone(e164: string, { country }: Shop): string {

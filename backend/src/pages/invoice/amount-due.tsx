@@ -105,7 +105,11 @@ export function AmountDue(props: PartProps): ReactNode {
         <Notice tone="danger">
           <strong>{say("rejected")}</strong>
           {notice.reject_reason && <p>“{notice.reject_reason}”</p>}
-          {byTransfer && <p className="next">{say("rejectedNext")}</p>}
+          {byTransfer && (
+            <p className="next">
+              {say("rejectedNext")} <a href="#transfer">{say("sendAgain")}</a>
+            </p>
+          )}
         </Notice>
       )}
       <div className="due">

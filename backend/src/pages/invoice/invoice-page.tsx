@@ -42,8 +42,8 @@ function Band({ invoice, language }: InvoiceView): ReactNode {
 
 function Body(props: PartProps): ReactNode {
   const { invoice, language, refused, say, moment } = props
-  const { status, attempt } = invoice
-  const due = status === "awaiting_payment" && attempt?.state !== "approved"
+  const { status, confirming } = invoice
+  const due = status === "awaiting_payment" && !confirming
   const hasForm = due && invoice.method.kind === "bank_transfer"
   // Pay now was pressed on a page that has since become one with a form.
   const aboutForm = hasForm && !refused?.wasPayNow

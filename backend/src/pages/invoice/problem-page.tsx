@@ -17,7 +17,7 @@ export function problemPage(
     language,
     title,
     description: text,
-    band: <h1>{invoiceWords.items[language]}</h1>,
+    band: <h1>{invoiceWords.invoice[language]}</h1>,
     body: (
       <Card>
         <Verdict tone="awaiting_payment" {...{ icon, title, text }} />

@@ -142,6 +142,7 @@ const screenStyles = css`
     gap: 4px;
     padding: 8px 0;
     text-align: center;
+    text-wrap: balance;
   }
   .verdict h2 {
     font-size: 1.25rem;
@@ -215,7 +216,7 @@ const printStyles = css`
     .on-screen,
     .chip,
     #changed {
-      display: none;
+      display: none !important;
     }
     body,
     .band {

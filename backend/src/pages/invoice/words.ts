@@ -1,6 +1,7 @@
 import type { Wording } from "@chat-orders/common/words/language"
 
 export const invoiceWords = {
+  invoice: { en: "Invoice", th: "ใบแจ้งยอด" },
   order: { en: "Order", th: "ออเดอร์" },
   preview: {
     en: "Open to check your order and its payment.",
@@ -35,7 +36,7 @@ export const invoiceWords = {
   bank: { en: "Bank", th: "ธนาคาร" },
   accountName: { en: "Account name", th: "ชื่อบัญชี" },
   accountNumber: { en: "Account number", th: "เลขที่บัญชี" },
-  alreadyPaid: { en: "I have paid", th: "โอนแล้ว แจ้งโอน" },
+  alreadyPaid: { en: "I have paid", th: "แจ้งโอนเงิน" },
 
   payNow: { en: "Pay now", th: "ชำระเงิน" },
   payElsewhere: {
@@ -65,9 +66,10 @@ export const invoiceWords = {
     th: "ร้านยังยืนยันการโอนของคุณไม่ได้",
   },
   rejectedNext: {
-    en: "If you have paid, there is no need to pay again. Send the details once more, or ask the shop.",
-    th: "หากโอนแล้วไม่ต้องโอนซ้ำ โปรดแจ้งโอนอีกครั้งหรือสอบถามร้าน",
+    en: "If you have paid, there is no need to pay again.",
+    th: "หากโอนแล้วไม่ต้องโอนซ้ำ",
   },
+  sendAgain: { en: "Send the details again", th: "แจ้งโอนอีกครั้ง" },
   slip: { en: "Slip (optional)", th: "สลิป (ไม่บังคับ)" },
   slipHint: {
     en: "JPEG or PNG, up to 5 MB",
@@ -93,7 +95,7 @@ export const invoiceWords = {
   reviewTitle: { en: "Thank you", th: "ขอบคุณ แจ้งโอนเรียบร้อย" },
   reviewText: {
     en: "The shop is checking your transfer. Open this link at any time to follow your order.",
-    th: "ร้านกำลังตรวจสอบยอดโอน เปิดลิงก์นี้เพื่อติดตามออเดอร์ได้ทุกเมื่อ",
+    th: "ร้านกำลังตรวจสอบยอดโอนของคุณ เปิดลิงก์นี้เพื่อดูสถานะได้ทุกเมื่อ",
   },
   confirmingTitle: { en: "Confirming your payment", th: "กำลังยืนยันการชำระเงิน" },
   confirmingText: {

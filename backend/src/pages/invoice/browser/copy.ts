@@ -5,7 +5,7 @@ function copyByCommand(text: string, button: HTMLElement): boolean {
   const field = document.createElement("input")
   field.value = text
   field.readOnly = true
-  field.className = "unseen"
+  field.style.cssText = "position:fixed;top:0;left:0;opacity:0"
   button.after(field)
   field.select()
   field.setSelectionRange(0, text.length)

@@ -35,7 +35,6 @@ async function preview(input: HTMLInputElement): Promise<Blob | null> {
   picture.src = URL.createObjectURL(file)
   frame.prepend(picture)
   await new Promise((done) => (picture.onload = picture.onerror = done))
-  URL.revokeObjectURL(picture.src)
   // What is no picture goes as it is, and the server says what is wrong.
   const readable = picture.naturalWidth > 0
   picture.hidden = !readable

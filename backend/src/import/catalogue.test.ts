@@ -143,6 +143,13 @@ describe("a plain sheet", () => {
     )
   })
 
+  test("tells a split price from a separator that ends every row", async () => {
+    const split = await read(["Name,Price,Stock", "Cap,1,290,", "Bag,5,1"])
+    expect(split.skipped).toEqual(like(/^2 .*more cells/))
+    const ended = await read(["Name,Price,Stock", "Cap,4,2,", "Bag,5,1,"])
+    expect(ended.prices).toEqual([400, 500])
+  })
+
   test("takes the selling price, never the cost", async () => {
     const { products } = await read([
       "ชื่อสินค้า (Name),ขนาด,สี,ราคา (ทุน),ราคาขาย,ราคาพิเศษ,จำนวน,คงเหลือ",
@@ -242,7 +249,7 @@ describe("a WooCommerce export", () => {
       "2,variable,tee,Tee,1,1,,,,,Red",
       "4,variation,tee-red,Tee - Red,1,1,'-1,20,,tee,Red",
       '5,"simple, downloadable",song,Song,\'-1,1,,3,,,Blue',
-      "6,simple,cap,Cap,1,0,,8,,,",
+      "6,simple,cap,Cap,1.0,0,,8,,,",
       "7,grouped,set,Set,1,1,,,,,",
       "8,external,flag,Flag,1,1,,11,,,",
     ])

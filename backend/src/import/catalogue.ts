@@ -75,8 +75,8 @@ export async function readCatalogue(
   const skipped: Remark[] = []
   for (const [index, entry] of table.entries.entries()) {
     if (index % ROWS_BETWEEN_PAUSES === 0) await setImmediate()
-    const { row, overflows } = entry
-    const reading = overflows
+    const { row } = entry
+    const reading = table.overflows(entry)
       ? { row, reason: skipReasons.overflows }
       : read(entry)
     const listing = "reason" in reading ? reading : toListing(reading)

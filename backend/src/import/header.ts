@@ -25,7 +25,8 @@ function titleKey(title: string): string {
 /** A title as written, then without its note: "Price (THB)", "ราคา/Price". */
 function readingsOf(cell: Cell): string[] {
   const title = folded(textOf(cell).slice(0, 100))
-  if (/cost|ทุน|wholesale|ส่ง|compare/.test(title)) return []
+  // "Price (cost)" must not be taken for the price.
+  if (/cost|ทุน|wholesale|(?<!รวม|ค่า)ส่ง(?!ฟรี)|compare/.test(title)) return []
   return [
     title,
     title.replace(/[([].*[)\]]|\b(in )?(thb|baht)\b|บาท/g, ""),
@@ -64,6 +65,7 @@ function isWoo(columns: Columns, rows: SheetRow[]): boolean {
   const [type = -1] = columns.get("type") ?? []
   return (
     columns.has("saleStarts") ||
+    (columns.has("inStock") && columns.has("published")) ||
     rows.some(({ cells }) =>
       /^(simple|variable|variation|grouped|external)\b/i.test(
         textOf(cells[type]),

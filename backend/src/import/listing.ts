@@ -31,8 +31,9 @@ export type Reading = Draft | Remark
 
 const YES =
   /^(1|true|yes|y|active|published?|unlisted|enabled|on|ใช่|เปิด|เปิดขาย|ขาย|วางขาย|พร้อมขาย|ใช้งาน|เปิดใช้งาน)$/
+/** WooCommerce writes 0, -1 and 2 for private, draft and pending. */
 const NO =
-  /^(0|false|no|n|inactive|unpublished|draft|archived|private|disabled|discontinued|off|ไม่|ไม่ใช่|ปิด|ปิดขาย|ปิดการขาย|เลิกขาย|งดขาย|หยุดขาย|ไม่ใช้งาน|ปิดใช้งาน)$/
+  /^(0|-1|2|false|no|n|inactive|unpublished|draft|archived|private|disabled|discontinued|off|ไม่|ไม่ใช่|ปิด|ปิดขาย|ปิดการขาย|เลิกขาย|งดขาย|หยุดขาย|ไม่ใช้งาน|ปิดใช้งาน)$/
 
 /** Letters that an earlier save in another character set replaced. */
 const LOST_LETTERS = /(^|\s)\?{3,}|\uFFFD/
@@ -40,9 +41,18 @@ const LOST_LETTERS = /(^|\s)\?{3,}|\uFFFD/
 const SHORTENED = /^\d([.,]\d+)?E\+\d+$/i
 
 export function flagOf(cell: Cell | undefined): boolean | undefined {
-  const text = folded(textOf(cell))
+  // Data tools write a column of whole numbers as 1.0 and 0.0.
+  const text = folded(textOf(cell)).replace(/[.,]0+$/, "")
   if (YES.test(text)) return true
   return NO.test(text) ? false : undefined
+}
+
+/** A status that is neither is left unread, and the owner is told. */
+export function statusWarnings(...cells: (Cell | undefined)[]): Wording[] {
+  return cells
+    .map(textOf)
+    .filter((text) => !saysNothing(text) && flagOf(text) === undefined)
+    .map(warningReasons.unknownStatus)
 }
 
 export function skuOf(cell: Cell | undefined): string {

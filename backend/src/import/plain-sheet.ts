@@ -1,9 +1,15 @@
-import { saysNothing, textOf } from "./cells"
+import { textOf } from "./cells"
 import type { sheetTitles } from "./column-titles"
 import { importKey } from "./import-key"
-import { flagOf, type Reading, skuOf, variantOf } from "./listing"
+import {
+  flagOf,
+  type Reading,
+  skuOf,
+  statusWarnings,
+  variantOf,
+} from "./listing"
 import type { NumberReader } from "./numbers"
-import { skipReasons, warningReasons } from "./reasons"
+import { skipReasons } from "./reasons"
 import type { Entry } from "./table"
 
 type SheetEntry = Entry<keyof typeof sheetTitles>
@@ -18,7 +24,6 @@ export function sheetReader(
     if (TOTAL.test(sku || name)) return { row, reason: skipReasons.total }
     if (!sku && !name) return { row, reason: skipReasons.noName }
     const variant = variantOf([cells.variant, cells.colour, cells.size])
-    const [active, status] = [flagOf(cells.active), textOf(cells.active)]
     const regular = numbers.price(cells.price)
     const sale = numbers.price(cells.salePrice)
     // Beside a regular price, a sale price of 0 is how sheets say "no sale".
@@ -31,12 +36,9 @@ export function sheetReader(
       variant,
       price: noSale ? regular : (sale ?? regular),
       picture: textOf(cells.picture),
-      active,
+      active: flagOf(cells.active),
       stock: numbers.stock(cells.stock),
-      warnings:
-        active === undefined && !saysNothing(status)
-          ? [warningReasons.unknownStatus(status)]
-          : [],
+      warnings: statusWarnings(cells.active),
     }
   }
 }

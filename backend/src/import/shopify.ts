@@ -1,7 +1,13 @@
 import { codeOf, folded, isBlank, textOf } from "./cells"
 import type { shopifyTitles } from "./column-titles"
 import { importKey } from "./import-key"
-import { flagOf, type Reading, skuOf, variantOf } from "./listing"
+import {
+  flagOf,
+  type Reading,
+  skuOf,
+  statusWarnings,
+  variantOf,
+} from "./listing"
 import { NO_COUNT, type NumberReader } from "./numbers"
 import { skipReasons } from "./reasons"
 import type { Entry } from "./table"
@@ -67,7 +73,7 @@ export function shopifyReader(
       picture: textOf(cells.variantPicture) || product.picture,
       active: product.active,
       stock: untracked ? NO_COUNT : numbers.stock(cells.stock),
-      warnings: [],
+      warnings: statusWarnings(cells.published, cells.status),
     }
   }
 }

@@ -15,8 +15,8 @@ export type Entry<Field extends string = string> = {
   /** As a spreadsheet numbers it. */
   row: number
   cells: Partial<Record<Field, Cell>>
-  /** An unquoted separator has pushed cells out of their columns. */
-  overflows: boolean
+  /** How many cells the row has; Infinity if one past the header is filled. */
+  width: number
 }
 
 /** The rows below a header, kept only as far as their columns are read. */
@@ -24,7 +24,7 @@ export class Table {
   readonly entries: Entry[] = []
   readonly warnings: Remark[] = []
   private readonly columns: [string, number][]
-  private firstWidth?: number
+  private narrowest = Number.MAX_VALUE
 
   constructor(readonly header: Header) {
     this.columns = settleColumns(header)
@@ -39,16 +39,17 @@ export class Table {
       picked[field] =
         typeof cell === "string" ? cell.slice(0, KEPT_LENGTH) : cell
     }
-    this.entries.push({ row, cells: picked, overflows: this.overflows(cells) })
+    const spills = !cells.slice(this.header.cells.length).every(isBlank)
+    const width = spills ? Infinity : cells.length
+    this.narrowest = Math.min(this.narrowest, width)
+    this.entries.push({ row, cells: picked, width })
   }
 
-  private overflows(cells: Cell[]): boolean {
-    const width = this.header.cells.length
-    // Some programs end every row but the header with a separator.
-    this.firstWidth ??= cells.length
-    return (
-      cells.length > width &&
-      (cells.length > this.firstWidth || !cells.slice(width).every(isBlank))
-    )
+  /**
+   * Whether an unquoted separator has pushed cells out of their columns. Some
+   * programs end every row but the header with a separator, which is harmless.
+   */
+  overflows({ width }: Entry): boolean {
+    return width > Math.max(this.header.cells.length, this.narrowest)
   }
 }

@@ -3,7 +3,14 @@ import type { DateTime } from "luxon"
 import { codeOf, folded, isBlank, textOf } from "./cells"
 import { WOO_ATTRIBUTES, type wooTitles } from "./column-titles"
 import { importKey } from "./import-key"
-import { type Draft, flagOf, type Reading, skuOf, variantOf } from "./listing"
+import {
+  type Draft,
+  flagOf,
+  type Reading,
+  skuOf,
+  statusWarnings,
+  variantOf,
+} from "./listing"
 import type { NumberReader, Stock } from "./numbers"
 import { skipReasons, warningReasons } from "./reasons"
 import { hasCome } from "./sale-dates"
@@ -47,11 +54,6 @@ function variationNames(
   )?.replaceAll("\\,", ",")
   const suffix = own.startsWith(`${name} - `) && own.slice(name.length + 3)
   return { name, variant: attributes || suffix || undefined }
-}
-
-/** 1 is published; 0, -1 and 2 are private, draft and pending. */
-function isPublished(cells: Cells | undefined): boolean | undefined {
-  return isBlank(cells?.published) ? undefined : !!flagOf(cells?.published)
 }
 
 function firstPicture(cells: Cells | undefined): string {
@@ -133,9 +135,10 @@ export function wooReader(
       variant,
       price,
       picture: firstPicture(cells) || firstPicture(parent),
-      active: isPublished(parent) === false ? false : isPublished(cells),
+      active:
+        flagOf(parent?.published) === false ? false : flagOf(cells.published),
       stock: stockOf(cells, parent, numbers),
-      warnings,
+      warnings: [...warnings, ...statusWarnings(cells.published)],
     }
   }
 }

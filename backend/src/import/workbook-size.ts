@@ -1,7 +1,6 @@
 import type { Readable } from "node:stream"
 import { limits } from "@chat-orders/common/rules/limits"
 import { fromBufferPromise } from "yauzl"
-import { HEADER_SEARCH_ROWS } from "./header"
 import { tooManyRows, workbookTooLarge } from "./refusals"
 import { LAST_SHEET_ROW } from "./table"
 
@@ -35,7 +34,7 @@ async function spanOf(xml: Readable): Promise<number> {
       if (row > lastRow) [lastRow, filledRows] = [row, filledRows + 1]
       lastColumn = Math.max(lastColumn, columnNumber(letters))
     }
-    if (filledRows > limits.importRows + HEADER_SEARCH_ROWS) throw tooManyRows()
+    if (filledRows > limits.importRows + 1) throw tooManyRows()
   }
   return lastRow * lastColumn
 }
@@ -52,8 +51,6 @@ export async function checkWorkbookSize(bytes: Buffer): Promise<void> {
     if (!/\.(xml|rels)$/.test(part.fileName)) continue
     unpacked += part.uncompressedSize
     if (unpacked > MOST_UNPACKED_BYTES) throw workbookTooLarge()
-    // This one lists formula cells by address, and is not a sheet.
-    if (part.fileName === "xl/calcChain.xml") continue
     cells += await spanOf(await zip.openReadStreamPromise(part))
     if (cells > MOST_CELLS) throw workbookTooLarge()
   }

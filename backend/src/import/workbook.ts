@@ -1,4 +1,5 @@
-import readSheets, { type Row, type Sheet } from "read-excel-file/node"
+// Unlike its Node build, this one unpacks by the directory that was checked.
+import readSheets, { type Row, type Sheet } from "read-excel-file/universal"
 import { Refusal } from "../lib/refusal"
 import type { Cell } from "./cells"
 import { findHeader, HEADER_SEARCH_ROWS, type SheetRow } from "./header"

@@ -8,6 +8,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query"
 import { type CustomerFilter, customersApi } from "@/services/customers"
+import { useListed } from "./listed"
 import { type Paged, tidyFilter, usePaged } from "./paged"
 import { useWrite, type Write, type WriteOptions } from "./write"
 
@@ -32,7 +33,10 @@ export function useCustomers(
 }
 
 export function useCustomer(id: string): UseQueryResult<Customer> {
-  return useQuery(customerQuery(id))
+  return useQuery({
+    ...customerQuery(id),
+    ...useListed<Customer>("customers", id),
+  })
 }
 
 export function useEditCustomer(

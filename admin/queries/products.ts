@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query"
 import { type ProductFilter, productsApi } from "@/services/products"
+import { useListed } from "./listed"
 import { type Paged, tidyFilter, transient, usePaged } from "./paged"
 
 export function useProducts(typed: ProductFilter = {}): Paged<Product> {
@@ -40,6 +41,7 @@ export function useProduct(id: string): UseQueryResult<Product> {
   return useQuery({
     queryKey: ["products", "one", id],
     queryFn: () => productsApi.one(id),
+    ...useListed<Product>("products", id),
   })
 }
 

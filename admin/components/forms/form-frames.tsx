@@ -1,3 +1,4 @@
+import { useIsMutating } from "@tanstack/react-query"
 import { type ReactNode, useEffect, useState } from "react"
 import { Button } from "@/components/ui/button"
 import { LeaveGuard } from "@/components/ui/leave-guard"
@@ -10,7 +11,7 @@ import type { Write } from "@/queries/write"
 
 type SubmitProps = {
   /** An `inline` write, whose failure shows above the button. */
-  write: Pick<Write<never>, "pending" | "failure" | "retry">
+  write: Pick<Write<never>, "failure" | "retry">
   onSubmit: () => void
   submitLabel?: string
 }
@@ -20,10 +21,12 @@ export function SubmitFooter({
   onSubmit,
   submitLabel = t("common.save"),
 }: SubmitProps): ReactNode {
+  // Any write counts, so that a picture still uploading is not left out.
+  const busy = useIsMutating() > 0
   return (
     <>
       <WriteNotice write={write} onRetry={onSubmit} />
-      <Button label={submitLabel} busy={write.pending} onPress={onSubmit} />
+      <Button label={submitLabel} busy={busy} onPress={onSubmit} />
     </>
   )
 }

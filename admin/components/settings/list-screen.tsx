@@ -16,7 +16,7 @@ type ListScreenProps<Item> = {
   addLabel: string
   onAdd: () => void
   query: UseQueryResult<Item[]>
-  /** Returns one or more keyed rows. */
+  /** The row needs a `key`. */
   renderRow: (item: Item) => ReactNode
   children?: ReactNode
 }

@@ -131,6 +131,7 @@ export function PaymentMethodForm({
           control={form.control}
           name="label"
           label={t("settings.label")}
+          placeholder={t(`settings.${kind.value}`)}
           hint={t("settings.labelHint")}
         />
       </SectionCard>

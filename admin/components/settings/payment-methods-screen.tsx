@@ -18,7 +18,7 @@ function detailsOf(method: PaymentMethod): (string | null | false)[] {
   }
   const { bank_name, account_number, promptpay_id } = method
   return account_number
-    ? [bank_name, account_number]
+    ? [`${bank_name}\n${account_number}`]
     : [t("settings.promptPay"), promptpay_id]
 }
 

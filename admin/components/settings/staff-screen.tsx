@@ -5,6 +5,7 @@ import {
   newMemberSchema,
 } from "@chat-orders/common/schemas/account"
 import { type ReactNode, useState } from "react"
+import { View } from "react-native"
 import { finishing, FormSheet } from "@/components/forms/form-frames"
 import { RemovalSheet } from "@/components/forms/removal-sheet"
 import { Button } from "@/components/ui/button"
@@ -60,8 +61,7 @@ function NewStaffSheet({ onClose }: { onClose: () => void }): ReactNode {
 
 type StaffSheetProps = { member: Member; onClose: () => void }
 
-function StaffSheet({ member, onClose }: StaffSheetProps): ReactNode {
-  const [removing, setRemoving] = useState(false)
+function StaffPasswordSheet({ member, onClose }: StaffSheetProps): ReactNode {
   const form = useSchemaForm(memberPasswordSchema, {
     defaultValues: { password: "" },
   })
@@ -70,23 +70,6 @@ function StaffSheet({ member, onClose }: StaffSheetProps): ReactNode {
     inline: true,
     onDone: finishing(onClose, t("settings.passwordChanged")),
   })
-  const remove = useRemoveStaff({
-    inline: true,
-    onDone: finishing(onClose, t("settings.staffRemoved")),
-  })
-
-  if (removing) {
-    return (
-      <RemovalSheet
-        title={t("settings.removeQuestion", { name: member.name })}
-        message={t("settings.removeWarning")}
-        confirmLabel={t("settings.remove")}
-        write={remove}
-        id={member.id}
-        onClose={() => setRemoving(false)}
-      />
-    )
-  }
   return (
     <FormSheet
       title={member.name}
@@ -105,18 +88,61 @@ function StaffSheet({ member, onClose }: StaffSheetProps): ReactNode {
         name="password"
         label={t("settings.newPassword")}
       />
-      <Button
-        look="danger"
-        label={t("settings.removeStaff")}
-        onPress={() => setRemoving(true)}
-      />
     </FormSheet>
   )
 }
 
+function StaffRemovalSheet({ member, onClose }: StaffSheetProps): ReactNode {
+  const remove = useRemoveStaff({
+    inline: true,
+    onDone: finishing(onClose, t("settings.staffRemoved")),
+  })
+  return (
+    <RemovalSheet
+      title={t("settings.removeQuestion", { name: member.name })}
+      message={t("settings.removeWarning")}
+      confirmLabel={t("settings.remove")}
+      write={remove}
+      id={member.id}
+      onClose={onClose}
+    />
+  )
+}
+
+function StaffRow({ member }: { member: Member }): ReactNode {
+  const [sheet, setSheet] = useState<"password" | "removal">()
+  const sheetProps = { member, onClose: () => setSheet(undefined) }
+  return (
+    <>
+      <SettingsRow
+        icon="person-outline"
+        title={member.name}
+        caption={member.email}
+      />
+      <View className="mb-3 ml-[68px] mr-4 flex-row flex-wrap gap-2">
+        <Button
+          compact
+          look="soft"
+          label={t("settings.setPassword")}
+          spokenLabel={`${t("settings.setPassword")}, ${member.name}`}
+          onPress={() => setSheet("password")}
+        />
+        <Button
+          compact
+          look="danger"
+          label={t("settings.remove")}
+          spokenLabel={`${t("settings.remove")}, ${member.name}`}
+          onPress={() => setSheet("removal")}
+        />
+      </View>
+      {sheet === "password" && <StaffPasswordSheet {...sheetProps} />}
+      {sheet === "removal" && <StaffRemovalSheet {...sheetProps} />}
+    </>
+  )
+}
+
 export function StaffScreen(): ReactNode {
-  const [open, setOpen] = useState<Member | "new">()
-  const handleClose = (): void => setOpen(undefined)
+  const [adding, setAdding] = useState(false)
   return (
     <ListScreen
       title={t("settings.staff")}
@@ -124,23 +150,11 @@ export function StaffScreen(): ReactNode {
       purpose={t("settings.staffPurpose")}
       emptyTitle={t("settings.noStaff")}
       addLabel={t("settings.addStaff")}
-      onAdd={() => setOpen("new")}
+      onAdd={() => setAdding(true)}
       query={useStaff()}
-      renderRow={(member) => (
-        <SettingsRow
-          key={member.id}
-          icon="person-outline"
-          title={member.name}
-          caption={member.email}
-          onPress={() => setOpen(member)}
-        />
-      )}
+      renderRow={(member) => <StaffRow key={member.id} member={member} />}
     >
-      {open === "new" ? (
-        <NewStaffSheet onClose={handleClose} />
-      ) : (
-        open && <StaffSheet member={open} onClose={handleClose} />
-      )}
+      {adding && <NewStaffSheet onClose={() => setAdding(false)} />}
     </ListScreen>
   )
 }

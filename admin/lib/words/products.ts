@@ -113,12 +113,12 @@ export const productsWords = defineWords({
   remarks: { en: "Rows to check", th: "แถวที่ควรตรวจ" },
   row: { en: "Row {{row}}", th: "แถว {{row}}" },
   withoutStock_one: {
-    en: "{{count, number}} new product has no count in the file, and starts with this one",
-    th: "สินค้าใหม่ {{count, number}} รายการไม่มีจำนวนในไฟล์ จะเริ่มต้นด้วยจำนวนนี้",
+    en: "{{count, number}} new product has no count in the file. How many do you have?",
+    th: "สินค้าใหม่ {{count, number}} รายการไม่มีจำนวนในไฟล์ ตอนนี้มีกี่ชิ้น",
   },
   withoutStock_other: {
-    en: "{{count, number}} new products have no count in the file. Each starts with this one",
-    th: "สินค้าใหม่ {{count, number}} รายการไม่มีจำนวนในไฟล์ แต่ละรายการจะเริ่มต้นด้วยจำนวนนี้",
+    en: "{{count, number}} new products have no count in the file. How many of each do you have?",
+    th: "สินค้าใหม่ {{count, number}} รายการไม่มีจำนวนในไฟล์ ให้เริ่มต้นรายการละกี่ชิ้น",
   },
   apply_one: {
     en: "Import {{count, number}} product",

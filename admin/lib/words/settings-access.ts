@@ -34,7 +34,6 @@ export const accessWords = defineWords({
     en: "A new password signs {{email}} out on every device.",
     th: "เมื่อตั้งรหัสผ่านใหม่ {{email}} จะออกจากระบบในทุกอุปกรณ์",
   },
-  removeStaff: { en: "Remove from shop", th: "นำออกจากร้าน" },
   remove: { en: "Remove", th: "นำออก" },
   removeQuestion: { en: "Remove {{name}}?", th: "นำ {{name}} ออกจากร้านหรือไม่" },
   removeWarning: {

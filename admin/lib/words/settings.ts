@@ -67,7 +67,7 @@ export const settingsWords = defineWords({
   region: { en: "Region", th: "ประเทศและสกุลเงิน" },
   country: { en: "Country", th: "ประเทศ" },
   countryHint: {
-    en: "Two letters, such as TH. Local phone numbers are read by it",
+    en: "Two letters, such as TH. Used to read local phone numbers",
     th: "รหัสสองตัวอักษร เช่น TH ใช้อ่านเบอร์โทรในประเทศ",
   },
   timeZone: { en: "Time zone", th: "เขตเวลา" },

@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test"
-import { installedChromium } from "./e2e/support/chromium"
+import { findChromium } from "./scripts/chromium"
 
 export default defineConfig({
   testDir: "e2e",
@@ -14,7 +14,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: "list",
   use: {
-    launchOptions: { executablePath: installedChromium() },
+    launchOptions: { executablePath: findChromium() },
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     // Far from the shop's, so that a time shown in the device's zone is noticed.

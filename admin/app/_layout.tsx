@@ -36,9 +36,7 @@ export default function RootStack(): ReactNode {
         <Stack.Protected guard={signedIn}>
           <Stack.Screen name="(member)" />
         </Stack.Protected>
-        <Stack.Protected guard={!signedIn}>
-          <Stack.Screen name="sign-in" />
-        </Stack.Protected>
+        <Stack.Screen name="sign-in" />
       </Stack>
       <ToastHost />
     </DeviceRoot>

@@ -1,7 +1,7 @@
 /** A moment as a zone's clock shows it: YYYY-MM-DDTHH:mm. */
 export function wallClock(moment: Date, timeZone: string): string {
-  // Sweden writes dates in ISO order.
-  return new Intl.DateTimeFormat("sv-SE", {
+  // Sweden writes the parts in ISO order; engines differ on what goes between.
+  const [year, month, day, hour, minute] = new Intl.DateTimeFormat("sv-SE", {
     year: "numeric",
     month: "2-digit",
     day: "2-digit",
@@ -10,5 +10,6 @@ export function wallClock(moment: Date, timeZone: string): string {
     timeZone,
   })
     .format(moment)
-    .replace(/\s+/, "T")
+    .split(/\D+/)
+  return `${year}-${month}-${day}T${hour}:${minute}`
 }

@@ -1,20 +1,41 @@
 import { expect } from "@playwright/test"
 import { PASSWORD } from "./server"
 
+const passwordOf = (email) =>
+  email.endsWith("@demo.test") ? "demo-password" : PASSWORD
+
 /** Fills and sends the Sign in form that is on show, in either language. */
-export async function submitSignIn(page, email, password) {
-  const usual = email.endsWith("@demo.test") ? "demo-password" : PASSWORD
+export async function submitSignIn(page, email, password = passwordOf(email)) {
   await page.getByLabel(/^(Email|อีเมล)$/).fill(email)
-  await page.getByLabel(/^(Password|รหัสผ่าน)$/).fill(password ?? usual)
+  await page.getByLabel(/^(Password|รหัสผ่าน)$/).fill(password)
   await page.getByRole("button", { name: /^(Sign in|เข้าสู่ระบบ)$/ }).click()
 }
 
-/** Signs in as a test shop's or the demo's member, then opens `path` if given. */
+/**
+ * Signs in as a test shop's or the demo's member. With a `path`, it skips the
+ * form and opens there, as a device that was signed in earlier does.
+ */
 export async function signInAs(page, email, path?) {
-  await page.goto("/app")
-  await submitSignIn(page, email)
-  await expect(page.getByRole("tablist")).toBeVisible()
-  if (path) await page.goto(`/app${path}`)
+  if (!path) {
+    await page.goto("/app")
+    await submitSignIn(page, email)
+    return expect(page.getByRole("tablist")).toBeVisible()
+  }
+  const data = { email, password: passwordOf(email) }
+  const answer = await page.request.post("/auth/sign-in", {
+    data,
+    failOnStatusCode: true,
+  })
+  // Any light file of the server's will do, to reach its localStorage.
+  await page.goto("/app/favicon.ico")
+  await page.evaluate(
+    ({ token, ...profile }) => {
+      localStorage["session-token"] = token
+      localStorage["session-profile"] = JSON.stringify(profile)
+    },
+    await answer.json(),
+  )
+  await page.goto(`/app${path}`)
 }
 
 /** A button by its whole label, or by a pattern. Covered screens do not count. */

@@ -17,8 +17,8 @@ import { useSharePicture } from "@/queries/pictures"
 import { Band } from "./band"
 import { EmailRow } from "./email-row"
 
-/** Two to a row where they fit. */
-const HALF = "grow basis-[45%]"
+/** Two to a row on most phones. */
+const TILE = "grow basis-[150px]"
 
 type InvoiceBandProps = { order: Order; onEnterTransfer: () => void }
 
@@ -55,7 +55,7 @@ export function InvoiceBand({
           icon="link-outline"
           label={t("order.copyLink")}
           onPress={() => copyText(invoice_url, t("order.linkCopied"))}
-          className={HALF}
+          className={TILE}
         />
         {order.status !== "cancelled" && (
           <Button
@@ -66,7 +66,7 @@ export function InvoiceBand({
             onPress={() =>
               copyText(chatReply(order, shop), t("order.messageCopied"))
             }
-            className={HALF}
+            className={TILE}
           />
         )}
         <Button
@@ -75,7 +75,7 @@ export function InvoiceBand({
           icon="share-outline"
           label={t("order.share")}
           onPress={() => shareLink(invoice_url)}
-          className={HALF}
+          className={TILE}
         />
         {promptpay_qr_url && (
           <Button
@@ -85,7 +85,7 @@ export function InvoiceBand({
             label={t("order.shareQr")}
             busy={shareQr.pending}
             onPress={() => shareQr.run(promptpay_qr_url)}
-            className={HALF}
+            className={TILE}
           />
         )}
       </View>

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list"
-import { type ReactElement, type ReactNode, useState } from "react"
+import { type ReactElement, type ReactNode, useEffect, useState } from "react"
 import { View } from "react-native"
 import type { Paged } from "@/queries/paged"
 import { DISMISS_ON_DRAG } from "./keyboard"
@@ -24,6 +24,23 @@ function Gap(): ReactNode {
   return <View className="h-3" />
 }
 
+/**
+ * Returns what to call at the end of the list. The next page is read once the
+ * list is idle: reading it at once would cancel a live refresh, or be cancelled
+ * by one and never asked for again.
+ */
+function useNextPage(query: Paged<unknown>): () => void {
+  const { fetchNextPage, fetchStatus, hasNextPage, isError } = query
+  const loaded = query.data?.length ?? 0
+  const [endedAt, setEndedAt] = useState<number>()
+  const due =
+    endedAt === loaded && hasNextPage && fetchStatus === "idle" && !isError
+  useEffect(() => {
+    if (due) void fetchNextPage()
+  }, [due, fetchNextPage])
+  return () => setEndedAt(loaded)
+}
+
 /** An endless list with pull to refresh and every state. Rows are recycled. */
 export function PagedList<
   Item extends { id: string | number },
@@ -38,6 +55,7 @@ export function PagedList<
   ...props
 }: PagedListProps<Item, Row>): ReactNode {
   const [pulled, setPulled] = useState(false)
+  const handleEndReached = useNextPage(query)
   // Offline, the previous search's rows would pass for this one's for ever.
   const shown = query.isPlaceholderData && query.isPaused ? undefined : rows
   const settled = shown !== undefined && !query.isPlaceholderData
@@ -46,11 +64,6 @@ export function PagedList<
     setPulled(true)
     await query.refetch()
     setPulled(false)
-  }
-
-  function handleEndReached(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage)
-      void query.fetchNextPage()
   }
 
   return (

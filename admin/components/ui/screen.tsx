@@ -123,7 +123,7 @@ export function Screen({
           }}
         >
           <View
-            className={`grow gap-4 ${COLUMN} ${layout === "padded" ? "p-4" : "pb-4"}`}
+            className={`grow gap-4 ${COLUMN} ${layout === "padded" ? "p-4" : "pb-4 md:pt-4"}`}
           >
             {children}
           </View>

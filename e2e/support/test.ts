@@ -10,7 +10,6 @@ export { expect }
 export const test = base.extend({
   /** The real demo server, one for each worker, on a database of its own. */
   origin: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
     async ({}, use) => {
       const DATA_DIR = mkdtempSync(join(tmpdir(), "chat-orders-e2e-"))
       const PORT = String(await freePort())

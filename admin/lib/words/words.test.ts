@@ -4,7 +4,7 @@ const placeholders = (text) => [...new Set(text.match(/{{.*?}}/g))].sort()
 
 const wordings = readdirSync(__dirname)
   .filter((file) => /^(?!define)[^.]+\.ts$/.test(file))
-  .flatMap((file) => Object.values(require(`./${file}`)))
+  .flatMap((file) => Object.values(jest.requireActual(`./${file}`)))
   .flatMap((words) => Object.entries(words))
 
 test("each Thai sentence has the placeholders of its English one", () => {

@@ -80,13 +80,13 @@ export function CatalogueScreen(): ReactNode {
             icon="document-text-outline"
             label={t("products.import")}
             onPress={() => router.push("/products/import")}
-            className="flex-1"
+            className="shrink grow"
           />
           <Button
             icon="add"
             label={t("products.add")}
             onPress={() => router.push("/products/new")}
-            className="flex-1"
+            className="shrink grow"
           />
         </View>
       }

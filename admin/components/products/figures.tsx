@@ -9,14 +9,14 @@ type Figure = { label: string; count: number; tone?: Colour }
 /** A row of counts, each over its label. */
 export function Figures({ figures }: { figures: Figure[] }): ReactNode {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-1.5">
       {figures.map(({ label, count, tone }) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${label}: ${displayCount(count)}`}
-          className="min-w-16 grow items-center rounded-lg bg-inset px-2 py-2"
+          className="grow items-center rounded-lg bg-inset px-1 py-2"
         >
           <Text variant="sheetTitle" tone={tone}>
             {displayCount(count)}

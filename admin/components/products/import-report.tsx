@@ -38,7 +38,10 @@ export function ImportReportList(props: ReportProps): ReactNode {
   const header = (
     <View className="gap-4 pb-1">
       <Outcome {...props} />
-      <SectionCard title={fileName}>
+      <SectionCard>
+        <Text variant="row" heading={2} numberOfLines={1}>
+          {fileName}
+        </Text>
         <Figures
           figures={[
             { label: t("products.created"), count: report.created },

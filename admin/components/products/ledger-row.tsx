@@ -8,7 +8,7 @@ import { displayDifference } from "@/lib/counts"
 import { t } from "@/lib/i18n"
 import { useDisplay } from "@/providers/member"
 
-const CARD = "flex-row gap-3 rounded-lg bg-card px-4 py-3 shadow-sm"
+const CARD = "rounded-lg bg-card px-4 py-3 shadow-sm"
 
 function causeOf(movement: StockMovement): string | null {
   const { order_number, reservation_reference: reference } = movement
@@ -41,22 +41,24 @@ export function LedgerRow({
 
   const content = (
     <>
-      <View className="flex-1">
-        <Text variant="row">{kind}</Text>
-        {cause !== null && (
-          <Text variant="caption" tone={order_id ? "action" : "body"}>
-            {cause}
-          </Text>
-        )}
-        <Text variant="caption">{when}</Text>
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <Text variant="row">{kind}</Text>
+          {cause !== null && (
+            <Text variant="caption" tone={order_id ? "action" : "body"}>
+              {cause}
+            </Text>
+          )}
+        </View>
+        <View className="items-end pt-0.5">
+          {changes.map((change) => (
+            <Text key={change} variant="caption" weight="semibold" tone="body">
+              {change}
+            </Text>
+          ))}
+        </View>
       </View>
-      <View className="items-end pt-0.5">
-        {changes.map((change) => (
-          <Text key={change} variant="caption" weight="semibold" tone="body">
-            {change}
-          </Text>
-        ))}
-      </View>
+      <Text variant="caption">{when}</Text>
     </>
   )
 

@@ -1,11 +1,16 @@
-import type { ReactNode } from "react"
+import type { UseQueryResult } from "@tanstack/react-query"
+import { useLocalSearchParams } from "expo-router"
+import { type ReactNode, useState } from "react"
+import { finishing } from "@/components/forms/form-frames"
 import { RemovalSheet } from "@/components/forms/removal-sheet"
 import { Button } from "@/components/ui/button"
 import type { IconName } from "@/components/ui/icon"
+import { Screen } from "@/components/ui/screen"
 import { SettingsRow } from "@/components/ui/section"
+import { EmptyState, Unloaded } from "@/components/ui/states"
 import { Text } from "@/components/ui/text"
 import { t } from "@/lib/i18n"
-import type { Write } from "@/queries/write"
+import type { Write, WriteOptions } from "@/queries/write"
 
 type Method = { id: string; active: boolean; in_use: boolean }
 
@@ -44,39 +49,77 @@ export function MethodRow({
   )
 }
 
-type DeleteMethodProps = { method: Method; onPress: () => void }
+type MethodDeletionProps = {
+  method: Method
+  name: string
+  useDelete: (options: WriteOptions<void>) => Write<string>
+  onDeleted: () => void
+}
 
-export function DeleteMethodButton({
+export function MethodDeletion({
   method,
-  onPress,
-}: DeleteMethodProps): ReactNode {
-  return method.in_use ? (
-    <Text variant="caption">{t("settings.methodInUse")}</Text>
-  ) : (
-    <Button
-      look="danger"
-      label={t("settings.deleteMethod")}
-      onPress={onPress}
-    />
+  name,
+  useDelete,
+  onDeleted,
+}: MethodDeletionProps): ReactNode {
+  const [asking, setAsking] = useState(false)
+  const remove = useDelete({
+    inline: true,
+    onDone: finishing(onDeleted, t("settings.methodDeleted")),
+  })
+  if (method.in_use) {
+    return <Text variant="caption">{t("settings.methodInUse")}</Text>
+  }
+  return (
+    <>
+      <Button
+        look="danger"
+        label={t("settings.deleteMethod")}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <RemovalSheet
+          title={t("settings.deleteQuestion", { name })}
+          message={t("settings.deleteMethodWarning")}
+          write={remove}
+          id={method.id}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
   )
 }
 
-type MethodRemovalProps = {
-  id: string
-  name: string
-  write: Write<string>
-  onClose: () => void
+type RoutedMethodProps<Item> = {
+  title: string
+  query: UseQueryResult<Item[]>
+  children: (method: Item) => ReactNode
 }
 
-export function MethodRemoval({
-  name,
-  ...props
-}: MethodRemovalProps): ReactNode {
+/** Finds the route's method in its list, and renders its form. */
+export function RoutedMethod<Item extends Method>({
+  title,
+  query,
+  children,
+}: RoutedMethodProps<Item>): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const listed = query.data?.find((method) => method.id === id)
+  // Once open, the form outlives its method, so that deleting can finish.
+  const [opened, setOpened] = useState(listed)
+  if (listed && !opened) setOpened(listed)
+
+  const method = listed ?? opened
+  if (method) return children(method)
   return (
-    <RemovalSheet
-      title={t("settings.deleteQuestion", { name })}
-      message={t("settings.deleteMethodWarning")}
-      {...props}
-    />
+    <Screen title={title}>
+      {query.isSuccess && query.fetchStatus === "idle" ? (
+        <EmptyState
+          icon="help-circle-outline"
+          title={t("settings.methodGone")}
+        />
+      ) : (
+        <Unloaded query={query} />
+      )}
+    </Screen>
   )
 }

@@ -3,17 +3,14 @@ import {
   type PaymentMethod,
   paymentMethodInputSchema,
 } from "@chat-orders/common/schemas/method"
-import { Redirect, useLocalSearchParams } from "expo-router"
-import { type ReactNode, useState } from "react"
+import type { ReactNode } from "react"
 import { type Control, useController } from "react-hook-form"
 import { z } from "zod"
 import { finishing, FormScreen, useExit } from "@/components/forms/form-frames"
 import { ChoiceGroup, ChoiceRow } from "@/components/ui/choices"
 import { Field } from "@/components/ui/field"
 import { Notice } from "@/components/ui/notice"
-import { Screen } from "@/components/ui/screen"
 import { SectionCard } from "@/components/ui/section"
-import { Unloaded } from "@/components/ui/states"
 import { useSchemaForm } from "@/lib/form"
 import { t } from "@/lib/i18n"
 import { goBack } from "@/lib/navigation"
@@ -23,7 +20,7 @@ import {
   usePaymentMethods,
   useSavePaymentMethod,
 } from "@/queries/methods"
-import { DeleteMethodButton, MethodRemoval } from "./method-parts"
+import { MethodDeletion, RoutedMethod } from "./method-parts"
 
 type Typed = z.input<typeof paymentMethodInputSchema>
 
@@ -79,7 +76,6 @@ export function PaymentMethodForm({
   method?: PaymentMethod
 }): ReactNode {
   const { server } = useProfile()
-  const [deleting, setDeleting] = useState(false)
   const { leaving, leave } = useExit()
   const form = useSchemaForm(formSchema, {
     defaultValues: {
@@ -96,10 +92,6 @@ export function PaymentMethodForm({
     form,
     inline: true,
     onDone: finishing(() => leave(goBack)),
-  })
-  const remove = useDeletePaymentMethod({
-    inline: true,
-    onDone: finishing(() => leave(goBack), t("settings.methodDeleted")),
   })
 
   return (
@@ -138,15 +130,12 @@ export function PaymentMethodForm({
       {kind.value === "bank_transfer" && (
         <TransferFields control={form.control} />
       )}
-      {method && (
-        <DeleteMethodButton method={method} onPress={() => setDeleting(true)} />
-      )}
-      {method && deleting && !leaving && (
-        <MethodRemoval
-          id={method.id}
+      {method && !leaving && (
+        <MethodDeletion
+          method={method}
           name={method.label}
-          write={remove}
-          onClose={() => setDeleting(false)}
+          useDelete={useDeletePaymentMethod}
+          onDeleted={() => leave(goBack)}
         />
       )}
     </FormScreen>
@@ -154,20 +143,9 @@ export function PaymentMethodForm({
 }
 
 export function EditPaymentMethodScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>()
-  const methods = usePaymentMethods()
-  const listed = methods.data?.find((method) => method.id === id)
-  // Once open, the form outlives its method, so that deleting can finish.
-  const [opened, setOpened] = useState(listed)
-  if (listed && !opened) setOpened(listed)
-
-  if (opened) return <PaymentMethodForm method={listed ?? opened} />
-  if (methods.data && !methods.isFetching && !listed) {
-    return <Redirect href="/settings/payment-methods" />
-  }
   return (
-    <Screen title={t("settings.editPayment")}>
-      <Unloaded query={methods} />
-    </Screen>
+    <RoutedMethod title={t("settings.editPayment")} query={usePaymentMethods()}>
+      {(method) => <PaymentMethodForm method={method} />}
+    </RoutedMethod>
   )
 }

@@ -4,7 +4,7 @@ import {
   type StorefrontKey,
 } from "@chat-orders/common/schemas/storefront"
 import { type ReactNode, useState } from "react"
-import { finishing, FormSheet } from "@/components/forms/form-frames"
+import { finishing, SubmitFooter } from "@/components/forms/form-frames"
 import { RemovalSheet } from "@/components/forms/removal-sheet"
 import { Button } from "@/components/ui/button"
 import { Field } from "@/components/ui/field"
@@ -27,38 +27,23 @@ function nameOf(key: StorefrontKey): string {
   return key.label ?? t("settings.unnamedKey")
 }
 
-function IssuedKeySheet({
-  issued,
-  onClose,
-}: {
-  issued: IssuedKey
-  onClose: () => void
-}): ReactNode {
+function KeyToCopy({ secret }: { secret: string }): ReactNode {
   return (
-    <Sheet
-      title={nameOf(issued)}
-      onClose={onClose}
-      footer={
-        <Button look="outlined" label={t("settings.done")} onPress={onClose} />
-      }
-    >
+    <>
       <Notice message={t("settings.keyShownOnce")} />
-      <Text
-        selectable
-        testID="storefront-key"
-        className="rounded-lg bg-inset p-3"
-      >
-        {issued.key}
+      <Text selectable className="rounded-lg bg-inset p-3">
+        {secret}
       </Text>
       <Button
         icon="copy-outline"
         label={t("settings.copyKey")}
-        onPress={() => copyText(issued.key, t("settings.keyCopied"))}
+        onPress={() => copyText(secret, t("settings.keyCopied"))}
       />
-    </Sheet>
+    </>
   )
 }
 
+/** One sheet for both steps: iOS may drop a sheet that opens as another closes. */
 function NewKeySheet({ onClose }: { onClose: () => void }): ReactNode {
   const [issued, setIssued] = useState<IssuedKey>()
   const form = useSchemaForm(newStorefrontKeySchema, {
@@ -66,23 +51,33 @@ function NewKeySheet({ onClose }: { onClose: () => void }): ReactNode {
   })
   const issue = useIssueKey({ form, inline: true, onDone: setIssued })
 
-  if (issued) return <IssuedKeySheet issued={issued} onClose={onClose} />
-  return (
-    <FormSheet
-      title={t("settings.newKey")}
-      dirty={form.formState.isDirty}
+  const footer = issued ? (
+    <Button look="outlined" label={t("settings.done")} onPress={onClose} />
+  ) : (
+    <SubmitFooter
       write={issue}
       submitLabel={t("settings.createKey")}
       onSubmit={form.handleSubmit((key) => issue.run(key))}
+    />
+  )
+  return (
+    <Sheet
+      title={issued ? nameOf(issued) : t("settings.newKey")}
+      dirty={form.formState.isDirty && !issued}
+      footer={footer}
       onClose={onClose}
     >
-      <Field
-        control={form.control}
-        name="label"
-        label={t("settings.name")}
-        hint={t("settings.keyNameHint")}
-      />
-    </FormSheet>
+      {issued ? (
+        <KeyToCopy secret={issued.key} />
+      ) : (
+        <Field
+          control={form.control}
+          name="label"
+          label={t("settings.name")}
+          hint={t("settings.keyNameHint")}
+        />
+      )}
+    </Sheet>
   )
 }
 

@@ -25,6 +25,7 @@ export const methodWords = defineWords({
     en: "No order uses this method. Deleting it cannot be undone.",
     th: "ยังไม่มีออเดอร์ใช้วิธีนี้ เมื่อลบแล้วจะกู้คืนไม่ได้",
   },
+  methodGone: { en: "This method no longer exists", th: "ไม่มีวิธีนี้แล้ว" },
   methodDeleted: { en: "Method deleted", th: "ลบแล้ว" },
   payment: { en: "Payment methods", th: "วิธีชำระเงิน" },
   paymentCaption: {

@@ -1,0 +1,1 @@
+export { EditDeliveryMethodScreen as default } from "@/components/settings/delivery-method-form"

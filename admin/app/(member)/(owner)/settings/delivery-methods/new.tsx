@@ -1,0 +1,1 @@
+export { DeliveryMethodForm as default } from "@/components/settings/delivery-method-form"

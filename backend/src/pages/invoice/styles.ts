@@ -221,7 +221,8 @@ const printStyles = css`
     body,
     .band {
       background: none;
-      font-size: 11pt;
+      font-size: 10pt;
+      line-height: 1.35;
     }
     .band > div,
     main {
@@ -244,8 +245,16 @@ const printStyles = css`
     .totals {
       break-inside: avoid;
     }
+    .facts > div,
+    .facts > .copyable {
+      display: flex;
+      padding: 2px 0;
+    }
+    .copyable dd + dd {
+      display: none;
+    }
     .qr {
-      width: 160px;
+      width: 140px;
     }
     .thumb {
       width: 40px;

@@ -13,7 +13,8 @@ async function load(shop, ...lines) {
   const context = { currency: "THB", now: DateTime.now() }
   const catalogue = await readCatalogue(Buffer.from(lines.join("\n")), context)
   const plan = planImport(catalogue, shop, 0)
-  for (const row of [...plan.updated, ...plan.rekeyed]) shop[row.id] = row
+  for (const row of [...plan.updated, ...plan.rekeyed])
+    Object.assign(shop[row.id], row)
   for (const row of plan.created) shop.push({ ...row, id: shop.length })
   const { created, updated, unchanged, skipped } = plan
   return [created.length, updated.length, unchanged, skipped.length]

@@ -15,23 +15,20 @@ export type ProductDetails = {
   active: boolean
 }
 export type StoredProduct = ProductDetails & { id: string }
+/** Only the details that differ. */
+export type ProductChange = Partial<ProductDetails> & { id: string }
 export type FreshProduct = ProductDetails & { opening_stock: number }
 
 export type Plan = {
   created: FreshProduct[]
-  updated: StoredProduct[]
+  updated: ProductChange[]
   unchanged: number
   /** Those of the unchanged that get a new import key. */
-  rekeyed: StoredProduct[]
+  rekeyed: ProductChange[]
   skipped: Remark[]
   warnings: Remark[]
   without_stock: number
 }
-
-// prettier-ignore
-const SHOWN = [
-  "sku", "name", "variant", "price_minor", "image_url", "active",
-] as const
 
 /** A sheet's key says no more than the product does, unlike a platform's. */
 function keyAfter(listing: Listing, stored: StoredProduct): string | null {
@@ -41,11 +38,10 @@ function keyAfter(listing: Listing, stored: StoredProduct): string | null {
     : listing.import_key
 }
 
-function merged(listing: Listing, stored: StoredProduct): StoredProduct {
+function merged(listing: Listing, stored: StoredProduct): ProductDetails {
   const keepsSku = !listing.sku || lostZeros(listing.sku, stored.sku)
   const uploaded = stored.image_url?.startsWith("/")
   return {
-    id: stored.id,
     import_key: keyAfter(listing, stored),
     sku: keepsSku ? stored.sku : listing.sku,
     name: listing.name || stored.name,
@@ -57,13 +53,16 @@ function merged(listing: Listing, stored: StoredProduct): StoredProduct {
 }
 
 function addUpdate(plan: Plan, listing: Listing, stored: StoredProduct): void {
-  const product = merged(listing, stored)
-  if (SHOWN.some((field) => product[field] !== stored[field])) {
-    plan.updated.push(product)
+  const differing = Object.entries(merged(listing, stored)).filter(
+    ([field, value]) => value !== stored[field as keyof ProductDetails],
+  )
+  const change = { id: stored.id, ...Object.fromEntries(differing) }
+  if (differing.some(([field]) => field !== "import_key")) {
+    plan.updated.push(change)
     return
   }
   plan.unchanged += 1
-  if (product.import_key !== stored.import_key) plan.rekeyed.push(product)
+  if (differing.length) plan.rekeyed.push(change)
 }
 
 /** Decides what a file does to a shop's products, and changes nothing. */

@@ -9,7 +9,7 @@ import {
   type FreshProduct,
   type Plan,
   planImport,
-  type ProductDetails,
+  type ProductChange,
   type StoredProduct,
 } from "../import/plan"
 import type { Remark } from "../import/reasons"
@@ -23,7 +23,7 @@ import { readShop } from "./shop.service"
 import { insertWithStock } from "./stock.service"
 
 /** Rows for each statement, which bounds the memory on both of its ends. */
-const BATCH = 2000
+const BATCH = 1000
 
 const DETAILS = sql`
   import_key, sku, name, variant, price_minor, image_url, active`
@@ -34,10 +34,10 @@ function* inBatches<Row>(rows: Row[]): Generator<Row[]> {
   }
 }
 
-function asRows(products: ProductDetails[]): Sql {
+function asRows(products: FreshProduct[]): Sql {
   return sql`
     json_to_recordset(${JSON.stringify(products)}::json) AS file (
-      id uuid, import_key text, sku text, name text, variant text,
+      import_key text, sku text, name text, variant text,
       price_minor int, image_url text, active boolean, opening_stock int)`
 }
 
@@ -85,22 +85,18 @@ async function insertProducts(
 }
 
 /** Locks in id order, within each batch and from one batch to the next. */
-async function updateProducts(
-  tx: Tx,
-  products: StoredProduct[],
-): Promise<void> {
-  const byId = products.toSorted((a, b) => (a.id < b.id ? -1 : 1))
+async function updateProducts(tx: Tx, changes: ProductChange[]): Promise<void> {
+  const byId = changes.toSorted((a, b) => (a.id < b.id ? -1 : 1))
   for (const batch of inBatches(byId)) {
     const ids = batch.map(({ id }) => id)
     await tx.$executeRaw`
       SELECT FROM products WHERE id = ANY(${ids}::uuid[])
       ORDER BY id FOR NO KEY UPDATE`
     await tx.$executeRaw`
-      UPDATE products SET (${DETAILS}, updated_at) = (
-        file.import_key, file.sku, file.name, file.variant, file.price_minor,
-        file.image_url, file.active, now())
-      FROM ${asRows(batch)}
-      WHERE products.id = file.id AND products.id = ANY(${ids}::uuid[])`
+      UPDATE products SET updated_at = now(), (${DETAILS}) =
+        (SELECT ${DETAILS} FROM jsonb_populate_record(products, change))
+      FROM jsonb_array_elements(${JSON.stringify(batch)}::jsonb) change
+      WHERE id = (change->>'id')::uuid AND id = ANY(${ids}::uuid[])`
   }
 }
 

@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-
 CREATE TYPE installation_kind AS ENUM ('demo', 'shop');
 CREATE TYPE member_role AS ENUM ('owner', 'staff');
 CREATE TYPE language_code AS ENUM ('en', 'th');
@@ -24,6 +22,13 @@ CREATE FUNCTION iso(moment timestamptz) RETURNS text
 CREATE FUNCTION searchable(words text) RETURNS text
   LANGUAGE sql IMMUTABLE
   AS $$ SELECT translate(lower(words), '๐๑๒๓๔๕๖๗๘๙', '0123456789') $$;
+
+-- The three letters from each position of a text, for the search indexes. Unlike
+-- pg_trgm's, they also serve a search of one or two letters, in any locale.
+CREATE FUNCTION pieces(words text) RETURNS tsvector
+  LANGUAGE sql IMMUTABLE COST 10000
+  AS $$ SELECT array_to_tsvector(ARRAY(
+    SELECT substr(words, start, 3) FROM generate_series(1, length(words)) start)) $$;
 
 CREATE TABLE installation (
   id boolean PRIMARY KEY DEFAULT true CHECK (id),
@@ -114,7 +119,7 @@ CREATE TABLE products (
 CREATE UNIQUE INDEX products_by_import_key ON products (shop_id, import_key)
   WHERE import_key IS NOT NULL;
 CREATE INDEX products_by_name ON products (shop_id, name, position);
-CREATE INDEX products_search ON products USING gin (search_text gin_trgm_ops)
+CREATE INDEX products_search ON products USING gin (pieces(search_text))
   WITH (gin_pending_list_limit = 512);
 
 CREATE TABLE customers (
@@ -129,9 +134,10 @@ CREATE TABLE customers (
     (searchable(name || ' ' || phone || ' ' || coalesce(email, ''))) STORED,
   UNIQUE (shop_id, phone)
 ) WITH (fillfactor = 90);
-CREATE INDEX customers_by_name ON customers (shop_id, name, id);
+CREATE INDEX customers_by_name ON customers (shop_id, name, id)
+  INCLUDE (search_text);
 CREATE INDEX customers_by_email ON customers (shop_id, email);
-CREATE INDEX customers_search ON customers USING gin (search_text gin_trgm_ops)
+CREATE INDEX customers_search ON customers USING gin (pieces(search_text))
   WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE addresses (
@@ -213,7 +219,7 @@ CREATE INDEX orders_by_customer ON orders (customer_id, number);
 CREATE INDEX orders_by_delivery_method ON orders (delivery_method_id);
 CREATE INDEX orders_by_payment_method ON orders (payment_method_id);
 CREATE INDEX orders_expiring ON orders (expires_at) WHERE expires_at IS NOT NULL;
-CREATE INDEX orders_search ON orders USING gin (search_text gin_trgm_ops)
+CREATE INDEX orders_search ON orders USING gin (pieces(search_text))
   WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE order_lines (

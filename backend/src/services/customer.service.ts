@@ -13,7 +13,7 @@ import type { Shop } from "@chat-orders/common/schemas/shop"
 import { announce } from "../lib/changes"
 import { db } from "../lib/database/connection"
 import { violates } from "../lib/database/errors"
-import { matchesContact } from "../lib/database/search"
+import { contactSearch, matchingRows } from "../lib/database/search"
 import {
   allOf,
   jsonList,
@@ -47,16 +47,16 @@ export async function listCustomers(
   { phone, email, q, cursor, limit }: CustomerQuery,
 ): Promise<Page<Customer>> {
   const after = readCursor(cursor, sortKey)
+  const customers = await matchingRows("customers", contactSearch(q, shop.country))
   const rows = await select<Customer>(
     db,
     sql`
-      SELECT ${COLUMNS} FROM customers c
+      SELECT ${COLUMNS} FROM ${customers} c
       WHERE ${allOf([
         sql`shop_id = ${shop.id}::uuid`,
         phone !== undefined &&
           sql`phone = ${normalisePhone(phone, shop.country)}`,
         email !== undefined && sql`email = ${email}`,
-        q && matchesContact(sql`search_text`, q, shop.country),
         after && sql`(name, id) > (${after[0]}, ${after[1]}::uuid)`,
       ])}
       ORDER BY name, id LIMIT ${limit + 1}`,

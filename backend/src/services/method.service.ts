@@ -12,7 +12,7 @@ import type { Language } from "@chat-orders/common/words/language"
 import { announce } from "../lib/changes"
 import { db } from "../lib/database/connection"
 import { violates } from "../lib/database/errors"
-import { select, sql } from "../lib/database/sql"
+import { select, type Sql, sql } from "../lib/database/sql"
 import { parseInput } from "../lib/parse"
 import { badField, found, notFound, Refusal } from "../lib/refusal"
 import { settings } from "../lib/settings"
@@ -26,12 +26,18 @@ export function isOffered(method: {
   )
 }
 
+/** Asked of the index. EXISTS would read every order to find that none uses it. */
+function isInUse(column: Sql): Sql {
+  return sql`m.id IS NOT DISTINCT FROM
+    (SELECT ${column} FROM orders WHERE ${column} >= m.id ORDER BY 1 LIMIT 1)`
+}
+
 export function listDeliveryMethods(shopId: string): Promise<DeliveryMethod[]> {
   return select(
     db,
     sql`
       SELECT id, shop_id, name, fee_minor, active,
-        EXISTS (SELECT FROM orders WHERE delivery_method_id = m.id) AS in_use
+        ${isInUse(sql`delivery_method_id`)} AS in_use
       FROM delivery_methods m WHERE shop_id = ${shopId}::uuid ORDER BY position`,
   )
 }
@@ -44,7 +50,7 @@ export async function listPaymentMethods(
     sql`
       SELECT id, shop_id, kind, label, bank_name, account_name, account_number,
         promptpay_id, active,
-        EXISTS (SELECT FROM orders WHERE payment_method_id = m.id) AS in_use
+        ${isInUse(sql`payment_method_id`)} AS in_use
       FROM payment_methods m WHERE shop_id = ${shopId}::uuid ORDER BY position`,
   )
   return methods.map((method) => ({ ...method, offered: isOffered(method) }))

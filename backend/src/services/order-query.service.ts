@@ -10,7 +10,7 @@ import type {
 import type { OrderQuery } from "@chat-orders/common/schemas/order-request"
 import type { Shop } from "@chat-orders/common/schemas/shop"
 import { db } from "../lib/database/connection"
-import { matchesContact } from "../lib/database/search"
+import { contactSearch, matchingRows } from "../lib/database/search"
 import {
   allOf,
   jsonList,
@@ -122,12 +122,13 @@ export async function listOrders(
 ): Promise<Page<OrderSummary>> {
   const before = readCursor(cursor, z.int32())
   const find = (
+    orders: Sql,
     conditions: Parameters<typeof allOf>[0],
   ): Promise<OrderSummary[]> =>
     select(
       db,
       sql`
-        SELECT ${SUMMARY} FROM orders o
+        SELECT ${SUMMARY} FROM ${orders} o
         WHERE ${allOf([
           sql`shop_id = ${shop.id}::uuid`,
           status && sql`status = ${status}::order_status`,
@@ -141,11 +142,11 @@ export async function listOrders(
     /^(#\s*0*)?([1-9]\d{0,8})$/.exec(toAsciiDigits(q)) ?? []
   const number = Number(digits ?? 0)
   const numbered =
-    number && !cursor ? await find([sql`number = ${number}`]) : []
+    number && !cursor ? await find(sql`orders`, [sql`number = ${number}`]) : []
   if (hash || (numbered.length > 0 && number < 1000)) return onePage(numbered)
 
-  const rest = await find([
-    q && matchesContact(sql`search_text`, q, shop.country),
+  const matching = await matchingRows("orders", contactSearch(q, shop.country))
+  const rest = await find(matching, [
     number > 0 && sql`number <> ${number}`,
     before !== undefined && sql`number < ${before}`,
   ])

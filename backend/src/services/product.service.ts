@@ -11,7 +11,7 @@ import type {
 } from "@chat-orders/common/schemas/product"
 import { announce } from "../lib/changes"
 import { db, type Tx } from "../lib/database/connection"
-import { matchesWords } from "../lib/database/search"
+import { matchingRows, wordSearch } from "../lib/database/search"
 import { allOf, prepared, select, sql } from "../lib/database/sql"
 import { readCursor, toPage } from "../lib/paging"
 import { found } from "../lib/refusal"
@@ -38,13 +38,13 @@ export async function listProducts(
   { q, active, ids, cursor, limit }: ProductQuery,
 ): Promise<Page<Product>> {
   const after = readCursor(cursor, sortKey)
+  const products = await matchingRows("products", wordSearch(q))
   const rows = await select<Row>(
     db,
     sql`
-      SELECT ${COLUMNS} FROM products
+      SELECT ${COLUMNS} FROM ${products} p
       WHERE ${allOf([
         sql`shop_id = ${shopId}::uuid`,
-        q && matchesWords(sql`search_text`, q),
         active !== undefined && sql`active = ${active}`,
         ids && sql`id = ANY(${ids}::uuid[])`,
         after && sql`(name, position) > (${after[0]}, ${after[1]})`,

@@ -1,30 +1,85 @@
 import { getCountryCallingCode } from "libphonenumber-js/min"
 import { type Country, phoneFragment } from "@chat-orders/common/rules/phone"
 import { stripInvisible } from "@chat-orders/common/rules/text"
-import { allOf, type Sql, sql } from "./sql"
+import { db } from "./connection"
+import { allOf, anyOf, raw, select, type Sql, sql } from "./sql"
+
+/** A row matches if its `search_text` holds every word of any one reading. */
+export type Search = string[][]
 
 const MOST_WORDS = 8
+/** The length of the pieces that the database's `pieces` cuts a text into. */
+const PIECE = 3
+const SAMPLE = 1000
 
-function contains(column: Sql, part: string): Sql {
-  const pattern = `%${part.replace(/[\\%_]/g, "\\$&")}%`
-  return sql`${column} LIKE searchable(${pattern})`
+/**
+ * How many rows of the sample must match for a search to count as common.
+ * Lists by name wait longer, since their matches bunch up, perhaps far down.
+ */
+const COMMON_FROM = { orders: 3, customers: 40, products: 200 }
+
+export function wordSearch(query = ""): Search {
+  const words = stripInvisible(query).split(/\s+/).filter(Boolean)
+  return words.length > 0 ? [words.slice(0, MOST_WORDS)] : []
 }
 
-/** Every word of the query is somewhere in a `search_text` column. */
-export function matchesWords(column: Sql, query: string): Sql {
-  const words = stripInvisible(query).split(/\s+/).slice(0, MOST_WORDS)
-  return allOf(words.map((word) => word && contains(column, word)))
-}
-
-/** As `matchesWords`, but "081-23" also finds +668123…. */
-export function matchesContact(
-  column: Sql,
-  query: string,
+/** As `wordSearch`, but "081-23" also finds +668123…. */
+export function contactSearch(
+  query: string | undefined,
   country: Country,
-): Sql {
-  const digits = phoneFragment(query)
-  if (!digits) return matchesWords(column, query)
-  if (!digits.startsWith("0")) return contains(column, digits)
-  const international = `+${getCountryCallingCode(country)}${digits.slice(1)}`
-  return sql`(${contains(column, digits)} OR ${contains(column, international)})`
+): Search {
+  const digits = phoneFragment(query ?? "")
+  if (!digits) return wordSearch(query)
+  if (!digits.startsWith("0")) return [[digits]]
+  return [[digits], [`+${getCountryCallingCode(country)}${digits.slice(1)}`]]
+}
+
+function contains(word: string): Sql {
+  const pattern = `%${word.replace(/[\\%_]/g, "\\$&")}%`
+  return sql`search_text LIKE searchable(${pattern})`
+}
+
+function piecesOf(word: string): string[] {
+  const letters = [...word]
+  return letters
+    .slice(PIECE - 1)
+    .map((_, start) => letters.slice(start, start + PIECE).join(""))
+}
+
+/** A tsquery for the words' pieces. Shorter words are the start of a piece. */
+function askForPieces(words: string[]): string {
+  const quoted = (text: string): string => `'${text.replace(/['\\]/g, "\\$&")}'`
+  const whole = words.flatMap(piecesOf).map(quoted)
+  const starts = words.map((word) => `${quoted(word)}:*`)
+  return (whole.length > 0 ? whole : starts).join(" & ")
+}
+
+/**
+ * The rows of a table that match, to stand after FROM. A common search fills
+ * its page soonest by walking the list in order, and a rare one by the index.
+ * The planner cannot tell them apart, so a sample does: ids are random.
+ */
+export async function matchingRows(
+  name: keyof typeof COMMON_FROM,
+  search: Search,
+): Promise<Sql> {
+  const table = raw(name)
+  if (search.length === 0) return table
+  const matches = anyOf(search.map((words) => allOf(words.map(contains))))
+  const hits = await select(
+    db,
+    sql`SELECT true AS hit
+        FROM (SELECT search_text FROM ${table} ORDER BY id LIMIT ${SAMPLE}) sample
+        WHERE ${matches} OFFSET ${COMMON_FROM[name] - 1} LIMIT 1`,
+  )
+  // The planner takes a CASE to be often true, and does not see past an OFFSET.
+  if (hits.length > 0) {
+    return sql`(SELECT * FROM ${table} WHERE CASE WHEN ${matches} THEN true END)`
+  }
+  const wanted = search.map(askForPieces).join(" | ")
+  return sql`(
+    SELECT * FROM (
+      SELECT * FROM ${table}
+      WHERE pieces(search_text) @@ searchable(${wanted})::tsquery OFFSET 0
+    ) candidates WHERE ${matches})`
 }

@@ -23,6 +23,10 @@ export function allOf(
   return Prisma.join([sql`true`, ...present], " AND ")
 }
 
+export function anyOf(conditions: Sql[]): Sql {
+  return Prisma.join(conditions, " OR ", "(", ")")
+}
+
 /** The rows of a subquery as one JSON array, in the subquery's order. */
 export function jsonList(query: Sql): Sql {
   return sql`(SELECT coalesce(json_agg(item), '[]') FROM (${query}) item)`

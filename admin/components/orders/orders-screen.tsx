@@ -67,8 +67,7 @@ export function OrdersScreen(): ReactNode {
         </ScrollView>
       </View>
       <PagedList
-        // A new list starts from its top.
-        key={`${status} ${q}`}
+        startsOverWith={`${status} ${q}`}
         query={orders}
         renderRow={(order) => <OrderRow order={order} />}
         header={!narrowed && <DraftShelf />}

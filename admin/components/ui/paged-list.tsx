@@ -1,5 +1,15 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list"
-import { type ReactElement, type ReactNode, useEffect, useState } from "react"
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from "@shopify/flash-list"
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from "react"
 import { View } from "react-native"
 import type { Paged } from "@/queries/paged"
 import { DISMISS_ON_DRAG } from "./keyboard"
@@ -18,6 +28,8 @@ type PagedListProps<Item, Row> = Pick<
   header?: ReactNode
   /** Room under the last row, for whatever floats over it. */
   bottomSpace?: number
+  /** Scrolls back to the top when it changes, as a new search should. */
+  startsOverWith?: string
 }
 
 function Gap(): ReactNode {
@@ -52,13 +64,19 @@ export function PagedList<
   empty,
   header,
   bottomSpace = 16,
+  startsOverWith,
   ...props
 }: PagedListProps<Item, Row>): ReactNode {
+  const list = useRef<FlashListRef<Row>>(null)
   const [pulled, setPulled] = useState(false)
   const handleEndReached = useNextPage(query)
   // Offline, the previous search's rows would pass for this one's for ever.
   const shown = query.isPlaceholderData && query.isPaused ? undefined : rows
   const settled = shown !== undefined && !query.isPlaceholderData
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [startsOverWith])
 
   async function handlePull(): Promise<void> {
     setPulled(true)
@@ -68,6 +86,7 @@ export function PagedList<
 
   return (
     <FlashList
+      ref={list}
       data={shown ?? []}
       keyExtractor={(row) => String(row.id)}
       renderItem={({ item }) => renderRow(item)}

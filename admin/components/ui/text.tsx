@@ -18,6 +18,9 @@ const VARIANTS = {
   badge: { fontSize: 12, lineHeight: 19, weight: "medium" },
 } as const
 
+/** Otherwise a browser lets one long word push its row wider than the screen. */
+const SHRINKABLE = { minWidth: 0 }
+
 type TextProps = NativeTextProps & {
   variant?: keyof typeof VARIANTS
   tone?: Colour
@@ -41,6 +44,7 @@ export function Text({
       maxFontSizeMultiplier={2}
       style={[
         { fontSize, lineHeight, fontFamily, color: palette[tone] },
+        SHRINKABLE,
         style,
       ]}
       {...(heading && { role: "heading", "aria-level": heading })}

@@ -89,11 +89,12 @@ export type EditableOrder = {
   products: Product[]
 }
 
-function agreedOn(order: Order): Agreed {
+function agreedOn({ order, customer }: EditableOrder): Agreed {
   return {
     order_id: order.id,
     number: order.number,
     revision: order.revision,
+    phone: customer.phone,
     lines: order.lines.map((line) => ({
       product_id: line.product_id,
       name: line.name_snapshot,
@@ -116,10 +117,11 @@ function agreedOn(order: Order): Agreed {
 
 export function reopenOrder(
   blank: Draft,
-  { order, customer, products }: EditableOrder,
+  editable: EditableOrder,
   currency: Currency,
 ): Draft {
-  const agreed = agreedOn(order)
+  const { order, customer, products } = editable
+  const agreed = agreedOn(editable)
   const { discount_minor, delivery_fee_minor } = order
   const free_delivery =
     discount_minor > 0 && discount_minor === delivery_fee_minor

@@ -85,6 +85,7 @@ const agreedSchema = z.object({
   order_id: z.string(),
   number: z.int(),
   revision: z.int(),
+  phone: z.string(),
   lines: z.array(
     lineSchema.pick({
       product_id: true,

@@ -5,7 +5,13 @@ import type { ChatReading } from "@chat-orders/common/schemas/chat"
 import type { Address, Customer } from "@chat-orders/common/schemas/customer"
 import { labelOf, lineFor, offerOf, takeFromChat } from "./cart"
 import { addressParts, hasAddress, placeParts, without } from "./details"
-import { type Detail, type Draft, type Offer, withNews } from "./draft"
+import {
+  type Detail,
+  type Draft,
+  type News,
+  type Offer,
+  withNews,
+} from "./draft"
 
 /**
  * A message states a quantity rather than adding to one, since customers
@@ -173,6 +179,15 @@ export function applyReading(
   }
 }
 
+function isFromChat({ kind }: News): boolean {
+  return kind !== "repriced" && kind !== "withdrawn"
+}
+
+/** For when staff have seen what became of the messages' goods, and go on. */
+export function withoutChatNews(draft: Draft): Draft {
+  return { ...draft, news: draft.news.filter((item) => !isFromChat(item)) }
+}
+
 /** Takes back the last paste. What staff have done since stays. */
 export function undoPaste(draft: Draft): Draft {
   if (!draft.last_paste) return draft
@@ -182,5 +197,9 @@ export function undoPaste(draft: Draft): Draft {
     const was = before.lines.find((old) => old.product_id === line.product_id)
     return was ? { ...line, qty: was.qty, set_by: was.set_by } : []
   })
-  return { ...draft, ...before, lines, last_paste: null }
+  const news = [
+    ...withoutChatNews(draft).news,
+    ...before.news.filter(isFromChat),
+  ]
+  return { ...draft, ...before, lines, news, last_paste: null }
 }

@@ -60,6 +60,22 @@ function useCartSection(q: string): Offer[] {
   return taken.offers
 }
 
+/** Settled once, since other staff's orders would reshuffle it. */
+function useRecentSection(): Product[] {
+  const { data, isFetching } = useRecentProducts()
+  const [kept, setKept] = useState<Product[]>()
+  if (!kept && data && !isFetching) setKept(data)
+  const shown = kept ?? data
+  const current = useProductsByIds(shown?.map(({ id }) => id) ?? []).data
+  return useMemo(
+    () =>
+      (shown ?? [])
+        .filter((product) => product.available > 0)
+        .map((old) => current?.find(({ id }) => id === old.id) ?? old),
+    [shown, current],
+  )
+}
+
 const header = (
   <>
     <PasteNotice className="mb-3" />
@@ -91,7 +107,7 @@ export const Catalogue = memo(function Catalogue({
   const agreed = useDraft((draft) => draft.agreed)
   const cart = useCartSection(q)
   const current = useProductsByIds(cart.map((line) => line.product_id)).data
-  const recent = useRecentProducts().data
+  const recent = useRecentSection()
   const products = useProducts({ q, active: true })
   const listed = products.data
   const [holdsOf, setHoldsOf] = useState<Offer | null>(null)

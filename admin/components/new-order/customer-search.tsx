@@ -17,9 +17,10 @@ import { dropCustomer, pickCustomer } from "@/store/details"
 
 const MATCHES_SHOWN = 6
 
-type MatchesProps = { q: string; onSettled: () => void }
+type MatchesProps = { typed: string; onSettled: () => void }
 
-function Matches({ q, onSettled }: MatchesProps): ReactNode {
+function Matches({ typed, onSettled }: MatchesProps): ReactNode {
+  const q = useDebounced(typed)
   const { change } = useDraftHandle()
   const display = useDisplay()
   const phone = normalisePhone(q, useShop().country)
@@ -31,6 +32,7 @@ function Matches({ q, onSettled }: MatchesProps): ReactNode {
   const [first] = matches
   const exact =
     settled &&
+    q === typed &&
     matches.length === 1 &&
     (first?.phone === phone || (email && first?.email === email))
 
@@ -67,7 +69,7 @@ function Matches({ q, onSettled }: MatchesProps): ReactNode {
           title={customer.name}
           caption={[display.phone(customer.phone), customer.email]
             .filter(Boolean)
-            .join(" · ")}
+            .join("\n")}
           onPress={() => handlePick(customer)}
         />
       ))}
@@ -91,7 +93,7 @@ function Matches({ q, onSettled }: MatchesProps): ReactNode {
 /** Answers as staff type. A whole phone or email with one holder fills the form. */
 export function CustomerSearch(): ReactNode {
   const [search, setSearch] = useState("")
-  const q = useDebounced(search).trim()
+  const typed = search.trim()
 
   function handleSettled(): void {
     setSearch("")
@@ -105,7 +107,7 @@ export function CustomerSearch(): ReactNode {
         value={search}
         onChangeText={setSearch}
       />
-      {search !== "" && q !== "" && <Matches q={q} onSettled={handleSettled} />}
+      {typed !== "" && <Matches typed={typed} onSettled={handleSettled} />}
     </View>
   )
 }

@@ -25,6 +25,7 @@ export function DraftWatch(): null {
   const { refresh } = useDraftHandle()
   const ids = useDraft(productIdsOf).slice(0, limits.pageSize)
   const phone = useDraft(phoneOf)
+  const knownId = useDraft((draft) => draft.customer?.id)
   const products = settled(useProductsByIds(ids))
   const deliveries = settled(useDeliveryMethods())
   const payments = settled(usePaymentMethods())
@@ -44,7 +45,7 @@ export function DraftWatch(): null {
 
   useEffect(() => {
     if (customer) refresh((draft) => recognise(draft, customer))
-  }, [customer, refresh])
+  }, [customer, knownId, refresh])
 
   return null
 }

@@ -1,6 +1,7 @@
 import { countItems, orderTotals } from "@chat-orders/common/rules/totals"
 import { totalsWords } from "@chat-orders/common/words/order"
-import { type ReactNode, useState } from "react"
+import { useFocusEffect } from "expo-router"
+import { type ReactNode, useCallback, useState } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/ui/button"
 import { SearchBox } from "@/components/ui/search-box"
@@ -11,6 +12,7 @@ import { useDisplay } from "@/providers/member"
 import { isShort } from "@/store/cart"
 import { isCartReady } from "@/store/checkout"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
+import { withoutChatNews } from "@/store/paste"
 import { Catalogue } from "./catalogue"
 import { DraftGate } from "./draft-gate"
 import { DraftStart } from "./draft-start"
@@ -37,11 +39,17 @@ function ProductSearch(): ReactNode {
 }
 
 function CartBar(): ReactNode {
-  const { id } = useDraftHandle()
+  const { id, change } = useDraftHandle()
   const { money } = useDisplay()
   const lines = useDraft((draft) => draft.lines)
   const ready = useDraft(isCartReady)
   const short = lines.some(isShort)
+
+  function handleNext(): void {
+    void change(withoutChatNews)
+    advanceTo("customer", id)
+  }
+
   return (
     <>
       <View
@@ -63,7 +71,7 @@ function CartBar(): ReactNode {
         <Button
           label={t("wizard.next")}
           disabled={!ready}
-          onPress={() => advanceTo("customer", id)}
+          onPress={handleNext}
           className="grow"
         />
       </View>
@@ -72,11 +80,20 @@ function CartBar(): ReactNode {
 }
 
 function Products(): ReactNode {
+  const { read } = useDraftHandle()
   const pastes = useDraft((draft) => draft.messages.length)
+  const [recalls, setRecalls] = useState(0)
+  useFocusEffect(
+    useCallback(() => {
+      const { lines, questions } = read()
+      if (lines.some(isShort) || questions.length > 0) setRecalls((n) => n + 1)
+    }, [read]),
+  )
+
   return (
     <StepScreen step="products" layout="fixed" footer={<CartBar />}>
-      {/* A paste clears the search and shows its goods at the top. */}
-      <ProductSearch key={pastes} />
+      {/* Pasted goods and lines to mend are at the top, so the list starts over. */}
+      <ProductSearch key={`${pastes} ${recalls}`} />
     </StepScreen>
   )
 }

@@ -54,10 +54,11 @@ export function ItemsCard({ totals }: { totals: Totals }): ReactNode {
           <Thumbnail url={line.image_url} size={48} />
           <View className="flex-1">
             <Text variant="row">{line.name}</Text>
+            {line.variant !== null && (
+              <Text variant="caption">{line.variant}</Text>
+            )}
             <Text variant="caption" tone={isShort(line) ? "danger" : "muted"}>
-              {[line.variant, `${line.qty} × ${money(line.unit_price_minor)}`]
-                .filter(Boolean)
-                .join(" · ")}
+              {line.qty} × {money(line.unit_price_minor)}
             </Text>
           </View>
           <Text variant="row">{money(lineTotal(line))}</Text>

@@ -13,6 +13,7 @@ import { useOnline } from "@/providers/online"
 import type { CallFailure } from "@/services/failure"
 import { billOf } from "@/store/checkout"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
+import { phoneOf } from "@/store/details"
 import type { Draft } from "@/store/draft"
 import { closeDraft } from "@/store/drafts"
 import { DraftGate } from "./draft-gate"
@@ -126,6 +127,9 @@ function Review(): ReactNode {
     >
       <DraftNotices />
       <OpenQuestionsNotice />
+      {draft.agreed && draft.agreed.phone !== phoneOf(draft) && (
+        <Notice icon="link-outline" message={t("wizard.newLink")} />
+      )}
       <ItemsCard totals={totals} />
       <CustomerCard />
       <MethodsCard />

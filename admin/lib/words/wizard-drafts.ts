@@ -39,7 +39,7 @@ export const draftWords = defineWords({
   },
   choose: { en: "Choose", th: "เลือก" },
   capped: {
-    en: "{{label}}: the chat asks for {{from, number}}, but only {{to, number}} can be had",
+    en: "{{label}}: the chat asks for {{from, number}}, but only {{to, number}} can be added",
     th: "{{label}}: ลูกค้าขอ {{from, number}} แต่ใส่ได้เพียง {{to, number}}",
   },
   soldOut: {

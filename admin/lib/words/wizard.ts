@@ -111,6 +111,10 @@ export const wizardWords = defineWords({
     th: "เห็นเฉพาะพนักงาน · {{used, number}}/{{most, number}}",
   },
   place: { en: "Place order", th: "ยืนยันออเดอร์" },
+  newLink: {
+    en: "This is another customer, so the order gets a new link and the old one stops working",
+    th: "เปลี่ยนลูกค้าแล้ว ออเดอร์จะได้ลิงก์ใหม่ และลิงก์เดิมจะเปิดไม่ได้",
+  },
   saveChanges: { en: "Save changes", th: "บันทึกการแก้ไข" },
   savedAs: { en: "Order #{{number}} saved", th: "บันทึกออเดอร์ #{{number}} แล้ว" },
   openOrder: { en: "Open order", th: "เปิดออเดอร์" },

@@ -13,7 +13,6 @@ import { expect, test as onDemo } from "./support/test"
 const test = onDemo.extend({
   /** What `npm start` runs, on an empty folder with default settings. */
   program: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
     async ({}, use) => {
       const DATA_DIR = mkdtempSync(join(tmpdir(), "chat-orders-start-"))
       const PORT = String(await freePort())

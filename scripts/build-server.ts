@@ -34,6 +34,10 @@ export async function buildServer(): Promise<void> {
     entryPoints: ["backend/src/cli.ts"],
     outdir: "backend/dist/server",
     splitting: true,
+    // Node keeps all source in memory. Names stay, for the stacks in the log.
+    minifyWhitespace: true,
+    minifySyntax: true,
+    lineLimit: 200,
     banner: { js: COMMONJS },
     define: {
       "process.env.NODE_ENV": '"production"',

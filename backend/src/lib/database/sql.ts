@@ -1,13 +1,15 @@
 import { Prisma } from "../../generated/prisma/client"
-import type { Tx } from "./connection"
+import { db, pool, type Tx } from "./connection"
 import { PREPARED } from "./pool"
 
 export type Sql = Prisma.Sql
 export const { sql, raw } = Prisma
 
 /** Planned for its values each time, as searches and filters need. */
-export function select<Row>(tx: Tx, query: Sql): Promise<Row[]> {
-  return tx.$queryRaw<Row[]>(query)
+export async function select<Row>(tx: Tx, query: Sql): Promise<Row[]> {
+  if (tx !== db) return tx.$queryRaw<Row[]>(query)
+  // Prisma adds nothing outside a transaction, and would take a third of the time.
+  return (await pool.query({ text: query.text }, query.values)).rows
 }
 
 /** Planned once. For hot statements whose text never varies. */

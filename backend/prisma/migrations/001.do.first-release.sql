@@ -341,9 +341,13 @@ CREATE TABLE stock_movements (
   reservation_id uuid REFERENCES reservations,
   member_id uuid REFERENCES members,
   reason text,
+  idempotency_key text,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (product_id, id)
 );
+CREATE UNIQUE INDEX stock_movements_made_once
+  ON stock_movements (product_id, idempotency_key)
+  WHERE idempotency_key IS NOT NULL;
 
 -- socket.io's adapter passes large messages between servers through this table.
 CREATE UNLOGGED TABLE socket_io_attachments (

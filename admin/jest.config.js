@@ -5,11 +5,12 @@ const UNCOMPILED = [
   "expo",
   "@expo",
   "@shopify/flash-list",
-  "nativewind",
 ]
 
 module.exports = {
   testTimeout: 60_000,
+  // The query cache leaves timers that run for days.
+  forceExit: true,
   projects: ["ios", "android"].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

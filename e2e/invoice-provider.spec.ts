@@ -14,7 +14,6 @@ const { startPaymentCompany } = await tsImport(
 /** A real shop with a provider module, in place of the demo. */
 const test = demoTest.extend({
   origin: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
     async ({}, use) => {
       const company = await startPaymentCompany()
       const PORT = String(await freePort())

@@ -47,7 +47,10 @@ export async function listCustomers(
   { phone, email, q, cursor, limit }: CustomerQuery,
 ): Promise<Page<Customer>> {
   const after = readCursor(cursor, sortKey)
-  const customers = await matchingRows("customers", contactSearch(q, shop.country))
+  const customers = await matchingRows(
+    "customers",
+    contactSearch(q, shop.country),
+  )
   const rows = await select<Customer>(
     db,
     sql`

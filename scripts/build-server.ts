@@ -38,6 +38,8 @@ export async function buildServer(): Promise<void> {
     minifyWhitespace: true,
     minifySyntax: true,
     lineLimit: 200,
+    // Six packages each bring a copy of this table.
+    alias: { "mime-db": "mime-db" },
     banner: { js: COMMONJS },
     define: {
       "process.env.NODE_ENV": '"production"',

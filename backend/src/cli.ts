@@ -4,6 +4,7 @@ import { existsSync } from "node:fs"
 import { resolve } from "node:path"
 import { Command, Option } from "commander"
 import manifest from "../../package.json"
+import { spareMemory } from "./cli/memory"
 import type { TaskCall } from "./cli/tasks"
 import { OperatorError } from "./lib/operator-error"
 import { configure, type Mode } from "./lib/settings"
@@ -22,6 +23,7 @@ function prepare(mode: Mode): void {
 
 async function serve(mode: Mode): Promise<void> {
   prepare(mode)
+  spareMemory()
   const { openDatabase } = await import("./lib/database/connection")
   const opening = openDatabase()
   const [server] = await Promise.all([import("./cli/serve"), opening])

@@ -1,4 +1,5 @@
 /// <reference lib="dom" />
+/// <reference lib="dom.iterable" />
 
 export function one<Found = HTMLElement>(
   selector: string,

@@ -130,7 +130,8 @@ test("acceptance 5, placing reserves stock: a typed order leaves 1 available", a
   await expect(shown(page, "Required")).toHaveCount(0)
   await next(page, "Delivery & payment")
   await expectAccessible(page)
-  await next(page, "Review")
+  await button(page, "Next").dblclick({ delay: 60 })
+  await expectStep(page, "Review")
   await placeAndExpect(page, 1)
 
   expect(await shop.stock(shirt)).toEqual([3, 2])

@@ -1,12 +1,6 @@
 import type { Product } from "@chat-orders/common/schemas/product"
 import { useIsFocused } from "@react-navigation/native"
-import {
-  memo,
-  type ReactElement,
-  type ReactNode,
-  useMemo,
-  useState,
-} from "react"
+import { type ReactElement, type ReactNode, useMemo, useState } from "react"
 import { PagedList } from "@/components/ui/paged-list"
 import { EmptyState } from "@/components/ui/states"
 import { Text } from "@/components/ui/text"
@@ -49,10 +43,10 @@ function toRows(sections: Section[]): Row[] {
  * The cart as it was when the list opened or a variant was picked, short lines
  * first. Stepping leaves it alone, so that no row moves from under a thumb.
  */
-function useCartSection(q: string): Offer[] {
+function useCartSection(searching: boolean): Offer[] {
   const { read } = useDraftHandle()
   const questions = useDraft((draft) => draft.questions.length)
-  const occasion = `${q} ${questions} ${useIsFocused()}`
+  const occasion = `${searching} ${questions} ${useIsFocused()}`
   const take = (): Offer[] =>
     [...read().lines].sort((a, b) => Number(isShort(b)) - Number(isShort(a)))
   const [taken, setTaken] = useState(() => ({ occasion, offers: take() }))
@@ -98,17 +92,21 @@ function NoProducts({ q }: { q: string }): ReactNode {
   )
 }
 
+/** The search whose answer is on show, which lags while the next one loads. */
+function useAnswered(typed: string, loading: boolean): string {
+  const [answered, setAnswered] = useState(typed)
+  if (!loading && answered !== typed) setAnswered(typed)
+  return answered
+}
+
 /** A search's matches, or else the cart, what was lately ordered, and the rest. */
-export const Catalogue = memo(function Catalogue({
-  q,
-}: {
-  q: string
-}): ReactNode {
+export function Catalogue({ search }: { search: string }): ReactNode {
+  const products = useProducts({ q: search, active: true })
+  const q = useAnswered(search, products.isPlaceholderData)
   const agreed = useDraft((draft) => draft.agreed)
-  const cart = useCartSection(q)
+  const cart = useCartSection(q !== "")
   const current = useProductsByIds(cart.map((line) => line.product_id)).data
   const recent = useRecentSection()
-  const products = useProducts({ q, active: true })
   const listed = products.data
   const [holdsOf, setHoldsOf] = useState<Offer | null>(null)
 
@@ -132,7 +130,7 @@ export const Catalogue = memo(function Catalogue({
 
   function renderRow(row: Row): ReactElement {
     if ("offer" in row) {
-      return <ProductRow listed={row.offer} onShowHolds={setHoldsOf} />
+      return <ProductRow {...row.offer} onShowHolds={setHoldsOf} />
     }
     return (
       <Text variant="caption" weight="semibold" heading={2} className="-mb-1">
@@ -144,8 +142,7 @@ export const Catalogue = memo(function Catalogue({
   return (
     <>
       <PagedList
-        // A new search starts from its top.
-        key={q}
+        startsOverWith={q}
         query={products}
         rows={rows}
         renderRow={renderRow}
@@ -158,4 +155,4 @@ export const Catalogue = memo(function Catalogue({
       )}
     </>
   )
-})
+}

@@ -23,10 +23,11 @@ import { CustomerSearch } from "./customer-search"
 import { DraftGate } from "./draft-gate"
 import { DraftNotices, OpenQuestionsNotice } from "./draft-notices"
 import { KnownCustomer, SavedAddresses } from "./known-customer"
+import { useStepNavigation } from "./navigation"
 import { PasteButton, PasteNotice } from "./paste"
 import { PlaceSuggestions } from "./place-suggestions"
 import { SourcePicker } from "./source-picker"
-import { advanceTo, StepScreen } from "./step-screen"
+import { StepScreen } from "./step-screen"
 
 type FieldLook = Pick<
   ComponentProps<typeof Field>,
@@ -36,7 +37,8 @@ type FieldLook = Pick<
 const LEAST_PLACE_LETTERS = 2
 
 function CustomerForm(): ReactNode {
-  const { id, change } = useDraftHandle()
+  const { change } = useDraftHandle()
+  const { advanceTo } = useStepNavigation()
   const details = useDraft(detailsOf)
   const marked = useDraft(filledFromChat)
   const country = useDraft((draft) => draft.country)
@@ -95,7 +97,7 @@ function CustomerForm(): ReactNode {
     if (!source) return
     setCompleting(null)
     void change((draft) => ({ ...draft, source }))
-    advanceTo("methods", id)
+    advanceTo("methods")
   }
 
   return (

@@ -1,6 +1,5 @@
 import { limits } from "@chat-orders/common/rules/limits"
 import { canMove } from "@chat-orders/common/rules/order-status"
-import { router } from "expo-router"
 import type { ReactNode } from "react"
 import { Notice } from "@/components/ui/notice"
 import { t } from "@/lib/i18n"
@@ -10,7 +9,7 @@ import { fitToStock, isShort, labelOf } from "@/store/cart"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
 import type { Agreed, Line, News } from "@/store/draft"
 import { closeDraft } from "@/store/drafts"
-import { leaveForOrder, returnToStep } from "./navigation"
+import { useStepNavigation } from "./navigation"
 
 type Placed = { className?: string }
 
@@ -19,6 +18,7 @@ function Overtaken({
   className,
 }: Placed & { agreed: Agreed }): ReactNode {
   const { id } = useDraftHandle()
+  const { leaveForOrder, replaceSteps } = useStepNavigation()
   const { order_id, number, revision } = agreed
   const order = useOrder(order_id).data
   const closed = useDraft((draft) => draft.closed)
@@ -28,7 +28,7 @@ function Overtaken({
   function handleLeave(): void {
     closeDraft(id)
     if (!editable) return leaveForOrder(order_id)
-    router.dismissTo({ pathname: "/new-order", params: { edit: order_id } })
+    replaceSteps({ pathname: "/new-order", params: { edit: order_id } })
   }
 
   return (
@@ -107,7 +107,7 @@ export function DraftNotices({ className }: Placed): ReactNode {
 
 /** On later steps, so that goods with an open variant are not forgotten. */
 export function OpenQuestionsNotice(): ReactNode {
-  const { id } = useDraftHandle()
+  const { returnTo } = useStepNavigation()
   const texts = useDraft((draft) => draft.questions.map(({ text }) => text))
   if (texts.length === 0) return null
   return (
@@ -116,7 +116,7 @@ export function OpenQuestionsNotice(): ReactNode {
       message={t("wizard.stillOpen", { goods: texts.join(", ") })}
       action={{
         label: t("wizard.choose"),
-        onPress: () => returnToStep("products", id),
+        onPress: () => returnTo("products"),
       }}
     />
   )

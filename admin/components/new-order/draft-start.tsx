@@ -1,6 +1,6 @@
 import { canMove } from "@chat-orders/common/rules/order-status"
 import type { NavigationProp, ParamListBase } from "@react-navigation/native"
-import { useLocalSearchParams, useNavigation } from "expo-router"
+import { router, useLocalSearchParams, useNavigation } from "expo-router"
 import { type ReactNode, useEffect, useState } from "react"
 import { Screen } from "@/components/ui/screen"
 import { EmptyState, Unloaded } from "@/components/ui/states"
@@ -10,7 +10,6 @@ import { useEditableOrder } from "@/queries/editable-order"
 import { reopenOrder } from "@/store/checkout"
 import { blankDraft, type Draft } from "@/store/draft"
 import { keptDrafts, newDraftId, putDraft, useDrafts } from "@/store/drafts"
-import { leaveForOrder } from "./navigation"
 
 /** Writes the draft's id into the route, so that a reload comes back to it. */
 function Enter({ draft }: { draft: Draft }): null {
@@ -38,7 +37,7 @@ function Reopen({ id, blank }: { id: string; blank: Draft }): ReactNode {
           title={t("wizard.notEditable", { number: String(order.number) })}
           action={{
             label: t("wizard.openOrder"),
-            onPress: () => leaveForOrder(id),
+            onPress: () => router.dismissTo(`/orders/${id}`),
           }}
         />
       ) : (

@@ -18,8 +18,8 @@ import {
 } from "@/store/methods"
 import { DraftGate } from "./draft-gate"
 import { DraftNotices } from "./draft-notices"
-import { leaveForSettings } from "./navigation"
-import { advanceTo, StepScreen } from "./step-screen"
+import { leaveForSettings, useStepNavigation } from "./navigation"
+import { StepScreen } from "./step-screen"
 
 function NoMethods(): ReactNode {
   const owner = useMember().role === "owner"
@@ -66,7 +66,8 @@ function MethodList({ kind, options, chosen }: MethodListProps): ReactNode {
 }
 
 function Methods(): ReactNode {
-  const { id, change } = useDraftHandle()
+  const { change } = useDraftHandle()
+  const { advanceTo } = useStepNavigation()
   const draft = useDraft((whole) => whole)
   const deliveries = useDeliveryMethods()
   const payments = usePaymentMethods()
@@ -85,7 +86,7 @@ function Methods(): ReactNode {
 
   function handleNext(): void {
     void change((latest) => ({ ...latest, ...chosen }))
-    advanceTo("review", id)
+    advanceTo("review")
   }
 
   return (

@@ -31,12 +31,12 @@ const LOOKS = {
   idle: "border-rule bg-card",
 }
 
-type ProductRowProps = { listed: Offer; onShowHolds: (offer: Offer) => void }
+type ProductRowProps = Offer & { onShowHolds: (offer: Offer) => void }
 
 /** It watches only its own line, so a tap on it draws no other row. */
 export const ProductRow = memo(function ProductRow({
-  listed,
   onShowHolds,
+  ...listed
 }: ProductRowProps): ReactNode {
   const { read, change } = useDraftHandle()
   const { money } = useDisplay()
@@ -102,7 +102,6 @@ export const ProductRow = memo(function ProductRow({
           </View>
           {!soldOut && (
             <Stepper
-              key={offer.product_id}
               label={label}
               qty={line?.qty ?? 0}
               most={mostOf(offer)}

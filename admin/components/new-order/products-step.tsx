@@ -6,7 +6,6 @@ import { View } from "react-native"
 import { Button } from "@/components/ui/button"
 import { SearchBox } from "@/components/ui/search-box"
 import { Text } from "@/components/ui/text"
-import { useDebounced } from "@/lib/debounce"
 import { language, t } from "@/lib/i18n"
 import { useDisplay } from "@/providers/member"
 import { isShort } from "@/store/cart"
@@ -16,15 +15,12 @@ import { withoutChatNews } from "@/store/paste"
 import { Catalogue } from "./catalogue"
 import { DraftGate } from "./draft-gate"
 import { DraftStart } from "./draft-start"
+import { useStepNavigation } from "./navigation"
 import { PasteButton } from "./paste"
-import { advanceTo, StepScreen } from "./step-screen"
-
-/** Short enough for results to keep up with typing. */
-const SEARCH_PAUSE_MS = 20
+import { StepScreen } from "./step-screen"
 
 function ProductSearch(): ReactNode {
   const [search, setSearch] = useState("")
-  const q = useDebounced(search, SEARCH_PAUSE_MS).trim()
   return (
     <>
       <SearchBox
@@ -33,13 +29,15 @@ function ProductSearch(): ReactNode {
         onChangeText={setSearch}
         className="mx-4 mb-2 mt-3"
       />
-      <Catalogue q={q} />
+      {/* No pause is waited for: each key abandons the read of the last. */}
+      <Catalogue search={search.trim()} />
     </>
   )
 }
 
 function CartBar(): ReactNode {
-  const { id, change } = useDraftHandle()
+  const { change } = useDraftHandle()
+  const { advanceTo } = useStepNavigation()
   const { money } = useDisplay()
   const lines = useDraft((draft) => draft.lines)
   const ready = useDraft(isCartReady)
@@ -47,7 +45,7 @@ function CartBar(): ReactNode {
 
   function handleNext(): void {
     void change(withoutChatNews)
-    advanceTo("customer", id)
+    advanceTo("customer")
   }
 
   return (

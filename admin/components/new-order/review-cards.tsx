@@ -11,10 +11,10 @@ import { TotalsTable } from "@/components/ui/totals-table"
 import { t } from "@/lib/i18n"
 import { useDisplay } from "@/providers/member"
 import { isShort } from "@/store/cart"
-import { useDraft, useDraftHandle } from "@/store/current-draft"
+import { useDraft } from "@/store/current-draft"
 import { detailsOf } from "@/store/details"
 import type { Step } from "@/store/draft"
-import { returnToStep } from "./navigation"
+import { useStepNavigation } from "./navigation"
 
 function StepCard({
   step,
@@ -23,7 +23,7 @@ function StepCard({
   step: Step
   children: ReactNode
 }): ReactNode {
-  const { id } = useDraftHandle()
+  const { returnTo } = useStepNavigation()
   const title = t(`wizard.${step}`)
   return (
     <SectionCard
@@ -34,7 +34,7 @@ function StepCard({
           look="plain"
           label={t("wizard.change")}
           spokenLabel={`${t("wizard.change")}: ${title}`}
-          onPress={() => returnToStep(step, id)}
+          onPress={() => returnTo(step)}
           className="-mr-3"
         />
       }

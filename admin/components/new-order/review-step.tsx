@@ -1,6 +1,6 @@
 import { limits } from "@chat-orders/common/rules/limits"
 import { totalsWords } from "@chat-orders/common/words/order"
-import type { ReactNode } from "react"
+import { type ReactNode, useEffect, useState } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/ui/button"
 import { Input } from "@/components/ui/field"
@@ -18,7 +18,7 @@ import type { Draft } from "@/store/draft"
 import { closeDraft } from "@/store/drafts"
 import { DraftGate } from "./draft-gate"
 import { DraftNotices, OpenQuestionsNotice } from "./draft-notices"
-import { leaveForOrder } from "./navigation"
+import { useStepNavigation } from "./navigation"
 import { CustomerCard, ItemsCard, MethodsCard } from "./review-cards"
 import { StepScreen } from "./step-screen"
 import { usePlacing } from "./use-placing"
@@ -70,6 +70,7 @@ type RefusalProps = { failure: CallFailure; onRetry: () => void }
 
 function Refusal({ failure, onRetry }: RefusalProps): ReactNode {
   const { id } = useDraftHandle()
+  const { leaveForOrder } = useStepNavigation()
   const { money } = useDisplay()
   const { order, total_minor } = failure.body
   if (order) {
@@ -85,6 +86,18 @@ function Refusal({ failure, onRetry }: RefusalProps): ReactNode {
     return <Notice message={message} />
   }
   return <WriteNotice write={{ failure, retry: onRetry }} />
+}
+
+const DOUBLE_TAP_MS = 400
+
+/** Place order appears where Next just was, and must not take its second tap. */
+function AfterDoubleTap({ children }: { children: ReactNode }): ReactNode {
+  const [armed, setArmed] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  return <View pointerEvents={armed ? "auto" : "none"}>{children}</View>
 }
 
 function Review(): ReactNode {
@@ -116,12 +129,14 @@ function Review(): ReactNode {
               <Text variant="total">{money(totals.total_minor)}</Text>
             )}
           </View>
-          <Button
-            label={t(draft.agreed ? "wizard.saveChanges" : "wizard.place")}
-            busy={waiting}
-            disabled={problem !== null}
-            onPress={submit}
-          />
+          <AfterDoubleTap>
+            <Button
+              label={t(draft.agreed ? "wizard.saveChanges" : "wizard.place")}
+              busy={waiting}
+              disabled={problem !== null}
+              onPress={submit}
+            />
+          </AfterDoubleTap>
         </>
       }
     >

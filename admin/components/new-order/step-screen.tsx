@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native"
-import { router } from "expo-router"
 import { type ComponentProps, type ReactNode, useEffect } from "react"
-import { Keyboard, View } from "react-native"
+import { View } from "react-native"
 import { IconButton } from "@/components/ui/button"
 import { Screen } from "@/components/ui/screen"
 import { t } from "@/lib/i18n"
@@ -10,13 +9,7 @@ import { useDraft, useDraftHandle } from "@/store/current-draft"
 import { type Step, steps } from "@/store/draft"
 import { updateDraft } from "@/store/drafts"
 import { DraftWatch } from "./draft-watch"
-import { leaveForOrders, returnToStep, stepHref } from "./navigation"
-
-export function advanceTo(step: Step, draft: string): void {
-  Keyboard.dismiss()
-  // Unlike push, it opens one screen for a double tap.
-  router.navigate(stepHref(step, draft))
-}
+import { leaveForOrders, useStepNavigation } from "./navigation"
 
 /** Only the step on show watches the server, and it is where the draft resumes. */
 function WhileOnShow({ step }: { step: Step }): ReactNode {
@@ -48,7 +41,7 @@ type StepScreenProps = Pick<
 
 /** The frame that the four steps share. */
 export function StepScreen({ step, ...props }: StepScreenProps): ReactNode {
-  const { id } = useDraftHandle()
+  const { returnTo } = useStepNavigation()
   const number = useDraft((draft) => draft.agreed?.number)
   const index = steps.indexOf(step)
   const previous = steps[index - 1]
@@ -63,7 +56,7 @@ export function StepScreen({ step, ...props }: StepScreenProps): ReactNode {
       <Screen
         title={t(`wizard.${step}`)}
         subtitle={`${job} · ${place}`}
-        onBack={previous ? () => returnToStep(previous, id) : goBack}
+        onBack={previous ? () => returnTo(previous) : goBack}
         actions={
           previous && (
             <IconButton

@@ -41,17 +41,19 @@ export function Stepper({
   onChange,
 }: StepperProps): ReactNode {
   // An emptied count is on its way to another number, so it is not yet a zero.
-  const [emptied, setEmptied] = useState(false)
+  // Rows are recycled, so it remembers whose count that was.
+  const [emptiedOf, setEmptiedOf] = useState<string | null>(null)
+  const emptied = emptiedOf === label
 
   function handleTyping(text: string): void {
     const digits = toAsciiDigits(text).trim()
     if (!/^\d*$/.test(digits)) return
-    setEmptied(digits === "")
+    setEmptiedOf(digits ? null : label)
     if (digits) onChange(Number(digits))
   }
 
   function handleStep(wanted: number): void {
-    setEmptied(false)
+    setEmptiedOf(null)
     onChange(wanted)
   }
 

@@ -1,8 +1,7 @@
 import type { Order } from "@chat-orders/common/schemas/order"
 import { useQueryClient } from "@tanstack/react-query"
-import { router, useNavigation } from "expo-router"
 import { t } from "@/lib/i18n"
-import { showToast } from "@/lib/toast"
+import { showProblem, showToast } from "@/lib/toast"
 import { useShop } from "@/providers/member"
 import { useOnline } from "@/providers/online"
 import { refreshTopics } from "@/providers/refresher"
@@ -13,7 +12,7 @@ import { markShort } from "@/store/cart"
 import { billOf, firstOpenStep, requestOf } from "@/store/checkout"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
 import { closeDraft } from "@/store/drafts"
-import { leaveForOrder, returnToStep } from "./navigation"
+import { useStepNavigation } from "./navigation"
 
 /** After any other failure, an earlier try may still have placed the order. */
 const REFUSALS = [400, 404, 409]
@@ -29,16 +28,13 @@ export function usePlacing(): Placing {
   const { currency } = useShop()
   const online = useOnline()
   const client = useQueryClient()
-  const navigation = useNavigation()
+  const { returnTo, leaveForOrder, isOnShow } = useStepNavigation()
 
   function onDone(order: Order): void {
     closeDraft(id)
+    if (isOnShow()) return leaveForOrder(order.id)
     // Staff who left a slow answer behind are busy with another chat by now.
-    if (!navigation.isFocused()) {
-      return showToast(t("wizard.savedAs", { number: String(order.number) }))
-    }
-    if (agreed) router.dismissTo(`/orders/${order.id}`)
-    else leaveForOrder(order.id)
+    showToast(t("wizard.savedAs", { number: String(order.number) }))
   }
 
   function onFailure({ status, code, body }: CallFailure): boolean {
@@ -48,8 +44,12 @@ export function usePlacing(): Placing {
       unanswered: false,
     }))
     void refreshTopics(client, ["settings"])
+    if (!isOnShow()) {
+      showProblem(body.message)
+      return true
+    }
     if (code === "out_of_stock") {
-      if (navigation.isFocused()) returnToStep("products", id)
+      returnTo("products")
       return true
     }
     // The draft's own notice explains these, and offers the way on.
@@ -65,7 +65,7 @@ export function usePlacing(): Placing {
     const step = firstOpenStep(draft)
     const { totals, problem } = billOf(draft, currency)
     const body = requestOf(draft, totals)
-    if (step !== "review") return returnToStep(step, id)
+    if (step !== "review") return returnTo(step)
     if (!body || problem || draft.closed) return
     // On the disk before it leaves, in case the app dies with the answer due.
     if (online) await change((latest) => ({ ...latest, unanswered: true }))

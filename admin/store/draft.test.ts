@@ -1,5 +1,5 @@
 import { limits } from "@chat-orders/common/rules/limits"
-import fc from "fast-check"
+import * as fc from "fast-check"
 import {
   answerQuestion,
   fitToStock,

@@ -13,7 +13,8 @@ jest.mock("expo-clipboard", () => ({
   setStringAsync: jest.fn(async () => true),
 }))
 jest.mock("expo-crypto", () => ({
-  getRandomValues: (words) => require("node:crypto").randomFillSync(words),
+  getRandomValues: (words) =>
+    jest.requireActual("node:crypto").randomFillSync(words),
 }))
 
 // Every visible word goes through Text, so its calls show what was drawn again.

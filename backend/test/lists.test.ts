@@ -1,3 +1,4 @@
+import fc from "fast-check"
 import { beforeAll, expect, test } from "vitest"
 import { ok } from "./support/client"
 import { serve } from "./support/server"
@@ -79,6 +80,32 @@ test.each([
   ["_", []],
 ])("products that match %j", async (q, expected) => {
   expect(await skus({ q })).toEqual(expected)
+})
+
+test("a search finds what a plain comparison finds, whatever its length or signs", async () => {
+  const other = await openShop()
+  const text = (maxLength) =>
+    fc.string({
+      unit: fc.constantFrom(..."ก้ำaB1 '\\%_:*&|!(😀"),
+      minLength: 1,
+      maxLength,
+    })
+  const names = fc
+    .sample(text(10), { seed: 7, numRuns: 25 })
+    .map((n) => `x${n}`.trim())
+  for (const name of names) await other.product(0, { name, sku: "" })
+  const parts = names.map((name) => [...name].slice(1, 6).join(""))
+
+  for (const q of [...parts, ...fc.sample(text(3), { seed: 8, numRuns: 50 })]) {
+    const query = new URLSearchParams({ q, limit: 100 })
+    const { items } = await ok(other.owner.get(`/products?${query}`))
+    const words = q.toLowerCase().split(" ")
+    expect(items.map(({ name }) => name).sort(), q).toEqual(
+      names
+        .filter((name) => words.every((w) => name.toLowerCase().includes(w)))
+        .sort(),
+    )
+  }
 })
 
 test("recent products are those last ordered", async () => {

@@ -23,12 +23,13 @@ CREATE FUNCTION searchable(words text) RETURNS text
   LANGUAGE sql IMMUTABLE
   AS $$ SELECT translate(lower(words), '๐๑๒๓๔๕๖๗๘๙', '0123456789') $$;
 
--- The three letters from each position of a text, for the search indexes. Unlike
+-- The three letters from each position of a word, for the search indexes. Unlike
 -- pg_trgm's, they also serve a search of one or two letters, in any locale.
 CREATE FUNCTION pieces(words text) RETURNS tsvector
   LANGUAGE sql IMMUTABLE COST 10000
   AS $$ SELECT array_to_tsvector(ARRAY(
-    SELECT substr(words, start, 3) FROM generate_series(1, length(words)) start)) $$;
+    SELECT substr(word, generate_series(1, length(word)), 3)
+    FROM unnest(string_to_array(words, ' ')) word)) $$;
 
 CREATE TABLE installation (
   id boolean PRIMARY KEY DEFAULT true CHECK (id),

@@ -123,6 +123,10 @@ async function applyCatalogue(
     await updateProducts(tx, [...plan.updated, ...plan.rekeyed])
     return plan
   })
+  // Until the database gets round to it, each list would sort all the new rows.
+  if (plan.created.length > BATCH) {
+    await db.$executeRaw`ANALYZE products (shop_id, active)`
+  }
   announce(shop_id, "products")
   return plan
 }

@@ -23,6 +23,9 @@ export const QUANTITY = [
   "(?<![a-z])[x×*] ?\\d{1,3}(?![\\d/])",
 ].join("|")
 
+/** A number that can only be a house's: "9/1", "12 ม.2". */
+export const HOUSE = "\\d{1,5}(?:/\\d| ?(?:ม\\.|หมู่))"
+
 export const STREET_OPENER = `(?:${[
   anyOf(STREET_WORDS),
   `(?<![ก-๛])(?:${anyOf(STREET_OPENERS)}(?![ะ-ู็-์])|[ถซ] )`,

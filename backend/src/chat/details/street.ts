@@ -1,6 +1,12 @@
 import { type Clause, isAside } from "./clauses"
 import { type Context, leadsToPlaces } from "./context"
-import { LANDMARK, STREET_OPENER, STREET_SIGN, STREET_START } from "./patterns"
+import {
+  HOUSE,
+  LANDMARK,
+  STREET_OPENER,
+  STREET_SIGN,
+  STREET_START,
+} from "./patterns"
 import { isSmallTalk } from "./small-talk"
 import type { Span } from "./text"
 
@@ -13,7 +19,7 @@ const HOUSE_AND_ROAD = new RegExp(
   "i",
 )
 const QUESTION = /(?:ไหม|มั้ย|มั๊ย|เท่าไหร่|หรอ|เหรอ)(?<!สายไหม)$/
-const NUMBERED_HOUSE = new RegExp(`${HOUSE_AND_ROAD.source}|\\d/\\d`, "i")
+const NUMBERED_HOUSE = new RegExp(`${HOUSE_AND_ROAD.source}|${HOUSE}`, "i")
 const HOUSE_NUMBER = /^\d|\d\/\d/
 /** "The", "New" and "Tower A" are part of a name where they have capitals. */
 const CAPITALISED = /\b[A-Z][A-Za-z]*/g

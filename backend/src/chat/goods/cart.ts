@@ -7,6 +7,7 @@ import {
   isBulkWeight,
   KILO,
   multipleOf,
+  packsIn,
   type Figure,
 } from "./figures"
 import { traitOf } from "./lexicon"
@@ -36,7 +37,7 @@ function statedQuantity(catalogue: Catalogue, item: Item): number | undefined {
       ? []
       : figuresOf(catalogue, product)
   if (quantity) {
-    const packs = quantity.figure && multipleOf(quantity.figure, sold)
+    const packs = quantity.figure && packsIn(quantity.figure, sold)
     return (packs ?? quantity.value ?? 1) + extra
   }
   const weight = tokens.find(({ figure }) => figure && isBulkWeight(figure))
@@ -104,6 +105,9 @@ class Cart {
     } else {
       if (variant[0]) this.splitTotal(variant[0], entry)
       this.remove(same.filter((other) => isHeadingOf(other, entry)))
+      if (entry.item.isRecap && link !== "more" && isSettled(entry)) {
+        this.remove(same.filter((other) => !other.item.isRecap))
+      }
       this.entries.push(...this.spread(entry))
     }
     this.dropped = undefined

@@ -1,7 +1,7 @@
 import { distance } from "fastest-levenshtein"
 import type { Catalogue } from "./catalogue"
 import type { Item } from "./context"
-import { roles, traitOf } from "./lexicon"
+import { editions, keysOf, roles, traitOf } from "./lexicon"
 import { Naming } from "./match"
 import type { Phrase } from "./parts"
 import { Gap } from "./scan"
@@ -76,6 +76,41 @@ function isOtherGoods(
   return isQualified || isContinued
 }
 
+/** Whether the word after a phrase names another model: 13 mini, SPF30, T7. */
+function isOtherModel(
+  catalogue: Catalogue,
+  { tokens, after }: Phrase,
+  { words }: Item,
+  product: number,
+): boolean {
+  const last = tokens.at(-1)!
+  if (!after || after.gap > Gap.space || last.isSku) return false
+  const terms = [...catalogue.nameOf(product), ...catalogue.variantOf(product)]
+  if (terms.includes(after.term ?? -1)) return false
+  if (last.trait === "figure" && editions.has(keysOf(after.text)[0]!)) {
+    return true
+  }
+
+  // The catalogue has an unsaid number or English word in the same place.
+  const at = terms.lastIndexOf(last.term ?? -1)
+  const next = at < 0 ? undefined : terms[at + 1]
+  if (next === undefined || words.some(({ term }) => term === next)) {
+    return false
+  }
+  const sold = catalogue.vocabulary.keyOf(next)
+  const isLatin = (text: string): boolean => /^[a-z]/.test(text)
+  return /^\d+$/.test(after.text)
+    ? /^\d+$/.test(sold) &&
+        /^[a-z]{1,3}$/.test(last.text) &&
+        after.gap === Gap.none
+    : isStrange(after) &&
+        after.term === undefined &&
+        isThai(last.text) &&
+        isLatin(after.text) &&
+        isLatin(sold) &&
+        !traitOf(sold)
+}
+
 export function confidenceIn(catalogue: Catalogue, item: Item): Confidence {
   const { products, naming, isNear } = item.match
   const [product] = products
@@ -94,8 +129,10 @@ export function confidenceIn(catalogue: Catalogue, item: Item): Confidence {
     return saysEnough && !isNear ? "sure" : "unsure"
   }
   if (
-    item.phrases.some((phrase) =>
-      isOtherGoods(catalogue, phrase, product, item.quantity !== undefined),
+    item.phrases.some(
+      (phrase) =>
+        isOtherGoods(catalogue, phrase, product, item.quantity !== undefined) ||
+        isOtherModel(catalogue, phrase, item, product),
     )
   ) {
     const saysMore = naming >= Naming.part || item.words.length > 1

@@ -178,6 +178,23 @@ function shareBackwards(catalogue: Catalogue, items: Item[]): void {
   }
 }
 
+/** "เคสกับฟิล์ม iPhone 15 อย่างละ 1": goods counted as one share a variant. */
+function shareAcrossGoods(catalogue: Catalogue, items: Item[]): void {
+  for (let at = items.length - 2; at >= 0; at--) {
+    const [item, next] = [items[at]!, items[at + 1]!]
+    const [product, another] = next.match.products
+    const isPair = next.link === "and" && item.quantity === next.quantity
+    if (!isPair || !item.quantity || next.variantOf) continue
+    if (product === undefined || another !== undefined) continue
+    if (item.words.some((word) => word.trait)) continue
+    const variant = catalogue.variantOf(product)
+    const shared = next.words.filter(({ term = -1 }) => variant.includes(term))
+    const words = [...item.words, ...shared]
+    if (narrow(catalogue, words).strays.length > 0) continue
+    items[at] = itemOf(catalogue, item, words, item.phrases)
+  }
+}
+
 /** "2 black and 1 white tee": variants may come before their name. */
 function nameEarlierVariants(catalogue: Catalogue, items: Item[]): void {
   for (let at = items.length - 2; at >= 0; at--) {
@@ -220,6 +237,7 @@ export function resolveItems(
     if (item.match.naming !== Naming.none) subject = item
   }
   shareBackwards(catalogue, items)
+  shareAcrossGoods(catalogue, items)
   nameEarlierVariants(catalogue, items)
   return items
 }

@@ -53,8 +53,13 @@ export function isBulkWeight(figure: Figure): boolean {
 }
 
 /** How many of what is sold make the stated figure: 6 คู่ is two of 3 คู่. */
+export function packsIn(stated: Figure, sold: Figure[]): number | undefined {
+  const pack = sold.find(({ unit, value }) => unit === stated.unit && value > 0)
+  return pack && stated.value / pack.value
+}
+
+/** The same, where it comes to whole packs. */
 export function multipleOf(stated: Figure, sold: Figure[]): number | undefined {
-  const pack = sold.find(({ unit }) => unit === stated.unit)
-  const times = pack && stated.value / pack.value
+  const times = packsIn(stated, sold)
   return times && Number.isInteger(times) ? times : undefined
 }

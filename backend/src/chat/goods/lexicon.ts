@@ -56,6 +56,10 @@ export const numberWords = new Map<string, number>([
 
 export const afterthoughts = new Set(entries(lists.afterthoughts))
 
+export const months = entries(lists.months)
+
+export const editions = new Set(entries(glossary.editions))
+
 export const units = unitsByWord(glossary.units)
 export const doubtfulUnits = unitsByWord(glossary.doubtfulUnits)
 

@@ -9,6 +9,9 @@ import type { Token } from "./tokens"
 /** How surely some words name a product, from a variant alone to all of it. */
 export const Naming = { none: 0, word: 1, part: 2, whole: 3 } as const
 
+/** How many products a choice offers. */
+export const MOST_OPTIONS = 24
+
 export type Match = {
   /** The products that the words may mean, likeliest first. */
   products: number[]
@@ -143,7 +146,7 @@ function contradicts(
   )
 }
 
-/** Names short enough to have been said in full come first. */
+/** Names short enough to have been said in full, then enough for a choice. */
 function sampleOf(
   catalogue: Catalogue,
   fitting: Sorted,
@@ -153,11 +156,11 @@ function sampleOf(
   const short: number[] = []
   const long: number[] = []
   for (const product of fitting) {
-    const kept = catalogue.nameLength(product) <= words ? short : long
-    if (kept.length < SAMPLE) kept.push(product)
+    if (catalogue.nameLength(product) <= words) short.push(product)
+    else if (long.length < MOST_OPTIONS) long.push(product)
     if (short.length === SAMPLE) break
   }
-  return [...short, ...long].slice(0, SAMPLE)
+  return [...short, ...long]
 }
 
 export function matchProducts(catalogue: Catalogue, tokens: Token[]): Match {

@@ -6,7 +6,7 @@ import {
   measureOf,
   type Figure,
 } from "./figures"
-import { units } from "./lexicon"
+import { months, units } from "./lexicon"
 import { Gap } from "./scan"
 import type { Token } from "./tokens"
 
@@ -29,12 +29,16 @@ export function blankListMarkers(text: string): string {
   )
 }
 
-/** The numbers of "buy 1 get 1" order nothing. */
-export function blankOffers(text: string): string {
-  return text.replace(
-    /(?:ซื้อ|buy)? ?\d{1,2} ?(?:แถม|ฟรี|get) ?\d{1,2}(?: free)?/gi,
-    (offer) => " ".repeat(offer.length),
-  )
+const OFFER = /(?:ซื้อ|buy)? ?\d{1,2} ?(?:แถม|ฟรี|get) ?\d{1,2}(?: free)?/gi
+const DATE = new RegExp(
+  `(?<!\\d)\\d\\d? ?(?:${months.join("|").replaceAll(".", "\\.")})(?:คม|ยน|พันธ์|นี้)?(?![ก-๎])`,
+  "g",
+)
+
+/** The numbers of "buy 1 get 1" and "25 ธ.ค." order nothing. */
+export function blankOffersAndDates(text: string): string {
+  const blank = (found: string): string => " ".repeat(found.length)
+  return text.replace(OFFER, blank).replace(DATE, blank)
 }
 
 /** Part of a date, phone number, house number or range. */
@@ -45,14 +49,16 @@ function isInFigure(text: string, { start, end }: Token): boolean {
   )
 }
 
+/** The two words on either side of a number. */
+type Neighbours = Partial<
+  Record<"earlier" | "before" | "after" | "beyond", Token>
+>
 type Reading = { token: Token; usesNext?: boolean }
 
 function readNumber(
   { vocabulary, hasPair }: Catalogue,
   number: Token,
-  before: Token | undefined,
-  after: Token | undefined,
-  beyond: Token | undefined,
+  { earlier, before, after, beyond }: Neighbours,
 ): Reading {
   const value = number.value ?? 0
   const termOf = (figure: Figure | undefined): number | undefined =>
@@ -88,11 +94,16 @@ function readNumber(
     const term = termOf(measure)
     return withNext({ role: undefined, trait: "figure", term, figure: measure })
   }
-  if (before?.role === "sizeLabel") {
-    const term = [number.text, String(value), `0${value}`]
-      .map((key) => vocabulary.termOf(key))
-      .find((found) => found !== undefined)
-    return { token: { ...number, role: undefined, trait: "figure", term } }
+  // In "เบอร์ 1 กับ 2" the label holds for both.
+  const sharesLabel =
+    before?.role === "and" &&
+    earlier?.labelled &&
+    !count &&
+    (!after || after.role)
+  if (before?.role === "sizeLabel" || sharesLabel) {
+    const term = number.term ?? vocabulary.termOf(String(value))
+    const variant = { role: undefined, trait: "figure", labelled: true }
+    return { token: { ...number, ...variant, term } }
   }
   // "ทั้ง 2" and "2 สีเลย" count variants, but "2 สีดำ" counts goods.
   if (
@@ -140,13 +151,12 @@ export function readNumbers(
     const after = next && next.gap <= Gap.space ? next : undefined
 
     if (token.role === "number") {
-      const reading = readNumber(
-        catalogue,
-        token,
+      const reading = readNumber(catalogue, token, {
+        earlier: read.at(-2),
         before,
         after,
-        tokens[at + 2],
-      )
+        beyond: tokens[at + 2],
+      })
       if (reading.usesNext) used = after
       const isNoise = reading.token.role === "number" && isInFigure(text, token)
       read.push(isNoise ? { ...token, value: undefined } : reading.token)

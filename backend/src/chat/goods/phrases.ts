@@ -5,8 +5,8 @@ import { intersect, nothing, overlap, type Sorted } from "./sorted"
 import { isThai } from "./spelling"
 import type { Token } from "./tokens"
 
-/** Bounds the work on a message, far above the lines that an order can hold. */
-const MOST_PHRASES = 250
+/** Looking at this many products is as much work as one more phrase. */
+const PRODUCTS_PER_PHRASE = 30
 const LONGEST_PHRASE = 40
 /** How many products are looked at one by one, where very many fit. */
 export const SAMPLE = 120
@@ -19,7 +19,7 @@ export function productsOf(catalogue: Catalogue, token: Token): Sorted {
 
 class PhraseReader {
   readonly parts: Part[] = []
-  phraseCount = 0
+  work = 0
   private open: Token[] = []
   /** The products that the open phrase fits. */
   private fitting = nothing
@@ -40,7 +40,8 @@ class PhraseReader {
         previous?.role === "label" || previous?.role === "sizeLabel"
       const gap = labelled ? previous.gap : token.gap
       const trait = token.value === undefined ? token.trait : "figure"
-      this.extend({ ...token, role: undefined, labelled, gap, trait })
+      const term = this.paddedTerm(token) ?? token.term
+      this.extend({ ...token, role: undefined, labelled, gap, trait, term })
       return
     }
     this.close()
@@ -50,7 +51,9 @@ class PhraseReader {
   close(): void {
     if (this.open.length === 0) return
     this.parts.push({ tokens: this.open })
-    this.phraseCount++
+    this.work +=
+      1 +
+      Math.floor(Math.min(this.fitting.length, SAMPLE) / PRODUCTS_PER_PHRASE)
     this.open = []
     this.fitting = nothing
   }
@@ -97,6 +100,16 @@ class PhraseReader {
     }
     const hasFigure = this.open.some((said) => said.trait === "figure")
     return fits || opensPair || ((isCounted || !hasFigure) && isOfKind())
+  }
+
+  /** "เบอร์ 2" is shade 02, where the goods just named have one. */
+  private paddedTerm({ labelled, value }: Token): number | undefined {
+    const { vocabulary, productsWith } = this.catalogue
+    const term = labelled ? vocabulary.termOf(`0${value}`) : undefined
+    if (term === undefined) return undefined
+    const isOfKind =
+      this.kind.length === 0 || overlap(this.kind, productsWith(term))
+    return isOfKind ? term : undefined
   }
 
   private fits(token: Token): boolean {
@@ -201,10 +214,15 @@ function bareQuantity(token: Token): Token {
   return { ...token, role: isQuantity ? "number" : "everyday" }
 }
 
-export function readPhrases(catalogue: Catalogue, tokens: Token[]): Part[] {
+/** Stops after the work of `mostPhrases` ordinary phrases. */
+export function readPhrases(
+  catalogue: Catalogue,
+  tokens: Token[],
+  mostPhrases: number,
+): Part[] {
   const reader = new PhraseReader(catalogue)
   tokens.forEach((token, at) => {
-    if (reader.phraseCount >= MOST_PHRASES) return
+    if (reader.work >= mostPhrases) return
     reader.read(token, tokens[at - 1], tokens.slice(at + 1, at + 3))
   })
   reader.close()

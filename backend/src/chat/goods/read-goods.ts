@@ -3,9 +3,9 @@ import { fillCart, type Entry } from "./cart"
 import type { Catalogue } from "./catalogue"
 import { confidenceIn } from "./confidence"
 import { resolveItems, type Item } from "./context"
-import { Naming } from "./match"
-import { blankListMarkers, blankOffers, readNumbers } from "./numbers"
-import { isPhrase, isUnknown, type Part } from "./parts"
+import { MOST_OPTIONS, Naming } from "./match"
+import { blankListMarkers, blankOffersAndDates, readNumbers } from "./numbers"
+import { isPhrase, isUnknown, type Part, type Phrase } from "./parts"
 import { readPhrases } from "./phrases"
 import { readMentions } from "./sentences"
 import { tidy } from "./spelling"
@@ -17,12 +17,19 @@ export type Goods = {
   choices: { text: string; qty: number; product_ids: string[] }[]
 }
 
+/** Bounds the work on a message, far above the lines that an order can hold. */
+const MOST_PHRASES = 250
 const MOST_CHOICES = 20
-const MOST_OPTIONS = 24
+/** Enough of a piece of a message to tell what it is about. */
+const TELLING = { letters: 80, phrases: 6 }
 
-function readParts(catalogue: Catalogue, text: string): Part[] {
+function readParts(
+  catalogue: Catalogue,
+  text: string,
+  mostPhrases: number,
+): Part[] {
   const tokens = readNumbers(catalogue, text, tokenise(catalogue, text))
-  return readPhrases(catalogue, tokens)
+  return readPhrases(catalogue, tokens, mostPhrases)
 }
 
 function readItems(catalogue: Catalogue, parts: Part[]): Item[] {
@@ -37,11 +44,11 @@ function wordsOf(text: string, { item }: Entry): string {
 
 /** The products and quantities that a message orders from a catalogue. */
 export function readGoods(catalogue: Catalogue, message: string): Goods {
-  const text = blankOffers(blankListMarkers(tidy(message)))
+  const text = blankOffersAndDates(blankListMarkers(tidy(message)))
   const quantities = new Map<string, number>()
   const choices: Goods["choices"] = []
 
-  const items = readItems(catalogue, readParts(catalogue, text))
+  const items = readItems(catalogue, readParts(catalogue, text, MOST_PHRASES))
 
   for (const entry of fillCart(catalogue, items)) {
     const ids = entry.products.slice(0, MOST_OPTIONS).map(catalogue.idOf)
@@ -59,9 +66,21 @@ export function readGoods(catalogue: Catalogue, message: string): Goods {
   }
 }
 
+/** A short word of goods may be a nickname: ส้ม, แก้ว. */
+function isTelling({ tokens }: Phrase): boolean {
+  const letters = tokens.reduce((sum, token) => sum + token.text.length, 0)
+  return letters > 4 || tokens.some((token) => token.isSku)
+}
+
+function isColourAndSize({ tokens }: Phrase): boolean {
+  const traits = tokens.map((token) => token.trait)
+  return traits.includes("colour") && traits.includes("size")
+}
+
 /** Whether a piece of a message is about goods, and so is no name or address. */
 export function mentionsGoods(catalogue: Catalogue, fragment: string): boolean {
-  const parts = readParts(catalogue, tidy(fragment))
+  const text = tidy(fragment.slice(0, TELLING.letters))
+  const parts = readParts(catalogue, text, TELLING.phrases)
   const items = readItems(catalogue, parts)
   if (parts.some(isUnknown)) {
     // People and streets have words of goods in their names, but no counts.
@@ -73,12 +92,12 @@ export function mentionsGoods(catalogue: Catalogue, fragment: string): boolean {
     )
   }
   return (
-    parts.some((part) => !isPhrase(part) && part.role === "quantity") ||
+    parts.some((part) =>
+      isPhrase(part) ? isColourAndSize(part) : part.role === "quantity",
+    ) ||
     items.some(
       (item) =>
-        item.quantity ??
-        (item.match.naming > Naming.none &&
-          item.tokens.some((token) => token.text.length > 4 || token.isSku)),
+        item.quantity ?? (item.match.naming > Naming.none && isTelling(item)),
     )
   )
 }

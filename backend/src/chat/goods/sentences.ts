@@ -1,3 +1,4 @@
+import { type Mood, moods, splitClauses } from "./clauses"
 import {
   firstToken,
   isAfterthought,
@@ -12,9 +13,6 @@ import { Gap } from "./scan"
 import { isThai } from "./spelling"
 import type { Token } from "./tokens"
 
-/** What the customer does with some goods. */
-export type Mood = "plain" | "want" | "ask" | "refuse" | "aside"
-
 /** A phrase, with all that the sentence around it says about it. */
 export type Mention = Phrase & {
   mood: Mood
@@ -27,32 +25,10 @@ export type Mention = Phrase & {
   every?: Token
   /** Whether other goods, unknown to the shop, came up since the last mention. */
   followsUnknown: boolean
+  /** Whether it comes after a word such as สรุป. */
+  isRecap: boolean
   unknownWords: number
   line: number
-}
-
-const moods: Partial<Record<string, Mood>> = {
-  want: "want",
-  more: "want",
-  rather: "want",
-  prefer: "want",
-  ask: "ask",
-  cancel: "refuse",
-  not: "refuse",
-  change: "refuse",
-  aside: "aside",
-}
-const clauseOpeners = new Set([...Object.keys(moods), "and", "or", "to", "end"])
-
-function splitClauses(parts: Part[]): Part[][] {
-  const clauses: Part[][] = []
-  for (const part of parts) {
-    const { gap, role = "" } = firstToken(part)
-    const clause = clauses.at(-1)
-    if (clause && gap < Gap.comma && !clauseOpeners.has(role)) clause.push(part)
-    else clauses.push([part])
-  }
-  return clauses
 }
 
 class SentenceReader {
@@ -68,6 +44,7 @@ class SentenceReader {
   private eachQuantity: Token | undefined
   private every: Token | undefined
   private isChanging = false
+  private isRecap = false
 
   readClause(clause: Part[]): void {
     const opener = firstToken(clause[0]!)
@@ -151,6 +128,7 @@ class SentenceReader {
       quantity: this.nextQuantity ?? this.eachQuantity,
       every: this.every,
       followsUnknown: !this.subject && this.mentions.length > 0,
+      isRecap: this.isRecap,
       unknownWords,
       line: this.line,
     }
@@ -170,6 +148,11 @@ class SentenceReader {
     if (role === "past" && last && (isPhrase(before) || isQuantity(before))) {
       last.mood = "ask"
     }
+    if (role === "recap") this.isRecap = true
+    if (role === "remark" && last?.mood === "plain") last.mood = "ask"
+    if (role === "complaint") {
+      for (const mention of this.sentence) mention.mood = "ask"
+    }
     if (role === "out" && last && isPhrase(before)) last.mood = "refuse"
     if (role === "better" && last) last.link = "prefers"
     if (role === "instead" && last) {
@@ -177,11 +160,15 @@ class SentenceReader {
       if (namesWhatGoes) this.mood = "refuse"
       else last.link = "replaces"
     }
-    if (role !== "question" && role !== "howMuch") return
-    if (this.mood !== "aside") {
-      for (const mention of this.sentence) {
-        if (mention.mood === "plain" && !mention.quantity) mention.mood = "ask"
-      }
+    if (role === "question" || role === "howMuch") this.readQuestion()
+  }
+
+  private readQuestion(): void {
+    // "หมวกส่งวันไหน" asks after the hat, but "หมวก ส่งวันไหน" may order it.
+    const isAboutGoods =
+      this.mood !== "aside" || this.subject?.after?.gap === Gap.none
+    for (const mention of isAboutGoods ? this.sentence : []) {
+      if (mention.mood === "plain" && !mention.quantity) mention.mood = "ask"
     }
     if (this.sentence.length > 0) this.endSentence(false)
   }

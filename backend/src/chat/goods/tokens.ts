@@ -1,3 +1,4 @@
+import { memoise } from "../memoise"
 import type { Catalogue } from "./catalogue"
 import { numeralValue, type Figure } from "./figures"
 import {
@@ -49,9 +50,8 @@ function joinSkus(
   return joinStretches<Token>(words, LONGEST_SKU, (stretch, before) => {
     const [first] = stretch
     const last = stretch.at(-1)
-    if (!first || !last || (isThai(first.text) && first.text.length > 2)) {
-      return undefined
-    }
+    if (!first || !last || !vocabulary.mayOpenSku(first.text)) return undefined
+    if (isThai(first.text) && first.text.length > 2) return undefined
     const written = text.slice(first.start, last.end)
     const term = vocabulary.termOf(skuKey(written) ?? "")
     if (term === undefined || /\d\s+\d|^\W*[^\p{L}\d]|[?*=+]$/u.test(written)) {
@@ -131,11 +131,14 @@ function withMeanings(vocabulary: Vocabulary, token: Token): Token[] {
  */
 function claimForNames(catalogue: Catalogue, tokens: Token[]): void {
   const { vocabulary } = catalogue
+  const alikeTerms = memoise((word) =>
+    [vocabulary.spelledLike(word), vocabulary.completion(word)].map((alike) =>
+      vocabulary.termOf(alike ?? ""),
+    ),
+  )
   const claim = (token: Token, pairs: (term: number) => boolean): void => {
     if (token.isSku || numeralValue(token.text) !== undefined) return
-    const alike = vocabulary.termOf(vocabulary.spelledLike(token.text) ?? "")
-    const longer = vocabulary.termOf(vocabulary.completion(token.text) ?? "")
-    const term = [token.term, alike, longer].find(
+    const term = [token.term, ...alikeTerms(token.text)].find(
       (t) => t !== undefined && pairs(t),
     )
     if (term === undefined) return
@@ -168,16 +171,12 @@ function claimForNames(catalogue: Catalogue, tokens: Token[]): void {
 }
 
 function knownWords({ vocabulary, hasPair }: Catalogue): KnownWords {
-  const terms = new Map<string, number>()
-  const termOf = (word: string): number => {
-    const term =
-      terms.get(word) ??
+  const termOf = memoise(
+    (word) =>
       vocabulary.termOf(word) ??
       vocabulary.termOf(vocabulary.spelledLike(word) ?? "") ??
-      -1
-    terms.set(word, term)
-    return term
-  }
+      -1,
+  )
   return {
     recognise(piece) {
       if (isListed(piece) || vocabulary.termOf(piece) !== undefined)
@@ -191,7 +190,10 @@ function knownWords({ vocabulary, hasPair }: Catalogue): KnownWords {
 export function tokenise(catalogue: Catalogue, text: string): Token[] {
   const { vocabulary } = catalogue
   const known = knownWords(catalogue)
-  const words = scan(text, (run) => splitRun(run, known))
+  const words = scan(
+    text,
+    memoise((run) => splitRun(run, known)),
+  )
   const tokens = mendTypos(
     vocabulary,
     joinExpressions(joinSkus(vocabulary, text, words), isListed),

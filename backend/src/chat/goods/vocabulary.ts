@@ -14,6 +14,7 @@ export class Vocabulary {
   private readonly byInitial = new Map<string, string[]>()
   /** English words by their consonants; null where several share them. */
   private readonly byConsonants = new Map<string, string | null>()
+  private readonly skuInitials = new Set<string>()
 
   get size(): number {
     return this.keys.length
@@ -23,7 +24,8 @@ export class Vocabulary {
     const known = this.terms.get(key)
     if (known !== undefined) return known
     this.terms.set(key, this.keys.length)
-    if (!key.startsWith(SKU_MARK) && !/^\d/.test(key)) this.addSpelling(key)
+    if (key.startsWith(SKU_MARK)) this.skuInitials.add(key.charAt(1))
+    else if (!/^\d/.test(key)) this.addSpelling(key)
     return this.keys.push(key) - 1
   }
 
@@ -44,6 +46,10 @@ export class Vocabulary {
 
   termOf(key: string): number | undefined {
     return this.terms.get(key)
+  }
+
+  mayOpenSku(word: string): boolean {
+    return this.skuInitials.has(word.charAt(0))
   }
 
   keyOf(term: number): string {

@@ -41,6 +41,9 @@ export const sizes = `
   5xl
   freesize ฟรีไซส์ ฟรีไซซ์ free_size one_size`
 
+/** Words that make another model of the one before them: iPhone 13 mini. */
+export const editions = "โปร แม็กซ์ พลัส มินิ อัลตร้า air lite fe se"
+
 /** Each unit's spellings, and what it is in the unit that measures are kept in. */
 export const units = [
   { base: "ml", factor: 1, words: "ml มล มิล มิลลิลิตร ซีซี" },
@@ -146,7 +149,7 @@ export const synonyms = `
   อัลตร้า ultra
   ซิลิโคน silicone
   หูฟัง earphone earbuds headphone
-  พาวเวอร์แบงค์ พาวเวอร์แบงก์ แบตสำรอง powerbank power_bank
+  พาวเวอร์แบงค์ พาวเวอร์แบงก์ เพาเวอร์แบงค์ แบตสำรอง powerbank power_bank
   กาแฟ coffee
   ชา tea
   ลาเต้ latte

@@ -27,21 +27,29 @@ export const grammar = {
   rather: `เปลี่ยนเป็น เปลี่ยนไปเป็น แก้เป็น เปลี่ยนใจ เอ้ย เอ๊ย พิมพ์ผิด ลดเหลือ เพิ่มเป็น
     ไม่สิ ไม่ใช่สิ no_wait make_it make_that i_mean i_meant`,
   /** What follows takes the place of another variant of the same goods. */
-  prefer: `ขอเป็น เอาเป็น actually`,
+  prefer: `ขอเป็น เอาเป็น เอาแค่ ขอแค่ รับแค่ actually`,
+  /** The counts that follow repeat the order, and add nothing to it. */
+  recap: `สรุป ทวน recap to_confirm`,
   /** What went before does. */
   better: `ดีกว่า`,
   /** What went before takes the place of something else. */
   instead: `แทน instead`,
   /** What follows is only talked about. */
   ask: `มี ยังมี ถาม สอบถาม ขอถาม ขอสอบถาม ขอดู ขอรูป ขอราคา ขอทราบ ขอรายละเอียด
-    ดู อยากรู้ อยากทราบ ได้รับ เคย เคยสั่ง เคยซื้อ ที่สั่ง ที่ซื้อ คืน ขอคืน เคลม ขอเคลม
-    ขอคิด รีวิว ชอบ ใช้ ไม่ทราบว่า i_use do_you does is_there are_there is_the is_this are_the what what's
+    ดู อยากรู้ อยากทราบ ได้รับ เคย เคยสั่ง เคยซื้อ คืน ขอคืน เคลม ขอเคลม
+    แถม ถ้าเอา ถ้าซื้อ ถ้าสั่ง if_i_buy if_i_order รีวิว ชอบ ใช้ ไม่ทราบว่า i_use do_you does is_there are_there is_the is_this are_the what what's
     whats which when where how price_of price_for received got bought ordered
     return refund love loved see know ask wondering`,
+  /** The goods on either side of it are only talked about. */
+  remark: `ที่สั่ง ที่ซื้อ ที่ได้ ที่ส่งมา ที่เคยสั่ง ที่เคยซื้อ ขอคิด ค่อยสั่ง ค่อยมาสั่ง
+    i_ordered i_bought`,
+  /** All that went before is about an earlier order, counts included. */
+  complaint: `ได้มา ยังไม่ได้ของ ยังไม่ได้รับ ยังไม่ถึง ชำรุด ส่งผิด ส่งมาผิด ไม่ครบ ถึงไหน
+    ส่งแล้วใช่ ส่งยัง ส่งหรือยัง ส่งรึยัง broken damaged`,
   /** What went before is only talked about. */
   question: `? ไหม มั้ย มั๊ย มัย ไหมคะ หรอ เหรอ หรือเปล่า รึเปล่า ป่าว หรือไม่ หรือยัง ยังไง
     อย่างไร อะไร ไหน เมื่อไหร่ เมื่อไร สวย สวยมาก น่ารักมาก ดีมาก ชอบมาก ถูกใจ ถึงแล้ว ได้แล้ว
-    ยังไม่ได้ ยังไม่ถึง หมด ชำรุด อร่อยมาก ใช้ดี รอบที่แล้ว คราวที่แล้ว ครั้งที่แล้ว
+    ยังไม่ได้ หมด อร่อยมาก ใช้ดี รอบที่แล้ว คราวที่แล้ว ครั้งที่แล้ว
     last_time available in_stock arrived restock`,
   /** The goods just before it were ordered on another day. */
   past: `ไปแล้ว ไปเมื่อ ไปเมื่อวาน ไว้เมื่อ เมื่อวาน yesterday last_week last_month`,
@@ -70,13 +78,17 @@ export const grammar = {
   codeLabel: `รหัส โค้ด sku code`,
   /** The number after it is neither a quantity nor a variant. */
   beforeFigure: `ราคา ละ ยอด โอน รวม ค่าส่ง ลด งบ วันที่ สูง หนัก น้ำหนัก อายุ โทร ข้อ ห้อง
-    ซอย หมู่ เลขที่ เวลา ฿ $ @ price total tel room`,
+    ซอย หมู่ ที่ เลขที่ เวลา ฿ $ @ price total tel room`,
   /** The number before it is neither a quantity nor a variant. */
   afterFigure: `บาท บ .- % วัน โมง ทุ่ม นาที ชั่วโมง เดือน ปี ขวบ อาทิตย์ สัปดาห์ ครั้ง รอบ
     คน อย่าง baht bath thb usd day days week weeks month months years hours am pm
-    st nd rd th times`,
+    st nd rd th times kids people`,
   dozen: `โหล dozen dozens`,
 } as const
+
+/** A number before one of these is a date. */
+export const months = `ม.ค ก.พ มี.ค เม.ย พ.ค มิ.ย ก.ค ส.ค ก.ย ต.ค พ.ย ธ.ค มกรา กุมภา มีนา เมษา
+  พฤษภา มิถุนา กรกฎา สิงหา กันยา ตุลา พฤศจิกา ธันวา`
 
 /** All that may follow "เอา" or "ไม่เอา" where it is about the goods just named. */
 export const afterthoughts = `นะ น้า ละ ล่ะ เลย ด้วย ก่อน ดีกว่า ละกัน แล้วกัน อัน ตัว นี้ นั้น

@@ -83,8 +83,8 @@ export const ProductRow = memo(function ProductRow({
             </Text>
           )}
         </View>
-        <View className="flex-row items-center gap-1">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-end gap-x-1">
+          <View className="grow">
             <Text
               variant="caption"
               weight="semibold"

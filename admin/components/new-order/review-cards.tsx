@@ -57,11 +57,13 @@ export function ItemsCard({ totals }: { totals: Totals }): ReactNode {
             {line.variant !== null && (
               <Text variant="caption">{line.variant}</Text>
             )}
-            <Text variant="caption" tone={isShort(line) ? "danger" : "muted"}>
-              {line.qty} × {money(line.unit_price_minor)}
-            </Text>
+            <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+              <Text variant="caption" tone={isShort(line) ? "danger" : "muted"}>
+                {line.qty} × {money(line.unit_price_minor)}
+              </Text>
+              <Text variant="row">{money(lineTotal(line))}</Text>
+            </View>
           </View>
-          <Text variant="row">{money(lineTotal(line))}</Text>
         </View>
       ))}
       <View className="border-t border-inset pt-3">

@@ -21,7 +21,10 @@ export function SourcePicker({ chosen, onPick }: SourcePickerProps): ReactNode {
       <Text variant="caption" weight="medium" tone="body">
         {t("wizard.source")}
       </Text>
-      <ChoiceGroup label={t("wizard.source")} className="flex-row gap-2">
+      <ChoiceGroup
+        label={t("wizard.source")}
+        className="flex-row flex-wrap gap-1.5"
+      >
         {orderSources.map((source) => (
           <Tappable
             key={source}
@@ -29,14 +32,10 @@ export function SourcePicker({ chosen, onPick }: SourcePickerProps): ReactNode {
             aria-checked={source === chosen}
             label={t(`common.${source}`)}
             onPress={() => onPick(source)}
-            className={`flex-1 items-center gap-0.5 rounded-lg border py-2 ${source === chosen ? "border-action bg-action-tint" : "border-outline bg-card"}`}
+            className={`grow items-center gap-0.5 rounded-lg border px-1.5 py-2 ${source === chosen ? "border-action bg-action-tint" : "border-outline bg-card"}`}
           >
             <SourceIcon source={source} size={22} />
-            <Text
-              variant="badge"
-              weight={source === chosen ? "bold" : "medium"}
-              tone={source === chosen ? "action" : "body"}
-            >
+            <Text variant="badge" tone={source === chosen ? "action" : "body"}>
               {t(`common.${source}`)}
             </Text>
           </Tappable>

@@ -51,18 +51,21 @@ export async function listCustomers(
     "customers",
     contactSearch(q, shop.country),
   )
+  // Ids alone, which a search can find in the index of names without the table.
+  const ids = sql`
+    SELECT id FROM ${customers} matching
+    WHERE ${allOf([
+      sql`shop_id = ${shop.id}::uuid`,
+      phone !== undefined &&
+        sql`phone = ${normalisePhone(phone, shop.country)}`,
+      email !== undefined && sql`email = ${email}`,
+      after && sql`(name, id) > (${after[0]}, ${after[1]}::uuid)`,
+    ])}
+    ORDER BY name, id LIMIT ${limit + 1}`
   const rows = await select<Customer>(
     db,
-    sql`
-      SELECT ${COLUMNS} FROM ${customers} c
-      WHERE ${allOf([
-        sql`shop_id = ${shop.id}::uuid`,
-        phone !== undefined &&
-          sql`phone = ${normalisePhone(phone, shop.country)}`,
-        email !== undefined && sql`email = ${email}`,
-        after && sql`(name, id) > (${after[0]}, ${after[1]}::uuid)`,
-      ])}
-      ORDER BY name, id LIMIT ${limit + 1}`,
+    sql`SELECT ${COLUMNS} FROM customers c
+        WHERE id = ANY(ARRAY(${ids})) ORDER BY name, id`,
   )
   return toPage(rows, limit, (customer) => [customer.name, customer.id])
 }
@@ -163,5 +166,6 @@ export function customerClauses(
         ${address.country}, ${address.recipient_name}, ${address.recipient_phone}
       FROM customer
       ON CONFLICT (customer_id, fingerprint) DO UPDATE SET last_used_at = now()
+      RETURNING 1
     )`
 }

@@ -52,18 +52,27 @@ async function writeOrder(
     created_by: caller.id,
   })
   const cause = { order_id: id, member_id: caller.id }
+  const recipient = sql`SELECT email FROM customer`
   await prepared(
     db,
     sql`
       WITH
         ${customerClauses(caller.shop_id, request.customer, request.address)},
         ${stockClauses(asChanges("reserve", quote.lines), cause)},
+        lines AS (${insertLines(id, quote.lines)} RETURNING 1),
+        event AS (${insertEvent(id, "placed", caller)} RETURNING 1),
+        email AS (${insertEmail(id, "order_placed", recipient)} RETURNING 1),
         counter AS (
           UPDATE order_counters SET last_number = last_number + 1
           WHERE shop_id = ${caller.shop_id}::uuid
-            -- CASE fixes the order of locks: customer, products, counter.
-            AND CASE WHEN EXISTS (SELECT FROM customer)
-              THEN EXISTS (SELECT FROM stock_moved) END
+            -- CASE fixes the order of locks: customer, products, counter. Every
+            -- order of the shop waits for the last, so all else is written first.
+            AND CASE WHEN (
+              SELECT count(*) > 0 FROM (
+                TABLE address_saved UNION ALL TABLE lines
+                UNION ALL TABLE event UNION ALL TABLE email
+              ) written
+            ) THEN (SELECT count(*) > 0 FROM stock_moved) END
           RETURNING last_number
         ),
         placed AS (
@@ -71,10 +80,7 @@ async function writeOrder(
           SELECT (SELECT last_number FROM counter), (SELECT id FROM customer), ${TERMS}
           FROM json_populate_record(NULL::orders, ${terms}::json)
           RETURNING number
-        ),
-        lines AS (${insertLines(id, quote.lines)}),
-        event AS (${insertEvent(id, "placed", caller)}),
-        email AS (${insertEmail(id, "order_placed", sql`SELECT email FROM customer`)})
+        )
       SELECT number FROM placed`,
   )
   return id

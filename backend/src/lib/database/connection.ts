@@ -6,6 +6,7 @@ import { log } from "../log"
 import { settings } from "../settings"
 import { type Engine, startEmbedded } from "./embedded"
 import { type Loader, migrate } from "./migrate"
+import { SESSION_OPTIONS } from "./options"
 import { SteadyPool } from "./pool"
 
 /** The database, or a transaction in it. Helpers take their caller's. */
@@ -23,8 +24,7 @@ function postgresEngine(connectionString: string): Engine {
   return {
     poolConfig: {
       connectionString,
-      // Prisma's adapter reads and writes moments without their offset.
-      options: "-c timezone=UTC -c jit=off",
+      options: SESSION_OPTIONS.join(" "),
       max: 12,
       keepAlive: true,
       connectionTimeoutMillis: PATIENCE_MS,

@@ -4,6 +4,8 @@ import type {
   StockMovement,
 } from "@chat-orders/common/schemas/product"
 import type { ImportReport } from "@chat-orders/common/schemas/product-import"
+import { useState } from "react"
+import { randomKey } from "@/lib/random-key"
 import {
   catalogueApi,
   type FileImport,
@@ -31,8 +33,10 @@ export function useAdjustStock(
   id: string,
   options?: WriteOptions<Product>,
 ): Write<StockAdjustment> {
+  // One key while the sheet is open, so that Retry cannot count twice.
+  const [key] = useState(randomKey)
   const send = (adjustment: StockAdjustment): Promise<Product> =>
-    catalogueApi.adjust(id, adjustment)
+    catalogueApi.adjust(id, adjustment, key)
   return useWrite({ send, changes }, options)
 }
 

@@ -26,8 +26,14 @@ export const catalogueApi = {
     const { id, ...patch } = saving
     return api.patch(`/products/${id}`, patch)
   },
-  adjust: (id: string, adjustment: StockAdjustment): Promise<Product> =>
-    api.post(`/products/${id}/stock-adjustments`, adjustment),
+  adjust: (
+    id: string,
+    adjustment: StockAdjustment,
+    key: string,
+  ): Promise<Product> =>
+    api.post(`/products/${id}/stock-adjustments`, adjustment, {
+      headers: { "Idempotency-Key": key },
+    }),
   ledger: (id: string, page: PageRequest): Promise<Page<StockMovement>> =>
     readPage(`/products/${encodeURIComponent(id)}/stock-movements`, {}, page),
   importFile: async ({

@@ -2,7 +2,6 @@
 // keystroke writes only one, and two browser tabs cannot erase each other's.
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { replaceEqualDeep } from "@tanstack/react-query"
-import { getRandomValues } from "expo-crypto"
 import { useEffect } from "react"
 import { create } from "zustand"
 import { t } from "@/lib/i18n"
@@ -55,12 +54,6 @@ export function keptDrafts(state: DraftsState, memberId: string): Draft[] {
   return Object.values(state.drafts)
     .filter((draft) => draft.member_id === memberId && isWorthKeeping(draft))
     .sort((a, b) => (b.touched_at ?? "").localeCompare(a.touched_at ?? ""))
-}
-
-/** Not `randomUUID`, which browsers withhold over plain http. */
-export function newDraftId(): string {
-  const words = getRandomValues(new Uint32Array(4))
-  return Array.from(words, (word) => word.toString(36)).join("-")
 }
 
 /** Shows at once, and resolves when it is on the disk. */

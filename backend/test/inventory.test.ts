@@ -120,6 +120,18 @@ describe("stock", () => {
     ])
   })
 
+  test("is adjusted once by a request that is sent again", async () => {
+    const send = (delta) =>
+      shop.owner.post(
+        `/products/${shirt.id}/stock-adjustments`,
+        { delta, reason: "Lost" },
+        { "idempotency-key": "sheet-1" },
+      )
+    await Promise.all([ok(send(-3)), ok(send(-3))])
+    expect((await send(5)).body.code).toBe("idempotency_key_reused")
+    expect(await shop.stock(shirt)).toEqual([0, 0])
+  })
+
   test("is not overwritten by a form that was open during a sale", async () => {
     await ok(reserve("w4", 1))
     await ok(finish("w4", "commit"))

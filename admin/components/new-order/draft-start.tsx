@@ -5,11 +5,12 @@ import { type ReactNode, useEffect, useState } from "react"
 import { Screen } from "@/components/ui/screen"
 import { EmptyState, Unloaded } from "@/components/ui/states"
 import { t } from "@/lib/i18n"
+import { randomKey } from "@/lib/random-key"
 import { useProfile } from "@/providers/member"
 import { useEditableOrder } from "@/queries/editable-order"
 import { reopenOrder } from "@/store/checkout"
 import { blankDraft, type Draft } from "@/store/draft"
-import { keptDrafts, newDraftId, putDraft, useDrafts } from "@/store/drafts"
+import { keptDrafts, putDraft, useDrafts } from "@/store/drafts"
 
 /** Writes the draft's id into the route, so that a reload comes back to it. */
 function Enter({ draft }: { draft: Draft }): null {
@@ -52,7 +53,7 @@ export function DraftStart(): ReactNode {
   const { edit } = useLocalSearchParams<{ edit?: string }>()
   const { member, shop } = useProfile()
   const [blank] = useState(() =>
-    blankDraft(newDraftId(), member.id, shop.country),
+    blankDraft(randomKey(), member.id, shop.country),
   )
   if (!edit) return <Enter draft={blank} />
   const begun = keptDrafts(useDrafts.getState(), member.id).find(

@@ -1,4 +1,8 @@
-import { idParams, pageOf } from "@chat-orders/common/schemas/envelope"
+import {
+  idParams,
+  pageOf,
+  retryHeaders,
+} from "@chat-orders/common/schemas/envelope"
 import {
   orderOverviewSchema,
   orderSchema,
@@ -9,7 +13,6 @@ import {
   orderEditSchema,
   orderQuery,
   orderRequestSchema,
-  placingHeaders,
   rejectRequestSchema,
   shipRequestSchema,
 } from "@chat-orders/common/schemas/order-request"
@@ -35,7 +38,7 @@ export const read = action(oneOrder, ({ shopId, params }) =>
 
 export const place = action(
   {
-    headers: placingHeaders,
+    headers: retryHeaders,
     body: orderRequestSchema,
     returns: orderSchema,
     status: 201,

@@ -2,6 +2,7 @@ import {
   idParams,
   pageOf,
   pageQuery,
+  retryHeaders,
 } from "@chat-orders/common/schemas/envelope"
 import {
   newProductSchema,
@@ -45,11 +46,13 @@ export const edit = action(
 export const adjustStock = action(
   {
     params: idParams,
+    headers: retryHeaders,
     body: stockAdjustmentSchema,
     returns: productSchema,
     status: 201,
   },
-  ({ caller, params, body }) => ledger.adjustStock(caller, params.id, body),
+  ({ caller, params, body, headers }) =>
+    ledger.adjustStock(caller, params.id, body, headers["idempotency-key"]),
 )
 
 export const movements = action(

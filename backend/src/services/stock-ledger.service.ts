@@ -96,13 +96,32 @@ function belowReserved(product: StockedProduct, holds: StockHolds): Refusal {
   return new Refusal(409, "stock_reserved", wording, { field: "delta" })
 }
 
+/** True for a repeat, as when the first reply was lost. */
+async function madeEarlier(
+  tx: Tx,
+  product_id: string,
+  idempotency_key: string,
+  delta: number,
+): Promise<boolean> {
+  const earlier = await tx.stockMovement.findFirst({
+    where: { product_id, idempotency_key },
+  })
+  if (!earlier || earlier.on_hand_delta === delta) return Boolean(earlier)
+  throw new Refusal(409, "idempotency_key_reused", {
+    en: `An adjustment of ${earlier.on_hand_delta} was already saved. Close this and check the count`,
+    th: `บันทึกการปรับสต็อก ${earlier.on_hand_delta} ไปแล้ว โปรดปิดหน้านี้และตรวจสอบจำนวน`,
+  })
+}
+
 export async function adjustStock(
   caller: Caller,
   id: string,
   { delta, reason }: StockAdjustment,
+  key?: string,
 ): Promise<Product> {
   await db.$transaction(async (tx) => {
     const product = found((await lockProducts(tx, caller.shop_id, [id]))[0])
+    if (key && (await madeEarlier(tx, id, key, delta))) return
     if (availableStock(product) + delta < 0) {
       throw belowReserved(product, await holdsOn(tx, caller.shop_id, id))
     }
@@ -115,6 +134,7 @@ export async function adjustStock(
     await moveStock(tx, [{ kind: "adjust", product_id: id, qty: delta }], {
       member_id: caller.id,
       reason,
+      idempotency_key: key || undefined,
     })
   })
   announce(caller.shop_id, "products")

@@ -15,6 +15,7 @@ export type StockCause = {
   reservation_id?: string
   member_id?: string
   reason?: string
+  idempotency_key?: string
 }
 
 export type StockedProduct = Pick<
@@ -149,11 +150,12 @@ export function stockClauses(changes: StockChange[], cause: StockCause): Sql {
     stock_recorded AS (
       INSERT INTO stock_movements (
         product_id, kind, on_hand_delta, reserved_delta,
-        order_id, reservation_id, member_id, reason
+        order_id, reservation_id, member_id, reason, idempotency_key
       )
       SELECT *,
         ${cause.order_id ?? null}::uuid, ${cause.reservation_id ?? null}::uuid,
-        ${cause.member_id ?? null}::uuid, ${cause.reason ?? null}::text
+        ${cause.member_id ?? null}::uuid, ${cause.reason ?? null}::text,
+        ${cause.idempotency_key ?? null}::text
       FROM stock_moved
     )`
 }

@@ -4,6 +4,11 @@ import { idField, textField } from "./fields"
 
 export const idParams = z.object({ id: idField })
 
+/** Makes a write safe to send again. */
+export const retryHeaders = z.object({
+  "idempotency-key": textField(255).optional(),
+})
+
 export const pageQuery = z.object({
   cursor: textField(2000).optional(),
   limit: z.coerce.number().int().min(1).max(limits.pageSize).default(30),

@@ -69,7 +69,3 @@ export const orderQuery = pageQuery.extend({
   customer_id: idField.optional(),
 })
 export type OrderQuery = z.output<typeof orderQuery>
-
-export const placingHeaders = z.object({
-  "idempotency-key": textField(255).optional(),
-})

@@ -72,7 +72,7 @@ async function writeOrder(
                 TABLE address_saved UNION ALL TABLE lines
                 UNION ALL TABLE event UNION ALL TABLE email
               ) written
-            ) THEN (SELECT count(*) > 0 FROM stock_moved) END
+            ) THEN (SELECT count(*) > 0 FROM stock_recorded) END
           RETURNING last_number
         ),
         placed AS (

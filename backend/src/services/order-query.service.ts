@@ -170,8 +170,8 @@ export async function readOverview(caller: Caller): Promise<OrderOverview> {
             SELECT * FROM orders WHERE shop_id = ${caller.shop_id}::uuid
             ORDER BY number DESC LIMIT 2000
           ) latest
-          WHERE created_by = ${caller.id}::uuid
-          ORDER BY number DESC LIMIT 1`)} AS last_choices`,
+          ORDER BY created_by = ${caller.id}::uuid DESC, number DESC
+          LIMIT 1`)} AS last_choices`,
   )
   return found(overview)
 }

@@ -157,6 +157,7 @@ export function stockClauses(changes: StockChange[], cause: StockCause): Sql {
         ${cause.member_id ?? null}::uuid, ${cause.reason ?? null}::text,
         ${cause.idempotency_key ?? null}::text
       FROM stock_moved
+      RETURNING 1
     )`
 }
 

@@ -1,7 +1,18 @@
+import type { Regions } from "@chat-orders/common/schemas/regions"
 import type { Picture, Shop, ShopPatch } from "@chat-orders/common/schemas/shop"
+import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import type { PickedFile } from "@/lib/files"
 import { shopApi } from "@/services/shop"
 import { useWrite, type Write, type WriteOptions } from "./write"
+
+export function useRegions(): UseQueryResult<Regions> {
+  return useQuery({
+    queryKey: ["regions"],
+    queryFn: shopApi.regions,
+    staleTime: Infinity,
+    meta: { transient: true },
+  })
+}
 
 export function useEditShop(options?: WriteOptions<Shop>): Write<ShopPatch> {
   return useWrite(

@@ -1,73 +1,23 @@
-import { currencies, type Currency } from "@chat-orders/common/rules/money"
 import { shopInputSchema } from "@chat-orders/common/schemas/shop"
 import { languages, type Wording } from "@chat-orders/common/words/language"
-import { type ReactNode, useState } from "react"
+import type { ReactNode } from "react"
 import { useController } from "react-hook-form"
 import { View } from "react-native"
 import { editedFields } from "@/components/forms/edited-fields"
 import { finishing, FormScreen, useExit } from "@/components/forms/form-frames"
 import { PictureField } from "@/components/forms/picture-field"
-import { Button } from "@/components/ui/button"
 import { Chip, ChoiceGroup } from "@/components/ui/choices"
 import { Field } from "@/components/ui/field"
 import { SectionCard } from "@/components/ui/section"
-import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { useSchemaForm } from "@/lib/form"
 import { t } from "@/lib/i18n"
 import { goBack } from "@/lib/navigation"
 import { useShop } from "@/providers/member"
 import { useEditShop } from "@/queries/shop"
+import { RegionField } from "./region-field"
 
 const OWN_NAMES: Wording = { en: "English", th: "ไทย" }
-
-type CurrencyFieldProps = {
-  value: Currency
-  onChange: (currency: Currency) => void
-}
-
-function CurrencyField({ value, onChange }: CurrencyFieldProps): ReactNode {
-  const [choosing, setChoosing] = useState(false)
-  return (
-    <View className="gap-1">
-      <Text variant="caption" weight="medium" tone="body">
-        {t("settings.currency")}
-      </Text>
-      <Button
-        look="outlined"
-        icon="swap-horizontal"
-        label={value}
-        spokenLabel={`${t("settings.currency")}, ${value}`}
-        onPress={() => setChoosing(true)}
-        className="self-start"
-      />
-      <Text variant="caption">{t("settings.currencyHint")}</Text>
-      {choosing && (
-        <Sheet
-          title={t("settings.currency")}
-          onClose={() => setChoosing(false)}
-        >
-          <ChoiceGroup
-            label={t("settings.currency")}
-            className="flex-row flex-wrap gap-x-2"
-          >
-            {currencies.map((currency) => (
-              <Chip
-                key={currency}
-                label={currency}
-                chosen={currency === value}
-                onPress={() => {
-                  onChange(currency)
-                  setChoosing(false)
-                }}
-              />
-            ))}
-          </ChoiceGroup>
-        </Sheet>
-      )}
-    </View>
-  )
-}
 
 export function ShopProfileScreen(): ReactNode {
   const shop = useShop()
@@ -79,6 +29,8 @@ export function ShopProfileScreen(): ReactNode {
   const { isDirty, dirtyFields } = form.formState
   const logo = useController({ control, name: "logo_url" }).field
   const language = useController({ control, name: "language" }).field
+  const country = useController({ control, name: "country" }).field
+  const timeZone = useController({ control, name: "time_zone" }).field
   const currency = useController({ control, name: "currency" }).field
   // A fixed currency is reported by the button, since its field may be out of view.
   const save = useEditShop({
@@ -136,22 +88,27 @@ export function ShopProfileScreen(): ReactNode {
         </View>
       </SectionCard>
       <SectionCard title={t("settings.region")}>
-        <Field
-          control={control}
+        <RegionField
           name="country"
-          kind="code"
-          autoCapitalize="characters"
           label={t("settings.country")}
           hint={t("settings.countryHint")}
+          value={country.value}
+          onChange={country.onChange}
         />
-        <Field
-          control={control}
+        <RegionField
           name="time_zone"
-          kind="code"
           label={t("settings.timeZone")}
           hint={t("settings.timeZoneHint")}
+          value={timeZone.value}
+          onChange={timeZone.onChange}
         />
-        <CurrencyField value={currency.value} onChange={currency.onChange} />
+        <RegionField
+          name="currency"
+          label={t("settings.currency")}
+          hint={t("settings.currencyHint")}
+          value={currency.value}
+          onChange={currency.onChange}
+        />
       </SectionCard>
     </FormScreen>
   )

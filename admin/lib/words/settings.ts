@@ -67,11 +67,20 @@ export const settingsWords = defineWords({
   region: { en: "Region", th: "ประเทศและสกุลเงิน" },
   country: { en: "Country", th: "ประเทศ" },
   countryHint: {
-    en: "Two letters, such as TH. Used to read local phone numbers",
-    th: "รหัสสองตัวอักษร เช่น TH ใช้อ่านเบอร์โทรในประเทศ",
+    en: "Used to read local phone numbers",
+    th: "ใช้อ่านเบอร์โทรในประเทศ",
   },
   timeZone: { en: "Time zone", th: "เขตเวลา" },
-  timeZoneHint: { en: "Such as Asia/Bangkok", th: "เช่น Asia/Bangkok" },
+  timeZoneHint: {
+    en: "Order and transfer times are in this zone",
+    th: "ใช้กับเวลาของออเดอร์และการโอนเงิน",
+  },
+  search: { en: "Search", th: "ค้นหา" },
+  noMatch: {
+    en: "Nothing matches. Try fewer letters",
+    th: "ไม่พบรายการ ลองพิมพ์ให้สั้นลง",
+  },
+  searchForMore: { en: "Search to find the rest", th: "พิมพ์ค้นหาเพื่อดูรายการอื่น" },
   currency: { en: "Currency", th: "สกุลเงิน" },
   currencyHint: {
     en: "Fixed once the shop has products, fees or PromptPay",

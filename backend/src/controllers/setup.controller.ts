@@ -1,6 +1,8 @@
 import type { ErrorRequestHandler, RequestHandler } from "express"
 import { z } from "zod"
+import { regionsSchema } from "@chat-orders/common/schemas/regions"
 import { languages } from "@chat-orders/common/words/language"
+import { regionChoices } from "../lib/regions"
 import { toRefusal } from "../middleware/errors"
 import { languageOf } from "../middleware/language"
 import { setupFormSchema } from "../pages/setup/form"
@@ -32,6 +34,11 @@ export const complete = action(
     await completeSetup(params.token, shop, { name, email, password })
     res.redirect(303, "/app")
   },
+)
+
+/** The same choices, for changing them later in the app. */
+export const regions = action({ returns: regionsSchema }, ({ language }) =>
+  regionChoices(language),
 )
 
 export const showError: ErrorRequestHandler = (error, req, res, _next) => {

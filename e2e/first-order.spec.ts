@@ -53,7 +53,6 @@ test("from an empty folder to a first order, paid and shipped", async ({
     await owner.waitForURL(/sign-in/)
     await submitSignIn(owner, "mali@example.com")
     await expect(shown(owner, "No orders yet")).toBeVisible()
-    await owner.getByRole("tab", { name: "Settings" }).click()
   })
 
   await test.step("the owner sets up methods", async () => {
@@ -84,6 +83,7 @@ test("from an empty folder to a first order, paid and shipped", async ({
     await button(owner, "Back").click()
     await expect(shown(owner, /^Next step/)).toHaveCount(0)
 
+    await owner.getByRole("tab", { name: "Settings" }).click()
     await button(owner, /^Staff accounts/).click()
     await button(owner, "Add staff").click()
     const nok = { Name: "Nok", Email: "nok@example.com", Password: PASSWORD }

@@ -7,6 +7,7 @@ import { router } from "expo-router"
 import { type ReactNode, useState } from "react"
 import { ScrollView, View } from "react-native"
 import { DraftShelf } from "@/components/drafts/draft-shelf"
+import { NextStep } from "@/components/settings/next-step"
 import { Chip, ChoiceGroup } from "@/components/ui/choices"
 import { Icon } from "@/components/ui/icon"
 import { PagedList } from "@/components/ui/paged-list"
@@ -16,6 +17,7 @@ import { EmptyState } from "@/components/ui/states"
 import { Tappable } from "@/components/ui/tappable"
 import { useDebounced } from "@/lib/debounce"
 import { language, t } from "@/lib/i18n"
+import { useMember } from "@/providers/member"
 import { useOrders } from "@/queries/orders"
 import { OrderRow } from "./order-row"
 
@@ -30,6 +32,7 @@ export function OrdersScreen(): ReactNode {
   const [search, setSearch] = useState("")
   const q = useDebounced(search).trim()
   const orders = useOrders({ status, q })
+  const { role } = useMember()
   const narrowed = Boolean(status ?? q)
 
   function handleShowAll(): void {
@@ -80,11 +83,14 @@ export function OrdersScreen(): ReactNode {
               action={{ label: t("orders.showAll"), onPress: handleShowAll }}
             />
           ) : (
-            <EmptyState
-              icon="receipt-outline"
-              title={t("orders.none")}
-              action={{ label: t("orders.createFirst"), onPress: startOrder }}
-            />
+            <>
+              {role === "owner" && <NextStep />}
+              <EmptyState
+                icon="receipt-outline"
+                title={t("orders.none")}
+                action={{ label: t("orders.createFirst"), onPress: startOrder }}
+              />
+            </>
           )
         }
       />

@@ -78,14 +78,11 @@ export function ImportReportList(props: ReportProps): ReactNode {
       data={shown ? report[shown] : []}
       renderItem={({ item: { row, reason } }) => (
         <View className="flex-row gap-3 border-b border-rule py-2.5">
-          <Text
-            variant="caption"
-            weight="semibold"
-            tone="ink"
-            className="min-w-16"
-          >
-            {t("products.row", { row: String(row) })}
-          </Text>
+          <View className="min-w-16">
+            <Text variant="caption" weight="semibold" tone="ink">
+              {t("products.row", { row: String(row) })}
+            </Text>
+          </View>
           <Text variant="caption" tone="body" className="flex-1">
             {reason}
           </Text>

@@ -105,15 +105,17 @@ function ApplyFooter({
   return (
     <>
       {asksForCount && (
-        <Field
-          control={form.control}
-          name="opening_stock"
-          kind="digits"
-          label={t("products.openingStock")}
-          hint={t("products.withoutStock", {
-            count: report.without_stock,
-          })}
-        />
+        <>
+          <Text variant="caption" tone="body">
+            {t("products.withoutStock", { count: report.without_stock })}
+          </Text>
+          <Field
+            control={form.control}
+            name="opening_stock"
+            kind="digits"
+            label={t("products.openingStock")}
+          />
+        </>
       )}
       <SubmitFooter
         write={apply}

@@ -1,8 +1,9 @@
 import { gzipSync } from "node:zlib"
 import { parse } from "promptparse"
-import { describe, expect, test } from "vitest"
+import { describe, expect, test, vi } from "vitest"
 import { db } from "../src/lib/database/connection"
 import { readQrCodes } from "../src/lib/slip-reference"
+import { readInvoice } from "../src/services/invoice.service"
 import { expectBooksBalance } from "./support/books"
 import { client, form, ok } from "./support/client"
 import {
@@ -14,6 +15,8 @@ import {
 } from "./support/invoice"
 import { serve } from "./support/server"
 import { ADDRESS } from "./support/shop"
+
+vi.mock("../src/services/invoice.service", { spy: true })
 
 const server = serve()
 
@@ -73,6 +76,16 @@ describe("the page", () => {
     expect(body).toContain("This order was cancelled")
     expect(body).not.toMatch(/<form|promptpay\.png/)
     expect((await customer.open("/promptpay.png")).status).toBe(404)
+  })
+
+  test("that cannot be read offers to try again, and does not call the order missing", async () => {
+    const { customer } = await invoiced()
+    vi.mocked(readInvoice).mockRejectedValueOnce(new Error("no database"))
+    const { status, body } = await customer.open()
+    expect(status).toBe(500)
+    expect(textOf(body)).toContain("This page cannot open right now")
+    expect(body).toContain('href="">Try again</a>')
+    expect(await customer.read()).toContain("Amount due")
   })
 
   test("shows the time limit, and no QR or form once it passed while the server was down", async () => {

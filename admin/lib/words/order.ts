@@ -106,7 +106,7 @@ const transfer = defineWords({
     en: "The customer sees this on the invoice and can report again.",
     th: "ลูกค้าจะเห็นข้อความนี้ในใบแจ้งหนี้ และแจ้งโอนใหม่ได้",
   },
-  enterSlip: { en: "Enter a slip from chat", th: "บันทึกสลิปจากแชท" },
+  enterSlip: { en: "Enter a slip from chat", th: "บันทึกสลิปจากแชต" },
   chooseSlip: { en: "Choose the slip", th: "เลือกรูปสลิป" },
   removeSlip: { en: "Remove the slip", th: "เอาสลิปออก" },
   amount: { en: "Amount", th: "จำนวนเงิน" },

@@ -4,7 +4,7 @@ export const signInWords = defineWords({
   title: { en: "Sign in", th: "เข้าสู่ระบบ" },
   tagline: {
     en: "From a chat to a paid order",
-    th: "เปลี่ยนแชทให้เป็นออเดอร์",
+    th: "เปลี่ยนแชตให้เป็นออเดอร์",
   },
   email: { en: "Email", th: "อีเมล" },
   password: { en: "Password", th: "รหัสผ่าน" },

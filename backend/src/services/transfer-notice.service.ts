@@ -146,7 +146,7 @@ export async function reportTransfer(
     if (inReview && (await isWaitingAlready(tx, order.id, notice))) return
     throw new Refusal(409, "move_not_allowed", {
       en: "This transfer was not recorded, because the order is no longer awaiting payment. Send your slip to the shop in the chat",
-      th: "ยังไม่ได้บันทึกการโอนนี้ เพราะออเดอร์ไม่ได้รอชำระเงินแล้ว โปรดส่งสลิปให้ร้านทางแชท",
+      th: "ยังไม่ได้บันทึกการโอนนี้ เพราะออเดอร์ไม่ได้รอชำระเงินแล้ว โปรดส่งสลิปให้ร้านทางแชต",
     })
   })
 }

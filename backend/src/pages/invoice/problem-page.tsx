@@ -1,5 +1,5 @@
 import type { Language } from "@chat-orders/common/words/language"
-import { Card } from "../parts"
+import { Card, LinkButton } from "../parts"
 import type { HtmlPage } from "../shell"
 import { Verdict } from "./outcome"
 import { invoiceStyles } from "./styles"
@@ -21,6 +21,10 @@ export function problemPage(
     body: (
       <Card>
         <Verdict tone="awaiting_payment" {...{ icon, title, text }} />
+        {/* A chat app's browser hides its reload button in a menu. */}
+        {problem === "down" && (
+          <LinkButton href="">{invoiceWords.tryAgain[language]}</LinkButton>
+        )}
       </Card>
     ),
     styles: invoiceStyles,

@@ -1,7 +1,7 @@
 import type { Wording } from "@chat-orders/common/words/language"
 
 export const invoiceWords = {
-  invoice: { en: "Invoice", th: "ใบแจ้งยอด" },
+  invoice: { en: "Invoice", th: "ใบแจ้งหนี้" },
   order: { en: "Order", th: "ออเดอร์" },
   preview: {
     en: "Open to check your order and its payment.",
@@ -126,7 +126,7 @@ export const invoiceWords = {
   paymentMethod: { en: "Payment by", th: "วิธีชำระเงิน" },
   questions: {
     en: "Questions? Reply in the chat, or contact the shop.",
-    th: "มีคำถาม? ทักแชทหรือติดต่อร้านได้เลย",
+    th: "มีคำถาม? ทักแชตหรือติดต่อร้านได้เลย",
   },
 
   missingTitle: { en: "We cannot find this order", th: "ไม่พบออเดอร์นี้" },
@@ -136,7 +136,8 @@ export const invoiceWords = {
   },
   downTitle: { en: "This page cannot open right now", th: "ยังเปิดหน้านี้ไม่ได้" },
   downText: {
-    en: "Your order is safe. Open the link again in a few minutes.",
-    th: "ออเดอร์ของคุณยังอยู่ครบ โปรดเปิดลิงก์อีกครั้งในอีกสักครู่",
+    en: "Your order is safe. Try again in a few minutes.",
+    th: "ออเดอร์ของคุณยังอยู่ครบ โปรดลองใหม่ในอีกสักครู่",
   },
+  tryAgain: { en: "Try again", th: "ลองอีกครั้ง" },
 } satisfies Record<string, Wording>

@@ -1,6 +1,12 @@
 import type { Option, Regions } from "@chat-orders/common/schemas/regions"
+import type {
+  ShopInput,
+  shopInputSchema,
+} from "@chat-orders/common/schemas/shop"
 import { type ReactNode, useState } from "react"
+import { type Control, useController } from "react-hook-form"
 import { View } from "react-native"
+import type { z } from "zod"
 import { ChoiceGroup, ChoiceRow } from "@/components/ui/choices"
 import { Labelled } from "@/components/ui/field"
 import { Icon } from "@/components/ui/icon"
@@ -15,7 +21,8 @@ import { useRegions } from "@/queries/shop"
 /** There are hundreds of time zones, and typing finds one sooner than scrolling. */
 const MOST_SHOWN = 20
 
-type Choice = {
+type OptionListProps = {
+  options: Option[]
   label: string
   value: string
   onChange: (value: string) => void
@@ -26,7 +33,7 @@ function OptionList({
   value,
   onChange,
   options,
-}: Choice & { options: Option[] }): ReactNode {
+}: OptionListProps): ReactNode {
   const [search, setSearch] = useState("")
   const wanted = search.trim().toLowerCase()
   const matches = options
@@ -63,15 +70,14 @@ function OptionList({
   )
 }
 
-type RegionFieldProps = Choice & { name: keyof Regions; hint: string }
+type RegionFieldProps = {
+  control: Control<z.input<typeof shopInputSchema>, unknown, ShopInput>
+  name: keyof Regions
+}
 
-export function RegionField({
-  name,
-  label,
-  hint,
-  value,
-  onChange,
-}: RegionFieldProps): ReactNode {
+export function RegionField({ control, name }: RegionFieldProps): ReactNode {
+  const { value, onChange } = useController({ control, name }).field
+  const label = t(`settings.${name}`)
   const regions = useRegions()
   const [choosing, setChoosing] = useState(false)
   const chosen = regions.data?.[name].find((option) => option.value === value)
@@ -83,7 +89,7 @@ export function RegionField({
   }
 
   return (
-    <Labelled label={label} hint={hint}>
+    <Labelled label={label} hint={t(`settings.${name}Hint`)}>
       <Tappable
         label={`${label}, ${shown}`}
         onPress={() => setChoosing(true)}

@@ -18,6 +18,7 @@ import { useEditShop } from "@/queries/shop"
 import { RegionField } from "./region-field"
 
 const OWN_NAMES: Wording = { en: "English", th: "ไทย" }
+const REGION_FIELDS = ["country", "time_zone", "currency"] as const
 
 export function ShopProfileScreen(): ReactNode {
   const shop = useShop()
@@ -29,9 +30,6 @@ export function ShopProfileScreen(): ReactNode {
   const { isDirty, dirtyFields } = form.formState
   const logo = useController({ control, name: "logo_url" }).field
   const language = useController({ control, name: "language" }).field
-  const country = useController({ control, name: "country" }).field
-  const timeZone = useController({ control, name: "time_zone" }).field
-  const currency = useController({ control, name: "currency" }).field
   // A fixed currency is reported by the button, since its field may be out of view.
   const save = useEditShop({
     inline: true,
@@ -88,27 +86,9 @@ export function ShopProfileScreen(): ReactNode {
         </View>
       </SectionCard>
       <SectionCard title={t("settings.region")}>
-        <RegionField
-          name="country"
-          label={t("settings.country")}
-          hint={t("settings.countryHint")}
-          value={country.value}
-          onChange={country.onChange}
-        />
-        <RegionField
-          name="time_zone"
-          label={t("settings.timeZone")}
-          hint={t("settings.timeZoneHint")}
-          value={timeZone.value}
-          onChange={timeZone.onChange}
-        />
-        <RegionField
-          name="currency"
-          label={t("settings.currency")}
-          hint={t("settings.currencyHint")}
-          value={currency.value}
-          onChange={currency.onChange}
-        />
+        {REGION_FIELDS.map((name) => (
+          <RegionField key={name} control={control} name={name} />
+        ))}
       </SectionCard>
     </FormScreen>
   )

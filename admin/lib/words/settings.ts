@@ -70,8 +70,8 @@ export const settingsWords = defineWords({
     en: "Used to read local phone numbers",
     th: "ใช้อ่านเบอร์โทรในประเทศ",
   },
-  timeZone: { en: "Time zone", th: "เขตเวลา" },
-  timeZoneHint: {
+  time_zone: { en: "Time zone", th: "เขตเวลา" },
+  time_zoneHint: {
     en: "Order and transfer times are in this zone",
     th: "ใช้กับเวลาของออเดอร์และการโอนเงิน",
   },

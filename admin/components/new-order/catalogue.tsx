@@ -2,6 +2,7 @@ import type { Product } from "@chat-orders/common/schemas/product"
 import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, type ReactNode, useMemo, useState } from "react"
 import { PagedList } from "@/components/ui/paged-list"
+import { ListScroll } from "@/components/ui/screen"
 import { EmptyState } from "@/components/ui/states"
 import { Text } from "@/components/ui/text"
 import { t } from "@/lib/i18n"
@@ -146,6 +147,7 @@ export function Catalogue({ search }: { search: string }): ReactNode {
         query={products}
         rows={rows}
         renderRow={renderRow}
+        renderScrollComponent={ListScroll}
         getItemType={(row) => ("offer" in row ? "product" : "heading")}
         header={!q && header}
         empty={<NoProducts q={q} />}

@@ -17,7 +17,7 @@ import { Spinner, StaleNotice, Unloaded } from "./states"
 
 type PagedListProps<Item, Row> = Pick<
   FlashListProps<Row>,
-  "extraData" | "getItemType"
+  "extraData" | "getItemType" | "renderScrollComponent"
 > & {
   query: Paged<Item>
   /** The rows to show, where they are not just the query's items. */

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { useIsFocused } from "@react-navigation/native"
-import { type ReactNode, use, useState } from "react"
-import { Platform, View } from "react-native"
+import { createContext, type ReactNode, use, useState } from "react"
+import { Platform, type ScrollViewProps, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { t } from "@/lib/i18n"
 import { goBack } from "@/lib/navigation"
@@ -12,6 +12,13 @@ import { FormScroll, RidesKeyboard } from "./keyboard"
 import { Text } from "./text"
 
 const COLUMN = "w-full max-w-column self-center"
+
+const FooterHeight = createContext(0)
+
+/** For a list with fields in its rows, which a phone's keyboard would cover. */
+export function ListScroll(props: ScrollViewProps): ReactNode {
+  return <FormScroll footerHeight={use(FooterHeight)} {...props} />
+}
 
 function OfflineBanner(): ReactNode {
   if (useOnline()) return null
@@ -112,7 +119,7 @@ export function Screen({
           className={`flex-1 ${COLUMN}`}
           style={{ paddingBottom: footer ? 0 : homeBar }}
         >
-          {children}
+          <FooterHeight value={footerHeight}>{children}</FooterHeight>
         </View>
       ) : (
         <FormScroll

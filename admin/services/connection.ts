@@ -1,5 +1,5 @@
 import NetInfo from "@react-native-community/netinfo"
-import { Platform } from "react-native"
+import { AppState, Platform } from "react-native"
 import { serverUrl } from "./server-address"
 
 let watching = false
@@ -29,8 +29,14 @@ export function watchConnection(
     const online = state.isConnected && state.isInternetReachable
     if (typeof online === "boolean") onChange(online)
   })
+  // Staff come back from the chat app to paste at once, and a phone may have
+  // cut the app's network while it was in the background.
+  const returns = AppState.addEventListener("change", (state) => {
+    if (state === "active") recheckConnection()
+  })
   return () => {
     watching = false
+    returns.remove()
     unsubscribe()
   }
 }

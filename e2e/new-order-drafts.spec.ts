@@ -230,3 +230,20 @@ test("an edit that another overtook is explained, and starts again", async ({
   await button(page, "Open order").click()
   await expect(button(page, "Confirm payment")).toBeVisible()
 })
+
+test("a second tab follows a draft, and lets go of it once it is placed", async ({
+  page,
+  shop,
+}) => {
+  await shop.product(9)
+  await startOrder(page, shop.email)
+  const other = await page.context().newPage()
+  await other.goto("/app")
+  await expectStep(other, "Orders")
+
+  await page.bringToFront()
+  await fillToReview(page, 2)
+  await expect(button(other, /^Resume draft: สมหญิง/)).toBeVisible()
+  await placeAndExpect(page, 1)
+  await expect(button(other, /^Resume draft/)).toHaveCount(0)
+})

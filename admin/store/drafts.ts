@@ -3,6 +3,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { replaceEqualDeep } from "@tanstack/react-query"
 import { useEffect } from "react"
+import { Platform } from "react-native"
 import { create } from "zustand"
 import { t } from "@/lib/i18n"
 import { showProblem } from "@/lib/toast"
@@ -22,15 +23,31 @@ export const useDrafts = create<DraftsState>(() => ({
   drafts: {},
 }))
 
+function parseDraft(json: string | null): Draft | undefined {
+  return draftSchema.safeParse(JSON.parse(json ?? "{}")).data
+}
+
+/** Otherwise this tab would offer a placed draft, or save an old copy over a newer. */
+function followOtherTab({ key, newValue }: StorageEvent): void {
+  if (!key?.startsWith(KEY_PREFIX)) return
+  const id = key.slice(KEY_PREFIX.length)
+  useDrafts.setState(({ drafts }) => {
+    const own = drafts[id]
+    // One that is gone leaves the shelf, but a step may still be showing it.
+    const draft = parseDraft(newValue) ?? (own && { ...own, touched_at: null })
+    return draft ? { drafts: { ...drafts, [id]: draft } } : {}
+  })
+}
+
+if (Platform.OS === "web") window.addEventListener("storage", followOtherTab)
+
 async function loadDrafts(): Promise<void> {
   const keys = await AsyncStorage.getAllKeys()
   const stored = await AsyncStorage.multiGet(
     keys.filter((key) => key.startsWith(KEY_PREFIX)),
   )
   const entries = stored
-    .flatMap(
-      ([, json]) => draftSchema.safeParse(JSON.parse(json ?? "{}")).data ?? [],
-    )
+    .flatMap(([, json]) => parseDraft(json) ?? [])
     .map((draft) => [draft.id, draft] as const)
   useDrafts.setState(({ drafts }) => ({
     drafts: { ...Object.fromEntries(entries), ...drafts },

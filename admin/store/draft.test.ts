@@ -18,7 +18,7 @@ import {
 } from "./details"
 import { blankDraft, draftSchema } from "./draft"
 import { chosenMethod } from "./methods"
-import { applyReading, undoPaste } from "./paste"
+import { applyReading, saysNothing, undoPaste, yieldToChat } from "./paste"
 
 const blank = blankDraft("draft", "member", "TH")
 const uuid = (n) => `00000000-0000-4000-8000-${String(n).padStart(12, "0")}`
@@ -66,6 +66,8 @@ const reading = (parts = {}) => ({
   lines: [],
   shortages: [],
   choices: [],
+  changes: [],
+  truncated: false,
   products: [0, 1, 2, 3].map((n) => product(n)),
   ...parts,
 })
@@ -115,6 +117,63 @@ describe("a pasted message", () => {
     ])
     const kept = hear(setQuantity(blank, offer(1), 5), asking(1, 3))
     expect([quantities(kept), kinds(kept)]).toEqual([[5], ["kept"]])
+  })
+
+  const change = (kind, ...ns) => ({ kind, product_ids: ns.map(uuid) })
+  const changing = (base, ...changes) => ({ ...base, changes })
+
+  test("adds when it says more, and keeps the count when it gives none", () => {
+    const two = hear(blank, asking(1, 2))
+    const after = (kind) => hear(two, changing(asking(1, 1), change(kind, 1)))
+    expect(quantities(after("more"))).toEqual([3])
+    expect(quantities(after("uncounted"))).toEqual([2])
+  })
+
+  test("takes out refused goods, unless in doubt, and Undo brings them back", () => {
+    const both = hear(blank, asking(1, 2), asking(2, 3))
+    const refusal = changing(reading(), change("refused", 2))
+    const left = hear(both, refusal)
+    expect([quantities(left), kinds(left)]).toEqual([[2], ["dropped"]])
+    expect(undoPaste(left).lines).toEqual(both.lines)
+    expect([both, blank].map((d) => saysNothing(d, refusal))).toEqual([
+      false,
+      true,
+    ])
+    for (const doubtful of [
+      hear(both, changing(reading(), change("refused", 1, 2))),
+      hear(both, changing(reading(), change("doubted", 2))),
+      hear(setQuantity(both, offer(2), 3), refusal),
+    ]) {
+      expect(quantities(doubtful)).toEqual([2, 3])
+      expect(kinds(doubtful)).toContain("doubted")
+    }
+  })
+
+  test("swaps a variant for another, with its count", () => {
+    const products = [1, 2].map((n) => ({ ...product(n), name: "Shirt" }))
+    const swapped = hear(
+      blank,
+      { ...asking(1, 2), products },
+      changing(
+        { ...asking(2, 1), products },
+        change("instead", 2),
+        change("uncounted", 2),
+      ),
+    )
+    expect(swapped.lines).toMatchObject([{ product_id: uuid(2), qty: 2 }])
+  })
+
+  test("says when it was not read to its end", () => {
+    expect(kinds(hear(blank, reading({ truncated: true })))).toEqual([
+      "truncated",
+    ])
+  })
+
+  test("with another address than staff typed says so, and offers it", () => {
+    const typed = typeDetails(blank, { province: "ภูเก็ต" })
+    const mixed = hear(typed, reading({ address: BANGKOK }))
+    expect(mixed.last_paste.overruled).toBe(true)
+    expect(detailsOf(yieldToChat(mixed))).toMatchObject(BANGKOK)
   })
 
   test("may ask for the units that the edited order holds", () => {
@@ -179,6 +238,24 @@ describe("a pasted message", () => {
       phone: "081 234 5678",
       recipient_name: "Somying",
       recipient_phone: "089 111 2233",
+    })
+  })
+
+  test("with another phone and an address keeps a pasted customer, as for a gift", () => {
+    const draft = hear(
+      blank,
+      reading({ contact: { phone: malee.phone }, customer: malee }),
+      reading({
+        contact: { name: "Somying", phone: "+66891112233" },
+        address: CHIANG_MAI,
+      }),
+      asking(1, 1),
+    )
+    expect(detailsOf(draft)).toMatchObject({
+      name: "Malee Jaidee",
+      recipient_name: "Somying",
+      recipient_phone: "089 111 2233",
+      ...CHIANG_MAI,
     })
   })
 

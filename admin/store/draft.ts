@@ -48,6 +48,9 @@ const newsSchema = z.object({
     "recounted",
     "kept",
     "full",
+    "dropped",
+    "doubted",
+    "truncated",
   ]),
   /** The product's or method's. */
   id: z.string(),
@@ -134,6 +137,10 @@ export const draftSchema = pastableSchema.extend({
       before: pastableSchema,
       item_count: z.int(),
       found: z.array(z.enum(["name", "phone", "email", "address"])),
+      /** The products that it took out. */
+      dropped: z.array(z.string()),
+      /** It gave another address than staff had typed. */
+      overruled: z.boolean(),
     })
     .nullable(),
   /** Sent with no answer yet, so the order may exist and hold the stock. */

@@ -3,75 +3,10 @@ import { normalisePhone } from "@chat-orders/common/rules/phone"
 import { countItems } from "@chat-orders/common/rules/totals"
 import type { ChatReading } from "@chat-orders/common/schemas/chat"
 import type { Address, Customer } from "@chat-orders/common/schemas/customer"
-import { labelOf, lineFor, offerOf, takeFromChat } from "./cart"
+import { lineFor, productIdsOf } from "./cart"
 import { addressParts, hasAddress, placeParts, without } from "./details"
-import {
-  type Detail,
-  type Draft,
-  type News,
-  type Offer,
-  withNews,
-} from "./draft"
-
-/**
- * A message states a quantity rather than adding to one, since customers
- * repeat and correct themselves far more often than they order twice.
- */
-function hearLine(draft: Draft, offer: Offer, wanted: number): Draft {
-  const present = lineFor(draft, offer.product_id)
-  if (!present) return takeFromChat(draft, offer, wanted)
-  if (present.qty === wanted) return draft
-  const about = { id: offer.product_id, label: labelOf(offer) }
-  if (present.set_by === "staff") {
-    return withNews(draft, {
-      ...about,
-      kind: "kept",
-      from: wanted,
-      to: present.qty,
-    })
-  }
-  const taken = takeFromChat(draft, offer, wanted)
-  if (lineFor(taken, offer.product_id)?.qty !== wanted) return taken
-  return withNews(taken, {
-    ...about,
-    kind: "recounted",
-    from: present.qty,
-    to: wanted,
-  })
-}
-
-/** Before the server's cap, which cannot know what an edited order holds. */
-function wantedIn({ lines, shortages }: ChatReading): Map<string, number> {
-  return new Map([
-    ...lines.map(({ product_id, qty }) => [product_id, qty] as const),
-    ...shortages.map(({ product_id, wanted }) => [product_id, wanted] as const),
-  ])
-}
-
-function hearGoods(draft: Draft, reading: ChatReading): Draft {
-  const offers = (ids: string[]): Offer[] =>
-    ids.flatMap((id) =>
-      reading.products
-        .filter((product) => product.id === id)
-        .map((product) => offerOf(product, draft.agreed)),
-    )
-  const wanted = wantedIn(reading)
-  const taken = offers([...wanted.keys()]).reduce(
-    (rest, offer) => hearLine(rest, offer, wanted.get(offer.product_id) ?? 0),
-    draft,
-  )
-  const asked = reading.choices.map(({ text, qty, product_ids }) => ({
-    text,
-    qty,
-    options: offers(product_ids),
-  }))
-  // "Size M, please" answers the question that an earlier message left.
-  const open = draft.questions.filter(
-    ({ options }) => !options.some(({ product_id }) => wanted.has(product_id)),
-  )
-  const byText = new Map([...open, ...asked].map((each) => [each.text, each]))
-  return { ...taken, questions: [...byText.values()] }
-}
+import type { Detail, Draft, News } from "./draft"
+import { hearGoods, wantedIn } from "./paste-goods"
 
 /** Parts of one address add up. Places of two addresses must never mix. */
 function hearDetails(
@@ -87,9 +22,16 @@ function hearDetails(
   return { ...kept, ...contact, ...address }
 }
 
-/** The phone decides who the customer is, and a typed one comes first. */
+/**
+ * The phone decides who the customer is, and a typed one comes first. Once they
+ * are known, another phone that comes with an address is that of a recipient.
+ */
 function customerFor(draft: Draft, reading: ChatReading): Customer | null {
   const { typed, heard, country } = draft
+  const namesAnother = reading.contact.phone && !hasAddress(reading.address)
+  if (draft.customer && !namesAnother && typed.phone === undefined) {
+    return draft.customer
+  }
   const given = typed.phone ?? heard.phone
   const phone = given && normalisePhone(given, country)
   const candidates = [draft.customer, reading.customer]
@@ -140,9 +82,18 @@ function hearCustomer(draft: Draft, reading: ChatReading): Draft {
   return { ...told, customer, saved_address, heard }
 }
 
-export function saysNothing(reading: ChatReading): boolean {
+/** A refusal says something only to a draft that has those goods. */
+export function saysNothing(draft: Draft, reading: ChatReading): boolean {
   const details = Object.keys({ ...reading.contact, ...reading.address })
-  return details.length + wantedIn(reading).size + reading.choices.length === 0
+  const held = productIdsOf(draft)
+  const changes = reading.changes.filter(({ product_ids }) =>
+    product_ids.some((id) => held.includes(id)),
+  )
+  return (
+    !reading.truncated &&
+    wantedIn(reading).size === 0 &&
+    [...details, ...reading.choices, ...changes].length === 0
+  )
 }
 
 export function applyReading(
@@ -175,7 +126,30 @@ export function applyReading(
       found: (["name", "phone", "email", "address"] as const).filter(
         (part) => given[part],
       ),
+      dropped: lines
+        .map(({ product_id }) => product_id)
+        .filter((id) => !lineFor(next, id)),
+      overruled: addressParts.some((part) => {
+        const [typed, told] = [next.typed[part]?.trim(), reading.address[part]]
+        return typed && told && typed !== told
+      }),
     },
+  }
+}
+
+export function keepTypedAddress(draft: Draft): Draft {
+  const { last_paste } = draft
+  return {
+    ...draft,
+    last_paste: last_paste && { ...last_paste, overruled: false },
+  }
+}
+
+/** Lets the address of the last paste show, where staff had typed another. */
+export function yieldToChat(draft: Draft): Draft {
+  return {
+    ...keepTypedAddress(draft),
+    typed: without(draft.typed, addressParts),
   }
 }
 
@@ -191,15 +165,25 @@ export function withoutChatNews(draft: Draft): Draft {
 /** Takes back the last paste. What staff have done since stays. */
 export function undoPaste(draft: Draft): Draft {
   if (!draft.last_paste) return draft
-  const { before } = draft.last_paste
+  const { before, dropped } = draft.last_paste
   const lines = draft.lines.flatMap((line) => {
     if (line.set_by !== "chat") return line
     const was = before.lines.find((old) => old.product_id === line.product_id)
     return was ? { ...line, qty: was.qty, set_by: was.set_by } : []
   })
+  const restored = before.lines.filter(
+    ({ product_id }) =>
+      dropped.includes(product_id) && !lineFor(draft, product_id),
+  )
   const news = [
     ...withoutChatNews(draft).news,
     ...before.news.filter(isFromChat),
   ]
-  return { ...draft, ...before, lines, news, last_paste: null }
+  return {
+    ...draft,
+    ...before,
+    lines: [...lines, ...restored],
+    news,
+    last_paste: null,
+  }
 }

@@ -19,12 +19,13 @@ import {
 } from "@/store/details"
 import type { Detail } from "@/store/draft"
 import { chosenSource } from "@/store/methods"
+import { keepTypedAddress } from "@/store/paste"
 import { CustomerSearch } from "./customer-search"
 import { DraftGate } from "./draft-gate"
 import { DraftNotices, OpenQuestionsNotice } from "./draft-notices"
 import { KnownCustomer, SavedAddresses } from "./known-customer"
 import { useStepNavigation } from "./navigation"
-import { PasteButton, PasteNotice } from "./paste"
+import { OtherAddressNotice, PasteButton, PasteNotice } from "./paste"
 import { PlaceSuggestions } from "./place-suggestions"
 import { SourcePicker } from "./source-picker"
 import { StepScreen } from "./step-screen"
@@ -96,7 +97,7 @@ function CustomerForm(): ReactNode {
   function handleValid(): void {
     if (!source) return
     setCompleting(null)
-    void change((draft) => ({ ...draft, source }))
+    void change((draft) => ({ ...keepTypedAddress(draft), source }))
     advanceTo("methods")
   }
 
@@ -108,6 +109,7 @@ function CustomerForm(): ReactNode {
           {placeTyped.length >= LEAST_PLACE_LETTERS && (
             <PlaceSuggestions typed={placeTyped} onPick={handlePlace} />
           )}
+          <OtherAddressNotice />
           {isSubmitted && !source && (
             <Notice kind="danger" message={t("wizard.chooseSource")} />
           )}

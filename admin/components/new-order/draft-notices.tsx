@@ -46,6 +46,12 @@ function Overtaken({
   )
 }
 
+/** Bulleted, since sentences that wrap would run into each other. */
+function listed(sentences: string[]): string {
+  const bullet = sentences.length > 1 ? "• " : ""
+  return sentences.map((sentence) => bullet + sentence).join("\n")
+}
+
 function shortageWords(line: Line): string {
   const key = line.available > 0 ? "wizard.shortLine" : "wizard.goneLine"
   return t(key, { label: labelOf(line), left: line.available, qty: line.qty })
@@ -58,7 +64,7 @@ function Shortages({ className }: Placed): ReactNode {
   return (
     <Notice
       kind="danger"
-      message={short.map(shortageWords).join("\n")}
+      message={listed(short.map(shortageWords))}
       action={{ label: t("wizard.fit"), onPress: () => change(fitToStock) }}
       className={className}
     />
@@ -83,7 +89,7 @@ function WhatChanged({ className }: Placed): ReactNode {
   if (news.length === 0) return null
   return (
     <Notice
-      message={news.map((item) => newsWords(item, money)).join("\n")}
+      message={listed(news.map((item) => newsWords(item, money)))}
       action={{
         label: t("wizard.seen"),
         onPress: () => change((draft) => ({ ...draft, news: [] })),

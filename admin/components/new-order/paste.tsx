@@ -10,7 +10,12 @@ import { t } from "@/lib/i18n"
 import { showProblem, showToast } from "@/lib/toast"
 import { useReadMessage } from "@/queries/chat"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
-import { applyReading, saysNothing, undoPaste } from "@/store/paste"
+import {
+  applyReading,
+  saysNothing,
+  undoPaste,
+  yieldToChat,
+} from "@/store/paste"
 
 type MessageSheetProps = {
   text: string
@@ -57,7 +62,8 @@ export function PasteButton(): ReactNode {
   const [sheetText, setSheetText] = useState<string | null>(null)
   const reader = useReadMessage({
     onDone: (reading, text) => {
-      if (saysNothing(reading)) return showProblem(t("wizard.nothingFound"))
+      if (saysNothing(read(), reading))
+        return showProblem(t("wizard.nothingFound"))
       setSheetText(null)
       void change((draft) => applyReading(draft, text, reading))
     },
@@ -94,6 +100,22 @@ export function PasteButton(): ReactNode {
         />
       )}
     </>
+  )
+}
+
+/** Typing is never overwritten, so without this two addresses could mix unseen. */
+export function OtherAddressNotice(): ReactNode {
+  const { change } = useDraftHandle()
+  const overruled = useDraft((draft) => draft.last_paste?.overruled)
+  if (!overruled) return null
+  return (
+    <Notice
+      message={t("wizard.otherAddress")}
+      action={{
+        label: t("wizard.takeAddress"),
+        onPress: () => change(yieldToChat),
+      }}
+    />
   )
 }
 

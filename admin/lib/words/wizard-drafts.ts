@@ -58,6 +58,23 @@ export const draftWords = defineWords({
     en: "{{label}} does not fit: an order holds {{most, number}} products",
     th: "ใส่ {{label}} ไม่ได้ ออเดอร์หนึ่งมีได้ {{most, number}} รายการ",
   },
+  dropped: {
+    en: "{{label}} was taken out, as the chat asks",
+    th: "นำ {{label}} ออกแล้วตามที่ลูกค้าแจ้ง",
+  },
+  doubted: {
+    en: "{{label}} is still in the order, but the chat may cancel or change it. Check it",
+    th: "{{label}} ยังอยู่ในออเดอร์ แต่ลูกค้าอาจขอยกเลิกหรือเปลี่ยน กรุณาตรวจสอบ",
+  },
+  truncated: {
+    en: "This message names too many goods to read at once. Check the end of its list, and paste what is missing",
+    th: "ข้อความนี้มีสินค้ามากเกินกว่าจะอ่านได้ในครั้งเดียว ตรวจสอบรายการท้ายข้อความ แล้ววางส่วนที่ขาด",
+  },
+  otherAddress: {
+    en: "The chat gives another address. What you typed was kept",
+    th: "ที่อยู่ในแชตไม่ตรงกับที่คุณกรอก ระบบคงส่วนที่คุณกรอกไว้",
+  },
+  takeAddress: { en: "Use the chat's", th: "ใช้ตามแชต" },
   repriced: {
     en: "{{label}} is now {{to}} (was {{from}})",
     th: "{{label}} เปลี่ยนราคาเป็น {{to}} (เดิม {{from}})",

@@ -68,7 +68,7 @@ export async function readMessage(
     withinStock(shop.id, goods),
   ])
   const address_id = customer && findSavedAddress(customer.addresses, address)
-  return { contact, address, customer, address_id, ...inStock }
+  return { contact, address, customer, address_id, ...goods, ...inStock }
 }
 
 /** The gazetteer covers Thailand alone. */

@@ -25,6 +25,16 @@ export type Place = z.infer<typeof placeSchema>
 
 export const placeQuery = z.object({ q: requiredText(limits.searchLength) })
 
+/** How some goods stand to what earlier messages ordered. */
+const changeKindField = z.enum([
+  "more",
+  "uncounted",
+  "instead",
+  "refused",
+  "doubted",
+])
+export type ChangeKind = z.infer<typeof changeKindField>
+
 /** What a message says. A part that it does not determine is left out. */
 export const chatReadingSchema = z.object({
   contact: z.object({
@@ -47,7 +57,13 @@ export const chatReadingSchema = z.object({
   choices: z.array(
     z.object({ text: z.string(), qty: z.int(), product_ids: z.array(idField) }),
   ),
-  /** Every product that is named above. */
+  /** What the message means for a cart that already holds goods. */
+  changes: z.array(
+    z.object({ kind: changeKindField, product_ids: z.array(idField) }),
+  ),
+  /** The message names more goods than one reading takes. */
+  truncated: z.boolean(),
+  /** Every product of the lines, shortages and choices. */
   products: z.array(productSchema),
 })
 export type ChatReading = z.infer<typeof chatReadingSchema>

@@ -13,6 +13,8 @@ import {
 import { traitOf } from "./lexicon"
 import { Naming } from "./match"
 
+export const MOST_ENTRIES = 2 * limits.orderLines
+
 /** Some goods that the customer wants, which are settled if only one fits. */
 export type Entry = {
   item: Item
@@ -20,6 +22,8 @@ export type Entry = {
   isSure: boolean
   /** Undefined where the message gives none. */
   qty?: number
+  /** It takes the place of goods that this message does not name. */
+  replacesEarlier?: boolean
 }
 
 function figuresOf(catalogue: Catalogue, product: number): Figure[] {
@@ -92,6 +96,7 @@ class Cart {
         this.dropped ?? (isOutright ? this.entries.slice(-1) : related)
       if (variantOf || same.length > 0)
         entry.qty ??= gone.find((e) => e.qty)?.qty
+      entry.replacesEarlier = gone.length === 0
       this.remove(gone)
       this.entries.push(entry)
     } else if (
@@ -176,8 +181,7 @@ export function fillCart(catalogue: Catalogue, items: Item[]): Entry[] {
     const confidence = confidenceIn(catalogue, item)
     const entry = entryOf(catalogue, item, confidence === "sure")
     if (item.mood === "refuse") cart.refuse(entry)
-    else if (item.mood === "ask" || cart.entries.length > 2 * limits.orderLines)
-      continue
+    else if (item.mood === "ask" || cart.entries.length > MOST_ENTRIES) continue
     else if (confidence === "none") cart.passOver(entry)
     else if (item.mood !== "aside" || item.quantity) cart.add(entry)
   }

@@ -219,16 +219,17 @@ export function readPhrases(
   catalogue: Catalogue,
   tokens: Token[],
   mostPhrases: number,
-): Part[] {
+): { parts: Part[]; isCut: boolean } {
   const reader = new PhraseReader(catalogue)
-  tokens.forEach((token, at) => {
-    if (reader.work >= mostPhrases) return
+  const isWhole = tokens.every((token, at) => {
+    if (reader.work >= mostPhrases) return false
     reader.read(token, tokens[at - 1], tokens.slice(at + 1, at + 3))
+    return true
   })
   reader.close()
 
   const { parts } = reader
-  return parts.map((part, at) => {
+  const linked = parts.map((part, at) => {
     if (!isPhrase(part)) return part
     const [left, right] = [parts[at - 1], parts[at + 1]]
     return {
@@ -237,4 +238,5 @@ export function readPhrases(
       after: isPhrase(right) ? right.tokens[0] : right,
     }
   })
+  return { parts: linked, isCut: !isWhole }
 }

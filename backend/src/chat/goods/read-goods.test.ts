@@ -50,6 +50,28 @@ test("a choice holds the words, the count and the variants that fit", () => {
   ])
 })
 
+test.each([
+  ["ขอเพิ่มกางเกงช้างอีก 1 ค่ะ", ["more"]],
+  ["กางเกงช้างอีก 2 ตัว", ["more"]],
+  ["เพิ่มกางเกงช้างเป็น 3", []],
+  ["กางเกงช้าง 2 เพิ่มอีก 1", []],
+  ["กางเกงช้างค่ะ", ["uncounted"]],
+  ["ไม่เอากางเกงช้างแล้วค่ะ", ["refused"]],
+  ["ขอเปลี่ยนกางเกงช้างได้ไหม", ["doubted"]],
+  ["เปลี่ยนเป็นโปโลขาว L", ["instead", "uncounted"]],
+  ["เปลี่ยนโปโลขาว M เป็น L", ["refused", "uncounted"]],
+])("what %s means for an earlier order", (text, kinds) => {
+  const clothes = shops.find(({ trade }) => trade === "clothes")
+  const { changes } = readGoods(indexCatalogue(clothes.products), text)
+  expect(changes.map(({ kind }) => kind)).toEqual(kinds)
+})
+
+test("a list too long to read whole says so", () => {
+  const list = (length) => "กางเกงช้าง 1\n".repeat(length)
+  expect(readGoods(catalogue, list(100)).truncated).toBe(false)
+  expect(readGoods(catalogue, list(300)).truncated).toBe(true)
+})
+
 test("a count above what a line can hold is left to staff", () => {
   expect(readGoods(catalogue, "กางเกงช้าง 1500 ตัว")).toMatchObject({
     lines: [],

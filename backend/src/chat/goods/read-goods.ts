@@ -1,6 +1,8 @@
 import { limits } from "@chat-orders/common/rules/limits"
-import { fillCart, type Entry } from "./cart"
+import type { ChatReading } from "@chat-orders/common/schemas/chat"
+import { fillCart, MOST_ENTRIES, type Entry } from "./cart"
 import type { Catalogue } from "./catalogue"
+import { readChanges } from "./changes"
 import { confidenceIn } from "./confidence"
 import { resolveItems, type Item } from "./context"
 import { MOST_OPTIONS, Naming } from "./match"
@@ -11,7 +13,7 @@ import { readMentions } from "./sentences"
 import { tidy } from "./spelling"
 import { tokenise } from "./tokens"
 
-export type Goods = {
+export type Goods = Pick<ChatReading, "changes" | "truncated"> & {
   lines: { product_id: string; qty: number }[]
   /** Goods that the message leaves open, each with the products that fit. */
   choices: { text: string; qty: number; product_ids: string[] }[]
@@ -27,7 +29,7 @@ function readParts(
   catalogue: Catalogue,
   text: string,
   mostPhrases: number,
-): Part[] {
+): ReturnType<typeof readPhrases> {
   const tokens = readNumbers(catalogue, text, tokenise(catalogue, text))
   return readPhrases(catalogue, tokens, mostPhrases)
 }
@@ -48,10 +50,15 @@ export function readGoods(catalogue: Catalogue, message: string): Goods {
   const quantities = new Map<string, number>()
   const choices: Goods["choices"] = []
 
-  const items = readItems(catalogue, readParts(catalogue, text, MOST_PHRASES))
+  const idsOf = (products: number[]): string[] =>
+    products.slice(0, MOST_OPTIONS).map(catalogue.idOf)
 
-  for (const entry of fillCart(catalogue, items)) {
-    const ids = entry.products.slice(0, MOST_OPTIONS).map(catalogue.idOf)
+  const { parts, isCut } = readParts(catalogue, text, MOST_PHRASES)
+  const items = readItems(catalogue, parts)
+  const entries = fillCart(catalogue, items)
+
+  for (const entry of entries) {
+    const ids = idsOf(entry.products)
     const qty = Math.min(entry.qty ?? 1, limits.lineQty)
     if (entry.isSure && ids[0]) {
       quantities.set(ids[0], (quantities.get(ids[0]) ?? 0) + qty)
@@ -63,6 +70,14 @@ export function readGoods(catalogue: Catalogue, message: string): Goods {
       qty: Math.min(qty, limits.lineQty),
     })).slice(0, limits.orderLines),
     choices: choices.slice(0, MOST_CHOICES),
+    changes: readChanges(catalogue, items, entries).map(
+      ({ kind, products }) => ({ kind, product_ids: idsOf(products) }),
+    ),
+    truncated:
+      isCut ||
+      entries.length > MOST_ENTRIES ||
+      quantities.size > limits.orderLines ||
+      choices.length > MOST_CHOICES,
   }
 }
 
@@ -80,7 +95,7 @@ function isColourAndSize({ tokens }: Phrase): boolean {
 /** Whether a piece of a message is about goods, and so is no name or address. */
 export function mentionsGoods(catalogue: Catalogue, fragment: string): boolean {
   const text = tidy(fragment.slice(0, TELLING.letters))
-  const parts = readParts(catalogue, text, TELLING.phrases)
+  const { parts } = readParts(catalogue, text, TELLING.phrases)
   const items = readItems(catalogue, parts)
   if (parts.some(isUnknown)) {
     // People and streets have words of goods in their names, but no counts.

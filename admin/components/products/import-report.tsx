@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { Chip, ChoiceGroup } from "@/components/ui/choices"
 import { DISMISS_ON_DRAG } from "@/components/ui/keyboard"
+import { ListCell } from "@/components/ui/list-cell"
 import { Notice } from "@/components/ui/notice"
 import { SectionCard } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
@@ -88,6 +89,7 @@ export function ImportReportList(props: ReportProps): ReactNode {
           </Text>
         </View>
       )}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       contentContainerStyle={{ padding: 16 }}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -13,6 +13,7 @@ import {
 import { View } from "react-native"
 import type { Paged } from "@/queries/paged"
 import { DISMISS_ON_DRAG } from "./keyboard"
+import { ListCell } from "./list-cell"
 import { Spinner, StaleNotice, Unloaded } from "./states"
 
 type PagedListProps<Item, Row> = Pick<
@@ -90,6 +91,7 @@ export function PagedList<
       data={shown ?? []}
       keyExtractor={(row) => String(row.id)}
       renderItem={({ item }) => renderRow(item)}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         <>

@@ -240,7 +240,11 @@ test("step 1 follows stock live, searches, and recovers from a server error", as
   await expect(rows).toHaveCount(2)
   await page.reload()
   await expect(shown(page, "Recently ordered")).toBeVisible()
-  await expect(rows).toHaveText([/Shirt/, /Apron/])
+  // Rows are recycled, so their order in the page is not that on the screen.
+  const topOf = async (name) => (await row(page, name).boundingBox()).y
+  await expect(async () =>
+    expect(await topOf("Shirt (ดำ / M)")).toBeLessThan(await topOf("Apron")),
+  ).toPass()
 })
 
 test("step 3 sends a shop with no methods to Settings, keeping the draft", async ({

@@ -19,6 +19,9 @@ function serverTests(
       include: ["backend/test/**/*.test.ts"],
       exclude: [`**/*.${other}.test.ts`],
       globalSetup: `backend/test/support/${name}-setup.ts`,
+      setupFiles: "backend/test/support/quick-passwords.ts",
+      // No test runs long enough to repay optimising WebAssembly.
+      execArgv: ["--no-wasm-dynamic-tiering", "--no-wasm-tier-up"],
     },
   }
 }

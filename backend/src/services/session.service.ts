@@ -1,4 +1,5 @@
 import jwt from "jsonwebtoken"
+import { LRUCache } from "lru-cache"
 import type {
   Member,
   Profile,
@@ -40,6 +41,12 @@ function sessionHashIn(token: string): string {
   }
 }
 
+/** Checking a signature is slow, and the database has the expiry too. */
+const sessionHashes = new LRUCache<string, string>({
+  max: 1000,
+  memoMethod: sessionHashIn,
+})
+
 /** Asks the database each time, so that an ended session ends at once. */
 export async function callerFor(token: string): Promise<Caller> {
   const [row] = await prepared<{ caller: Caller | null }>(
@@ -52,7 +59,7 @@ export async function callerFor(token: string): Promise<Caller> {
       JOIN members m ON m.id = s.member_id AND m.removed_at IS NULL
       JOIN users u ON u.id = m.auth_user_id
       JOIN shops ON shops.id = m.shop_id
-      WHERE s.token_hash = ${sessionHashIn(token)} AND s.expires_at > now()`)} AS caller`,
+      WHERE s.token_hash = ${sessionHashes.memo(token)} AND s.expires_at > now()`)} AS caller`,
   )
   if (!row?.caller) throw signedOut()
   return row.caller

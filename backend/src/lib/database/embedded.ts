@@ -122,6 +122,8 @@ export async function startEmbedded(folder: string): Promise<Engine> {
       database: "postgres",
       ssl: false,
       max: 1,
+      // The worker has its next statement in hand when it finishes one.
+      pipeline: true,
       idleTimeoutMillis: 0,
     },
     stop,

@@ -24,8 +24,7 @@ async function loadSharp(): Promise<Sharp> {
   return sharp
 }
 
-/** An uploaded JPEG or PNG, upright, scaled down and without its metadata. */
-export async function cleanImage(
+async function convert(
   upload: Buffer,
   { field, longestSide }: Cleaning,
 ): Promise<StoredImage> {
@@ -55,4 +54,22 @@ export async function cleanImage(
     .toBuffer()
     .catch(unreadable)
   return { content_type: `image/${format}`, bytes: Buffer.from(bytes) }
+}
+
+let previous: Promise<unknown> = Promise.resolve()
+
+/**
+ * An uploaded JPEG or PNG, upright, scaled down and without its metadata.
+ * Uploads take turns, since a decoded picture can be 200 MB.
+ */
+export function cleanImage(
+  upload: Buffer,
+  cleaning: Cleaning,
+): Promise<StoredImage> {
+  const image = previous.then(() => convert(upload, cleaning))
+  previous = image.then(
+    () => {},
+    () => {},
+  )
+  return image
 }

@@ -3,7 +3,7 @@ import { db, type Tx } from "../lib/database/connection"
 import { prepared, type Sql, sql } from "../lib/database/sql"
 import { settings } from "../lib/settings"
 
-export const EMAIL_NOT_SET_UP = "Email is not set up"
+const EMAIL_NOT_SET_UP = "Email is not set up"
 
 /** The wait before each retry. After the last one, the email has failed. */
 const BACKOFF_SECONDS = [5, 15, 60]

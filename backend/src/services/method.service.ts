@@ -56,7 +56,7 @@ export async function listPaymentMethods(
   return methods.map((method) => ({ ...method, offered: isOffered(method) }))
 }
 
-export async function readDeliveryMethod(
+async function readDeliveryMethod(
   shopId: string,
   id: string,
 ): Promise<DeliveryMethod> {

@@ -12,7 +12,7 @@ import {
 } from "./fields"
 import { shopSchema } from "./shop"
 
-export const newPasswordField = z
+const newPasswordField = z
   .string()
   .min(limits.passwordMinLength)
   .refine(

@@ -47,7 +47,7 @@ export function productKeys(
 }
 
 /** "สีดำ" and "ดำ" are the same variant. */
-export function isLabel(word: string): boolean {
+function isLabel(word: string): boolean {
   const role = roles.get(word)
   return role === "label" || role === "sizeLabel"
 }

@@ -223,8 +223,9 @@ test("step 1 follows stock live, searches, and recovers from a server error", as
 }) => {
   const shirt = await shop.product(5, { variant: "ดำ / M", sku: "TS-01" })
   await shop.product(5, { name: "Apron" })
-  await signInAs(page, shop.email)
+  // Before signing in, since an empty Orders screen reads the products too.
   await page.route("**/products?*", (route) => route.fulfill({ status: 503 }))
+  await signInAs(page, shop.email)
   await startOrder(page)
   await expect(shown(page, "Something went wrong")).toBeVisible()
   await page.unroute("**/products?*")

@@ -63,7 +63,7 @@ program
   .action(() => serve("demo"))
 onData(
   "backup <file>",
-  "write all data to one file, also while serving",
+  "write all data to a new file, also while serving",
 ).action((file: string, target: Target) =>
   operate({ task: "backup", argument: resolve(file) }, target),
 )

@@ -78,6 +78,9 @@ test("commands reach a running server, which a second server cannot join", async
 
   expect((await command(["backup", "live.backup", "--demo"], env)).code).toBe(0)
   expect(statSync(join(env.DATA_DIR, "live.backup")).mode & 0o077).toBe(0)
+  expect(await command(["backup", "live.backup", "--demo"], env)).toEqual(
+    refusal("already exists"),
+  )
   expect(await command(["backup", "no/folder", "--demo"], env)).toEqual(
     refusal("Cannot write"),
   )

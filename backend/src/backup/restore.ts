@@ -40,7 +40,7 @@ async function makeRoom(
   const inUse = stored > 0 && (await client.query("SELECT FROM shops")).rowCount
   if (inUse || stored > header.schema_version) {
     throw new OperatorError(
-      "This database already holds data. Restore into a new DATA_DIR or an empty DATABASE_URL.",
+      "This database already holds data. Move its folder aside, or restore into a new DATA_DIR or an empty DATABASE_URL.",
     )
   }
   await schema.migrate(String(header.schema_version))

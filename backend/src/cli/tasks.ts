@@ -1,3 +1,4 @@
+import { statSync } from "node:fs"
 import { emailKeyField } from "@chat-orders/common/schemas/fields"
 import { writeBackup } from "../backup/write"
 import { OperatorError } from "../lib/operator-error"
@@ -12,6 +13,9 @@ const tasks = {
       throw new OperatorError(
         "There is no shop to back up. Check DATA_DIR or DATABASE_URL.",
       )
+    }
+    if (statSync(file, { throwIfNoEntry: false })?.size) {
+      throw new OperatorError(`${file} already exists. Name a new file.`)
     }
     await writeBackup(file)
     return `Backed up to ${file}`

@@ -20,6 +20,10 @@ const layers = (...names) => names.map((name) => `**/${name}/**`)
 const screens = (...names) => names.map((name) => `@/${name}/**`)
 const http = ["express", ...layers("routes", "controllers", "middleware")]
 const prisma = layers("generated", "database")
+const program = layers("demo", "cli", "backup")
+const trade = ["order*", "balance", "totals", "promptpay", "transfer*"].map(
+  (name) => `@chat-orders/common/*/${name}`,
+)
 
 export default defineConfig(
   globalIgnores(["**/dist", "**/.expo", "**/.cache", "**/generated", "data"]),
@@ -52,11 +56,25 @@ export default defineConfig(
 
   forbid("common", layers("backend"), "node:*", "react*"),
   forbid("backend/src"),
-  forbid("backend/src/routes", prisma, layers("services")),
-  forbid("backend/src/controllers", prisma, layers("routes")),
-  forbid("backend/src/services", http),
-  forbid("backend/src/{chat,import,pages}", http, prisma),
-  forbid("backend/src/lib", http, layers("services")),
+  forbid("backend/src/routes", program, prisma, layers("services")),
+  forbid("backend/src/{controllers,middleware}", program, layers("routes")),
+  forbid("backend/src/controllers", program, prisma, layers("routes")),
+  forbid("backend/src/services", program, http, layers("pages")),
+  forbid("backend/src/services/catalogue/import", program, http, prisma),
+  forbid(
+    "backend/src/{chat,email,pages}",
+    program,
+    http,
+    prisma,
+    layers("services"),
+  ),
+  forbid(
+    "backend/src/lib",
+    program,
+    http,
+    layers("services", "chat", "email", "pages"),
+    trade,
+  ),
   forbid("admin"),
   forbid("admin/components", screens("app")),
   forbid("admin/{queries,store,providers}", screens("app", "components")),

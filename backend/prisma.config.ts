@@ -3,7 +3,7 @@ import { defineConfig } from "prisma/config"
 
 // With the JavaScript engine, `prisma generate` downloads no binary.
 export default defineConfig({
-  schema: "prisma/schema.prisma",
+  schema: "prisma/schema",
   experimental: { adapter: true },
   engine: "js",
   adapter: async () =>

@@ -25,7 +25,7 @@ type Step = {
 const steps: Record<string, Step> = {
   client: {
     doing: "Generating the database client",
-    inputs: ["backend/prisma/schema.prisma"],
+    inputs: ["backend/prisma/schema"],
     output: "backend/src/generated",
     build: () => run("npx prisma generate", { cwd: "backend" }),
   },

@@ -2,9 +2,9 @@ import { keepDailyBackup } from "./backup/daily"
 import { tidyEmbedded } from "./lib/database/upkeep"
 import { type Stop, startJob } from "./lib/schedule"
 import { settings } from "./lib/settings"
-import { expireUnpaidOrders } from "./services/order-expiry.service"
-import { lapseReservations } from "./services/reservation.service"
-import { dropExpiredSessions } from "./services/session.service"
+import { expireUnpaidOrders } from "./services/orders/order-expiry.service"
+import { lapseReservations } from "./services/storefront/reservation.service"
+import { dropExpiredSessions } from "./services/accounts/session.service"
 
 /** Timed work. Each job is safe to run on several servers at once. */
 export function startJobs(): Stop[] {

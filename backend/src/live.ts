@@ -7,7 +7,7 @@ import { pool } from "./lib/database/connection"
 import { log } from "./lib/log"
 import type { Stop } from "./lib/schedule"
 import { settings } from "./lib/settings"
-import { callerFor } from "./services/session.service"
+import { callerFor } from "./services/accounts/session.service"
 
 type BetweenServers = { sessionsEnded: (shopId: string) => void }
 type Device = { shopId: string; token: string }

@@ -1,12 +1,12 @@
 import { createApp } from "./app"
-import { startMailQueue } from "./email/mail-queue"
+import { startMailQueue } from "./services/email/mail-queue"
 import { startJobs } from "./jobs"
 import { openDatabase } from "./lib/database/connection"
 import { drain, listen } from "./lib/listen"
 import type { Stop } from "./lib/schedule"
 import { settings } from "./lib/settings"
 import { startLiveUpdates } from "./live"
-import { startPayments } from "./payments/start-payments"
+import { startPayments } from "./services/payments/start-payments"
 import { routeTable } from "./routes/table"
 
 /**
@@ -20,14 +20,13 @@ export async function startServer(opening = openDatabase()): Promise<Stop> {
   }
   try {
     started.push(await opening)
-    const payments = await startPayments()
-    started.push(payments.stop)
-    const routes = [...routeTable, ...payments.routes]
-    if (settings.mode === "demo") {
-      const { prepareDemo } = await import("./demo/prepare-demo")
-      routes.push(...(await prepareDemo()))
-    }
-    started.push(startMailQueue(), ...startJobs())
+    const demo =
+      settings.mode === "demo"
+        ? await (await import("./demo/prepare-demo")).prepareDemo()
+        : undefined
+    started.push(await startPayments(demo?.provider))
+    started.push(startMailQueue(demo?.carrier), ...startJobs())
+    const routes = [...routeTable, ...(demo?.routes ?? [])]
     const http = await listen(createApp(routes))
     // Closing socket.io also closes the HTTP server that it is attached to.
     const closeLive = startLiveUpdates(http)

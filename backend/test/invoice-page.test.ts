@@ -2,8 +2,8 @@ import { gzipSync } from "node:zlib"
 import { parse } from "promptparse"
 import { describe, expect, test, vi } from "vitest"
 import { db } from "../src/lib/database/connection"
-import { readQrCodes } from "../src/lib/slip-reference"
-import { readInvoice } from "../src/services/invoice.service"
+import { readQrCodes } from "../src/services/payments/slip-reference"
+import { readInvoice } from "../src/services/orders/invoice.service"
 import { expectBooksBalance } from "./support/books"
 import { client, form, ok } from "./support/client"
 import {
@@ -16,7 +16,7 @@ import {
 import { serve } from "./support/server"
 import { ADDRESS } from "./support/shop"
 
-vi.mock("../src/services/invoice.service", { spy: true })
+vi.mock("../src/services/orders/invoice.service", { spy: true })
 
 const server = serve()
 

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from "vitest"
 import { db } from "../src/lib/database/connection"
-import { issueSetupLink } from "../src/services/setup.service"
+import { issueSetupLink } from "../src/services/accounts/setup.service"
 import { client, ok } from "./support/client"
 import { serve } from "./support/server"
 import { openShop, PASSWORD, signIn } from "./support/shop"

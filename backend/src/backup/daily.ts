@@ -3,7 +3,7 @@ import { join } from "node:path"
 import { DateTime } from "luxon"
 import { log } from "../lib/log"
 import { settings } from "../lib/settings"
-import { hasShop } from "../services/setup.service"
+import { hasShop } from "../services/accounts/setup.service"
 import { writeBackup } from "./write"
 
 const KEPT = 7

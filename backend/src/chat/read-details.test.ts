@@ -2,9 +2,12 @@ import { limits } from "@chat-orders/common/rules/limits"
 import fc from "fast-check"
 import { describe, expect, test } from "vitest"
 import { tidyMessage } from "./details/text"
-import { generateMessages } from "./fixtures/generated"
-import { fieldsOf, missedFields } from "./fixtures/labelled"
-import { writtenMessages } from "./fixtures/written"
+import { generateMessages } from "../../test/fixtures/chat/addresses/generated"
+import {
+  fieldsOf,
+  missedFields,
+} from "../../test/fixtures/chat/addresses/labelled"
+import { writtenMessages } from "../../test/fixtures/chat/addresses/written"
 import { loadGazetteer } from "./gazetteer/gazetteer"
 import { readDetails } from "./read-details"
 

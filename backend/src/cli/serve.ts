@@ -2,7 +2,7 @@ import { log } from "../lib/log"
 import type { Stop } from "../lib/schedule"
 import { settings } from "../lib/settings"
 import { startServer } from "../server"
-import { hasShop } from "../services/setup.service"
+import { hasShop } from "../services/accounts/setup.service"
 import { serveTasks } from "./control-socket"
 import { runTask } from "./tasks"
 

@@ -3,8 +3,8 @@ import { emailKeyField } from "@chat-orders/common/schemas/fields"
 import { writeBackup } from "../backup/write"
 import { OperatorError } from "../lib/operator-error"
 import { randomToken } from "../lib/secrets"
-import { setPasswordByEmail } from "../services/member.service"
-import { hasShop, issueSetupLink } from "../services/setup.service"
+import { setPasswordByEmail } from "../services/accounts/member.service"
+import { hasShop, issueSetupLink } from "../services/accounts/setup.service"
 
 /** What an operator asks of an open database. Each returns the text to print. */
 const tasks = {

@@ -9,8 +9,8 @@ import {
 } from "@chat-orders/common/schemas/account"
 import { idParams, pageOf } from "@chat-orders/common/schemas/envelope"
 import { onePage } from "../lib/paging"
-import * as members from "../services/member.service"
-import * as sessions from "../services/session.service"
+import * as members from "../services/accounts/member.service"
+import * as sessions from "../services/accounts/session.service"
 import { action } from "./action"
 
 export const signIn = action(

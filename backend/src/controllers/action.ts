@@ -7,7 +7,7 @@ import { found } from "../lib/refusal"
 import type { Admitted } from "../middleware/access"
 import { languageOf } from "../middleware/language"
 import type { Upload } from "../middleware/upload"
-import type { Caller } from "../services/session.service"
+import type { Caller } from "../services/accounts/session.service"
 
 /** A wire type whose moments may still be dates; JSON writes them out. */
 export type Outgoing<Wire> = Wire extends object

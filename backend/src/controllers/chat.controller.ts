@@ -5,7 +5,7 @@ import {
   placeSchema,
 } from "@chat-orders/common/schemas/chat"
 import { pageOf } from "@chat-orders/common/schemas/envelope"
-import * as chat from "../services/chat.service"
+import * as chat from "../services/chat/chat.service"
 import { action } from "./action"
 
 export const read = action(

@@ -4,7 +4,7 @@ import {
   customerSchema,
 } from "@chat-orders/common/schemas/customer"
 import { idParams, pageOf } from "@chat-orders/common/schemas/envelope"
-import * as customers from "../services/customer.service"
+import * as customers from "../services/customers/customer.service"
 import { action } from "./action"
 
 export const list = action(

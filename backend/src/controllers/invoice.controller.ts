@@ -3,26 +3,29 @@ import { z } from "zod"
 import { idParams } from "@chat-orders/common/schemas/envelope"
 import { idField } from "@chat-orders/common/schemas/fields"
 import { type Language, languages } from "@chat-orders/common/words/language"
-import { qrOutline } from "../lib/promptpay-qr"
+import { qrOutline } from "../lib/qr"
 import { found, type Refusal } from "../lib/refusal"
 import { settings } from "../lib/settings"
 import { toWallClock } from "../lib/wall-clock"
 import { toRefusal } from "../middleware/errors"
 import { languageOf } from "../middleware/language"
+import type { Invoice } from "@chat-orders/common/schemas/invoice"
 import { invoicePage } from "../pages/invoice/invoice-page"
 import { problemPage } from "../pages/invoice/problem-page"
 import { linkTo, type Refused, versionOf } from "../pages/invoice/view"
-import { provider } from "../payments/provider"
-import { beginCheckout } from "../services/checkout.service"
+import { provider } from "../services/payments/provider"
+import { beginCheckout } from "../services/payments/checkout.service"
 import {
-  type Invoice,
   invoiceQr,
   payloadDue,
   readInvoice,
   testQr,
-} from "../services/invoice.service"
-import { settle, settleByCallback } from "../services/settlement.service"
-import { reportTransfer } from "../services/transfer-notice.service"
+} from "../services/orders/invoice.service"
+import {
+  settle,
+  settleByCallback,
+} from "../services/payments/settlement.service"
+import { reportTransfer } from "../services/payments/transfer-notice.service"
 import { action } from "./action"
 import { sendPage } from "./send-page"
 import { postedTransfer, transferContract } from "./transfer-notice.controller"

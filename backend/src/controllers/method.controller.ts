@@ -8,7 +8,7 @@ import {
   paymentMethodSchema,
 } from "@chat-orders/common/schemas/method"
 import { onePage } from "../lib/paging"
-import * as methods from "../services/method.service"
+import * as methods from "../services/accounts/method.service"
 import { action } from "./action"
 
 export const listDelivery = action(

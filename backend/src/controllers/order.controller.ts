@@ -16,9 +16,9 @@ import {
   rejectRequestSchema,
   shipRequestSchema,
 } from "@chat-orders/common/schemas/order-request"
-import * as actions from "../services/order-action.service"
-import { placeOrder } from "../services/order-placing.service"
-import * as queries from "../services/order-query.service"
+import * as actions from "../services/orders/order-action.service"
+import { placeOrder } from "../services/orders/order-placing.service"
+import * as queries from "../services/orders/order-query.service"
 import { action } from "./action"
 
 const oneOrder = { params: idParams, returns: orderSchema }

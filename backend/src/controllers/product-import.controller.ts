@@ -5,7 +5,7 @@ import {
   importReportSchema,
 } from "@chat-orders/common/schemas/product-import"
 import { badField } from "../lib/refusal"
-import { importProducts } from "../services/product-import.service"
+import { importProducts } from "../services/catalogue/product-import.service"
 import { action } from "./action"
 
 export const run = action(

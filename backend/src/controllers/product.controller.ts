@@ -14,8 +14,8 @@ import {
   stockMovementSchema,
 } from "@chat-orders/common/schemas/product"
 import { onePage } from "../lib/paging"
-import * as products from "../services/product.service"
-import * as ledger from "../services/stock-ledger.service"
+import * as products from "../services/catalogue/product.service"
+import * as ledger from "../services/stock/stock-ledger.service"
 import { action } from "./action"
 
 export const list = action(

@@ -7,7 +7,10 @@ import { toRefusal } from "../middleware/errors"
 import { languageOf } from "../middleware/language"
 import { setupFormSchema } from "../pages/setup/form"
 import { setupPage, spentLinkPage } from "../pages/setup/setup-page"
-import { completeSetup, requireSetupLink } from "../services/setup.service"
+import {
+  completeSetup,
+  requireSetupLink,
+} from "../services/accounts/setup.service"
 import { action } from "./action"
 import { sendPage } from "./send-page"
 

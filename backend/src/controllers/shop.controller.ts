@@ -5,9 +5,12 @@ import {
   shopPatchSchema,
   shopSchema,
 } from "@chat-orders/common/schemas/shop"
-import { checkDatabase } from "../services/health.service"
-import { readPicture, storePicture } from "../services/picture.service"
-import { editShop } from "../services/shop.service"
+import { checkDatabase } from "../services/accounts/health.service"
+import {
+  readPicture,
+  storePicture,
+} from "../services/catalogue/picture.service"
+import { editShop } from "../services/accounts/shop.service"
 import { action } from "./action"
 
 export const health = action({}, checkDatabase)

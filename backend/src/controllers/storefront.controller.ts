@@ -8,8 +8,8 @@ import {
   storefrontKeySchema,
 } from "@chat-orders/common/schemas/storefront"
 import { onePage } from "../lib/paging"
-import * as reservations from "../services/reservation.service"
-import * as keys from "../services/storefront-key.service"
+import * as reservations from "../services/storefront/reservation.service"
+import * as keys from "../services/storefront/storefront-key.service"
 import { action } from "./action"
 
 const oneReservation = { params: referenceParams, returns: reservationSchema }

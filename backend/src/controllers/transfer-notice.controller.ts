@@ -8,7 +8,7 @@ import {
   enterTransfer,
   type PostedTransfer,
   readSlipImage,
-} from "../services/transfer-notice.service"
+} from "../services/payments/transfer-notice.service"
 import { action } from "./action"
 
 /** Only text here. The service reads it by the shop's currency and clock. */

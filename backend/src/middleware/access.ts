@@ -1,7 +1,7 @@
 import type { Request, RequestHandler, Response } from "express"
 import { Refusal } from "../lib/refusal"
-import { type Caller, callerFor } from "../services/session.service"
-import { shopForKey } from "../services/storefront-key.service"
+import { type Caller, callerFor } from "../services/accounts/session.service"
+import { shopForKey } from "../services/storefront/storefront-key.service"
 
 export type Access = "public" | "member" | "owner" | "storefront"
 

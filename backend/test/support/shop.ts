@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { db } from "../../src/lib/database/connection"
-import { foundShop } from "../../src/services/setup.service"
+import { foundShop } from "../../src/services/accounts/setup.service"
 import { client, form, ok } from "./client"
 
 export const PASSWORD = "test-password"

@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest"
 import { limits } from "@chat-orders/common/rules/limits"
 import { indexCatalogue } from "./catalogue"
 import { mentionsGoods, readGoods } from "./read-goods"
-import { sampleShops } from "./samples/sample-shops"
+import { sampleShops } from "../../../test/fixtures/chat/goods/sample-shops"
 
 const shops = sampleShops()
 const cartOf = ({ lines }) =>

@@ -12,11 +12,14 @@ const MOST_WORDS = 8
 const PIECE = 3
 const SAMPLE = 1000
 
-/**
- * How many rows of the sample must match for a search to count as common.
- * Lists by name wait longer, since their matches bunch up, perhaps far down.
- */
-const COMMON_FROM = { orders: 3, customers: 40, products: 200 }
+export type SearchedTable = {
+  name: string
+  /**
+   * How many rows of the sample must match for a search to count as common.
+   * Lists by name wait longer, since their matches bunch up, perhaps far down.
+   */
+  commonFrom: number
+}
 
 export function wordSearch(query = ""): Search {
   const words = stripInvisible(query).split(/\s+/).filter(Boolean)
@@ -60,7 +63,7 @@ function askForPieces(words: string[]): string {
  * The planner cannot tell them apart, so a sample does: ids are random.
  */
 export async function matchingRows(
-  name: keyof typeof COMMON_FROM,
+  { name, commonFrom }: SearchedTable,
   search: Search,
 ): Promise<Sql> {
   const table = raw(name)
@@ -70,7 +73,7 @@ export async function matchingRows(
     db,
     sql`SELECT true AS hit
         FROM (SELECT search_text FROM ${table} ORDER BY id LIMIT ${SAMPLE}) sample
-        WHERE ${matches} OFFSET ${COMMON_FROM[name] - 1} LIMIT 1`,
+        WHERE ${matches} OFFSET ${commonFrom - 1} LIMIT 1`,
   )
   // The planner takes a CASE to be often true, and does not see past an OFFSET.
   if (hits.length > 0) {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { plainAmount } from "@chat-orders/common/rules/money"
-import type { QrOutline } from "../../lib/promptpay-qr"
+import type { QrOutline } from "../../lib/qr"
 import { Button, LinkButton, Notice } from "../parts"
 import { CopyButton, Facts } from "./facts"
 import { Icon } from "./icon"

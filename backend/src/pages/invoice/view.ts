@@ -1,9 +1,9 @@
 import { displayMoney } from "@chat-orders/common/rules/money"
 import type { Language } from "@chat-orders/common/words/language"
 import { displayMoment } from "@chat-orders/common/words/moments"
-import type { QrOutline } from "../../lib/promptpay-qr"
+import type { QrOutline } from "../../lib/qr"
 import { sha256 } from "../../lib/secrets"
-import type { Invoice } from "../../services/invoice.service"
+import type { Invoice } from "@chat-orders/common/schemas/invoice"
 import { invoiceWords } from "./words"
 
 /** A form that was turned down, with what had been typed in it. */

@@ -1,0 +1,169 @@
+import { z } from "zod"
+import { limits } from "@chat-orders/common/rules/limits"
+import { normalisePhone } from "@chat-orders/common/rules/phone"
+import type {
+  Address,
+  ContactInput,
+  Customer,
+  CustomerQuery,
+} from "@chat-orders/common/schemas/customer"
+import type { Page } from "@chat-orders/common/schemas/envelope"
+import { idField, textField } from "@chat-orders/common/schemas/fields"
+import type { Shop } from "@chat-orders/common/schemas/shop"
+import { announce } from "../../lib/changes"
+import { db } from "../../lib/database/connection"
+import { violates } from "../../lib/database/errors"
+import { contactSearch, matchingRows } from "../../lib/database/search"
+import {
+  allOf,
+  jsonList,
+  jsonRow,
+  prepared,
+  select,
+  type Sql,
+  sql,
+} from "../../lib/database/sql"
+import { readCursor, toPage } from "../../lib/paging"
+import { found, notFound, Refusal } from "../../lib/refusal"
+import { sha256 } from "../../lib/secrets"
+
+const COLUMNS = sql`
+  c.id, c.shop_id, c.name, c.phone, c.email,
+  iso(c.created_at) AS created_at, iso(c.updated_at) AS updated_at,
+  ${jsonList(sql`
+    SELECT id, line1, subdistrict, district, province, postcode, country,
+      recipient_name, recipient_phone
+    FROM addresses WHERE customer_id = c.id
+    ORDER BY last_used_at DESC LIMIT 100`)} AS addresses,
+  ${jsonRow(sql`
+    SELECT source, delivery_method_id, payment_method_id
+    FROM orders WHERE customer_id = c.id
+    ORDER BY number DESC LIMIT 1`)} AS last_choices`
+
+const SEARCHED = { name: "customers", commonFrom: 40 }
+const sortKey = z.tuple([textField(limits.nameLength), idField])
+
+export async function listCustomers(
+  shop: Shop,
+  { phone, email, q, cursor, limit }: CustomerQuery,
+): Promise<Page<Customer>> {
+  const after = readCursor(cursor, sortKey)
+  const customers = await matchingRows(SEARCHED, contactSearch(q, shop.country))
+  // Ids alone, which a search can find in the index of names without the table.
+  const ids = sql`
+    SELECT id FROM ${customers} matching
+    WHERE ${allOf([
+      sql`shop_id = ${shop.id}::uuid`,
+      phone !== undefined &&
+        sql`phone = ${normalisePhone(phone, shop.country)}`,
+      email !== undefined && sql`email = ${email}`,
+      after && sql`(name, id) > (${after[0]}, ${after[1]}::uuid)`,
+    ])}
+    ORDER BY name, id LIMIT ${limit + 1}`
+  const rows = await select<Customer>(
+    db,
+    sql`SELECT ${COLUMNS} FROM customers c
+        WHERE id = ANY(ARRAY(${ids})) ORDER BY name, id`,
+  )
+  return toPage(rows, limit, (customer) => [customer.name, customer.id])
+}
+
+export async function readCustomer(
+  shopId: string,
+  id: string,
+): Promise<Customer> {
+  const [customer] = await prepared<Customer>(
+    db,
+    sql`SELECT ${COLUMNS} FROM customers c
+        WHERE id = ${id}::uuid AND shop_id = ${shopId}::uuid`,
+  )
+  return found(customer)
+}
+
+export async function editCustomer(
+  shop_id: string,
+  id: string,
+  data: Partial<ContactInput>,
+): Promise<Customer> {
+  try {
+    await db.customer.updateMany({ where: { id, shop_id }, data })
+  } catch (error) {
+    if (!violates(error, "unique")) throw error
+    const holder = await db.customer.findFirst({
+      where: { shop_id, phone: data.phone },
+    })
+    throw new Refusal(
+      409,
+      "phone_taken",
+      {
+        en: `This phone number belongs to ${holder?.name ?? "another customer"}`,
+        th: `เบอร์นี้เป็นของ ${holder?.name ?? "ลูกค้ารายอื่น"}`,
+      },
+      { field: "phone" },
+    )
+  }
+  announce(shop_id, "customers", "orders")
+  return readCustomer(shop_id, id)
+}
+
+export async function deleteCustomer(
+  shop_id: string,
+  id: string,
+): Promise<void> {
+  const { count } = await db.customer
+    .deleteMany({ where: { id, shop_id } })
+    .catch((error: unknown) => {
+      if (!violates(error, "foreign_key")) throw error
+      throw new Refusal(409, "customer_has_orders", {
+        en: "A customer who has orders cannot be deleted",
+        th: "ลบลูกค้าที่มีออเดอร์แล้วไม่ได้",
+      })
+    })
+  if (count === 0) throw notFound()
+  announce(shop_id, "customers")
+}
+
+/** Equal for one address typed with other spacing, commas or letter case. */
+function fingerprint(address: Address): string {
+  const parts = Object.entries(address)
+    .sort(([a], [b]) => a.localeCompare(b))
+    .map(([, part]) => (part ?? "").toLowerCase())
+    // A gap between digits stays: "1 23" and "12 3" are different houses.
+    .map((part) =>
+      part.replace(/(?<=\d)[\s,.]+(?=\d)/g, "_").replace(/[\s,.]/g, ""),
+    )
+  return sha256(parts.join("\n"))
+}
+
+/**
+ * WITH clauses that find or create the customer by phone and save the address.
+ * `customer` has the record's id and email. A missing email erases nothing.
+ */
+export function customerClauses(
+  shopId: string,
+  contact: ContactInput,
+  address: Address,
+): Sql {
+  return sql`
+    customer AS (
+      INSERT INTO customers AS known (shop_id, name, phone, email)
+      VALUES (${shopId}::uuid, ${contact.name}, ${contact.phone}, ${contact.email ?? null})
+      ON CONFLICT (shop_id, phone) DO UPDATE SET
+        name = excluded.name,
+        email = coalesce(excluded.email, known.email),
+        updated_at = now()
+      RETURNING id, email
+    ),
+    address_saved AS (
+      INSERT INTO addresses (
+        customer_id, fingerprint, line1, subdistrict, district, province,
+        postcode, country, recipient_name, recipient_phone
+      )
+      SELECT id, ${fingerprint(address)}, ${address.line1}, ${address.subdistrict},
+        ${address.district}, ${address.province}, ${address.postcode},
+        ${address.country}, ${address.recipient_name}, ${address.recipient_phone}
+      FROM customer
+      ON CONFLICT (customer_id, fingerprint) DO UPDATE SET last_used_at = now()
+      RETURNING 1
+    )`
+}

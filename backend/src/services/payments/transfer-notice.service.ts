@@ -1,0 +1,163 @@
+import { z } from "zod"
+import { canMove } from "@chat-orders/common/rules/order-status"
+import { fail } from "@chat-orders/common/schemas/fields"
+import type { Order } from "@chat-orders/common/schemas/order"
+import type { Shop } from "@chat-orders/common/schemas/shop"
+import {
+  SLIP_LONGEST_SIDE,
+  transferFormSchema,
+} from "@chat-orders/common/schemas/transfer-notice"
+import type { Language } from "@chat-orders/common/words/language"
+import { db, type Tx } from "../../lib/database/connection"
+import { cleanImage, type StoredImage } from "../../lib/images"
+import { parseInput } from "../../lib/parse"
+import { found, Refusal } from "../../lib/refusal"
+import { sha256 } from "../../lib/secrets"
+import { readSlipReference } from "./slip-reference"
+import { fromWallClock } from "../../lib/wall-clock"
+import { readOrder } from "../orders/order-query.service"
+import {
+  type Actor,
+  type LockedOrder,
+  moveOrder,
+  withLockedOrder,
+} from "../orders/order-status.service"
+import type { Caller } from "../accounts/session.service"
+
+const DAY_MS = 24 * 3600_000
+
+/** The transfer form as it was posted. */
+export type PostedTransfer = {
+  fields: unknown
+  slip?: Buffer
+  language: Language
+}
+
+type Slip = StoredImage & { upload_hash: string; bank_reference: string | null }
+
+type Notice = {
+  amount_minor: number
+  paid_at: Date
+  note: string | null
+  slip?: Slip
+}
+
+function transferTime(zone: string): z.ZodType<Date, string> {
+  return z.string().transform((typed, context) => {
+    const moment = fromWallClock(typed, zone)
+    if (!moment) {
+      return fail(context, {
+        en: "Enter a date and time such as 2027-01-06 14:30",
+        th: "กรอกวันและเวลา เช่น 2570-01-06 14:30",
+      })
+    }
+    // People often pay before the order is placed, so the past is open.
+    if (moment.getTime() <= Date.now() + DAY_MS) return moment
+    return fail(context, {
+      en: "This time is in the future. Check the date on your slip",
+      th: "วันเวลานี้ยังมาไม่ถึง โปรดตรวจสอบวันที่บนสลิป",
+    })
+  })
+}
+
+async function readSlip(upload: Buffer): Promise<Slip> {
+  const image = await cleanImage(upload, {
+    field: "slip",
+    longestSide: SLIP_LONGEST_SIDE,
+  })
+  return {
+    ...image,
+    upload_hash: sha256(upload),
+    bank_reference: await readSlipReference(image.bytes),
+  }
+}
+
+/** All the slow work, done before any transaction begins. */
+async function readNotice(
+  shop: Shop,
+  { fields, slip, language }: PostedTransfer,
+): Promise<Notice> {
+  const form = transferFormSchema(shop.currency)
+  const paid_at = form.shape.paid_at.pipe(transferTime(shop.time_zone))
+  const typed = parseInput(form.extend({ paid_at }), fields ?? {}, language)
+  return {
+    amount_minor: typed.amount,
+    paid_at: typed.paid_at,
+    note: typed.note ?? null,
+    slip: slip && (await readSlip(slip)),
+  }
+}
+
+async function fileNotice(
+  tx: Tx,
+  order: LockedOrder,
+  { slip, ...notice }: Notice,
+  actor: Actor,
+): Promise<void> {
+  await moveOrder(tx, order, "transfer_reported", { actor })
+  await tx.transferNotice.create({
+    data: { ...notice, order_id: order.id, slip: { create: slip } },
+    select: { id: true },
+  })
+}
+
+async function isWaitingAlready(
+  tx: Tx,
+  order_id: string,
+  { slip, ...notice }: Notice,
+): Promise<boolean> {
+  const sameSlip = slip ? { upload_hash: slip.upload_hash } : null
+  const twins = await tx.transferNotice.count({
+    where: { ...notice, order_id, state: "pending", slip: sameSlip },
+  })
+  return twins > 0
+}
+
+/** Staff enter a transfer that the customer reported in the chat. */
+export async function enterTransfer(
+  caller: Caller,
+  id: string,
+  posted: PostedTransfer,
+): Promise<Order> {
+  const key = { shop_id: caller.shop_id, id }
+  found(await db.order.findFirst({ where: key, select: { id: true } }))
+  const notice = await readNotice(caller.shop, posted)
+  await withLockedOrder(key, (tx, order) =>
+    fileNotice(tx, order, notice, caller),
+  )
+  return readOrder(key)
+}
+
+/**
+ * The customer reports a transfer. No revision is asked for, since the money
+ * has already moved. The same form sent twice makes one notice.
+ */
+export async function reportTransfer(
+  shop: Shop,
+  invoice_token: string,
+  posted: PostedTransfer,
+): Promise<void> {
+  const notice = await readNotice(shop, posted)
+  await withLockedOrder({ invoice_token }, async (tx, order) => {
+    if (canMove(order.status, "transfer_reported")) {
+      return fileNotice(tx, order, notice, "customer")
+    }
+    const inReview = order.status === "payment_review"
+    if (inReview && (await isWaitingAlready(tx, order.id, notice))) return
+    throw new Refusal(409, "move_not_allowed", {
+      en: "This transfer was not recorded, because the order is no longer awaiting payment. Send your slip to the shop in the chat",
+      th: "ยังไม่ได้บันทึกการโอนนี้ เพราะออเดอร์ไม่ได้รอชำระเงินแล้ว โปรดส่งสลิปให้ร้านทางแชต",
+    })
+  })
+}
+
+export async function readSlipImage(
+  shop_id: string,
+  notice_id: string,
+): Promise<{ content_type: string; bytes: Uint8Array }> {
+  return found(
+    await db.slip.findFirst({
+      where: { notice_id, notice: { order: { shop_id } } },
+    }),
+  )
+}

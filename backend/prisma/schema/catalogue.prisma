@@ -21,6 +21,8 @@ model Product {
   image_url      String?
   stock_on_hand  Int      @default(0)
   stock_reserved Int      @default(0)
+  stock_to_ship  Int      @default(0)
+  aliases        String[] @default([])
   active         Boolean  @default(true)
   import_key     String?
   updated_at     DateTime @default(now()) @updatedAt @db.Timestamptz(3)

@@ -4,6 +4,7 @@ model StockMovement {
   kind            MovementKind
   on_hand_delta   Int
   reserved_delta  Int
+  to_ship_delta   Int          @default(0)
   order_id        String?      @db.Uuid
   reservation_id  String?      @db.Uuid
   member_id       String?      @db.Uuid
@@ -26,6 +27,10 @@ enum MovementKind {
   reserve
   release
   sell
+  unsell
+  dispatch
+  unpack
+  return
 
   @@map("movement_kind")
 }

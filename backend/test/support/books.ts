@@ -3,8 +3,9 @@ import { pool } from "../../src/lib/database/connection"
 
 const FAULTS = `
   SELECT 'ledger' AS fault, p.id FROM products p
-  WHERE (stock_on_hand, stock_reserved) <> (
-    SELECT coalesce(sum(on_hand_delta), 0)::int, coalesce(sum(reserved_delta), 0)::int
+  WHERE (stock_on_hand, stock_reserved, stock_to_ship) <> (
+    SELECT coalesce(sum(on_hand_delta), 0)::int, coalesce(sum(reserved_delta), 0)::int,
+      coalesce(sum(to_ship_delta), 0)::int
     FROM stock_movements WHERE product_id = p.id)
   UNION ALL
   SELECT 'reserved', p.id FROM products p

@@ -10,7 +10,12 @@ export const limits = {
   addressLineLength: 500,
   urlLength: 2000,
   searchLength: 200,
-  chatTextLength: 5000,
+  chatTextLength: 20_000,
+  /** The earlier pastes that go with one, and their length in all. */
+  chatPastes: 50,
+  chatHistoryLength: 40_000,
+  productAliases: 50,
+  orderNotices: 20,
   /** Amounts and counts are stored as 32-bit integers. */
   amountMinor: 2_000_000_000,
   stock: 1_000_000_000,

@@ -14,7 +14,7 @@ export const holdingStatuses = ["awaiting_payment", "payment_review"] as const
 type MoveRule = {
   from: readonly OrderStatus[]
   to: OrderStatus
-  stock?: "sell" | "release"
+  stock?: "sell" | "release" | "dispatch"
 }
 
 /**
@@ -27,7 +27,7 @@ export const orderMoves = {
   payment_confirmed: { from: ["payment_review"], to: "paid", stock: "sell" },
   payment_rejected: { from: ["payment_review"], to: "awaiting_payment" },
   paid_online: { from: ["awaiting_payment"], to: "paid", stock: "sell" },
-  shipped: { from: ["paid"], to: "shipped" },
+  shipped: { from: ["paid"], to: "shipped", stock: "dispatch" },
   cancelled: { from: holdingStatuses, to: "cancelled", stock: "release" },
   expired: { from: ["awaiting_payment"], to: "cancelled", stock: "release" },
 } as const satisfies Record<string, MoveRule>

@@ -1,6 +1,24 @@
 export type StockCounters = { stock_on_hand: number; stock_reserved: number }
 export type WantedLine = { product_id: string; qty: number }
 
+export const movementKinds = [
+  "open",
+  "adjust",
+  "reserve",
+  "release",
+  // Reserved units are paid for. They stay on the shelf, to ship.
+  "sell",
+  // That payment is undone, and they are reserved again.
+  "unsell",
+  // Sold units leave the shelf.
+  "dispatch",
+  // Sold units that never left go back on sale.
+  "unpack",
+  // Units that had left go back on sale.
+  "return",
+] as const
+export type MovementKind = (typeof movementKinds)[number]
+
 export function availableStock(product: StockCounters): number {
   return product.stock_on_hand - product.stock_reserved
 }

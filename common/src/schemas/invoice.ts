@@ -1,12 +1,7 @@
 // What a customer may know of an order.
 import type { Totals } from "../rules/totals"
 import type { PaymentMethod } from "./method"
-import type {
-  Order,
-  OrderLine,
-  PaymentAttempt,
-  TransferNotice,
-} from "./order"
+import type { Order, OrderLine, PaymentAttempt, TransferNotice } from "./order"
 import type { Shop } from "./shop"
 
 type OrderColumn =

@@ -1,6 +1,7 @@
 import { z } from "zod"
 import { limits } from "../rules/limits"
 import { orderStatuses } from "../rules/order-status"
+import { movementKinds } from "../rules/stock"
 import { pageQuery } from "./envelope"
 import {
   blankable,
@@ -46,6 +47,10 @@ export const productSchema = z.object({
   stock_on_hand: z.int(),
   stock_reserved: z.int(),
   available: z.int(),
+  /** Units that are paid for and still on the shelf. */
+  to_ship: z.int(),
+  /** The other names that customers use for it. */
+  aliases: z.array(z.string()),
   active: z.boolean(),
   updated_at: momentField,
 })
@@ -77,9 +82,10 @@ export const stockAdjustmentSchema = z.object({
 })
 export type StockAdjustment = z.output<typeof stockAdjustmentSchema>
 
+/** A change to on-hand or reserved. A dispatch changes neither. */
 export const stockMovementSchema = z.object({
   id: z.int(),
-  kind: z.enum(["open", "adjust", "reserve", "release", "sell"]),
+  kind: z.enum(movementKinds).exclude(["dispatch"]),
   on_hand_delta: z.int(),
   reserved_delta: z.int(),
   reason: z.string().nullable(),

@@ -22,7 +22,8 @@ type Row = Omit<Product, "available"> & { position: number }
 
 const COLUMNS = sql`
   id, shop_id, position, sku, name, variant, price_minor, image_url,
-  stock_on_hand, stock_reserved, active, iso(updated_at) AS updated_at`
+  stock_on_hand, stock_reserved, stock_to_ship AS to_ship, aliases, active,
+  iso(updated_at) AS updated_at`
 
 const SEARCHED = { name: "products", commonFrom: 200 }
 const RECENT_PRODUCTS = 8

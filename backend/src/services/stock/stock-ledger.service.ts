@@ -73,6 +73,7 @@ export async function listMovements(
       FROM stock_movements m
       WHERE ${allOf([
         sql`m.product_id = ${id}::uuid`,
+        sql`m.kind <> 'dispatch'`,
         before !== undefined && sql`m.id < ${before}`,
       ])}
       ORDER BY m.id DESC LIMIT ${limit + 1}`,

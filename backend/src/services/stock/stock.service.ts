@@ -1,13 +1,16 @@
 // The only writer of stock counters, and of the ledger that adds up to them.
-import { obtainable, type WantedLine } from "@chat-orders/common/rules/stock"
+import {
+  type MovementKind,
+  obtainable,
+  type WantedLine,
+} from "@chat-orders/common/rules/stock"
 import type { ShortLine } from "@chat-orders/common/schemas/envelope"
-import type { StockMovement } from "@chat-orders/common/schemas/product"
 import type { Product } from "../../generated/prisma/client"
 import type { Tx } from "../../lib/database/connection"
 import { prepared, select, type Sql, sql } from "../../lib/database/sql"
 import { Refusal } from "../../lib/refusal"
 
-export type StockChange = WantedLine & { kind: StockMovement["kind"] }
+export type StockChange = WantedLine & { kind: MovementKind }
 
 /** Why stock moved, as the ledger records it. */
 export type StockCause = {
@@ -30,15 +33,20 @@ export type StockedProduct = Pick<
   | "stock_reserved"
 >
 
-/** What one unit of each change does to the two counters. */
-const EFFECTS: Record<StockChange["kind"], [onHand: number, reserved: number]> =
-  {
-    open: [1, 0],
-    adjust: [1, 0],
-    reserve: [0, 1],
-    release: [0, -1],
-    sell: [-1, -1],
-  }
+type Effect = [onHand: number, reserved: number, toShip: number]
+
+/** What one unit of each change does to the counters. */
+const EFFECTS: Record<StockChange["kind"], Effect> = {
+  open: [1, 0, 0],
+  adjust: [1, 0, 0],
+  reserve: [0, 1, 0],
+  release: [0, -1, 0],
+  sell: [-1, -1, 1],
+  unsell: [1, 1, -1],
+  dispatch: [0, 0, -1],
+  unpack: [1, 0, -1],
+  return: [1, 0, 0],
+}
 
 /** Up to this many changes, a statement's plan does not depend on their number. */
 const FEW = 100
@@ -127,7 +135,7 @@ export function difference(
 export function stockClauses(changes: StockChange[], cause: StockCause): Sql {
   const ids = changes.map((change) => change.product_id)
   const kinds = changes.map((change) => change.kind)
-  const deltas = (counter: 0 | 1): number[] =>
+  const deltas = (counter: 0 | 1 | 2): number[] =>
     changes.map(({ kind, qty }) => EFFECTS[kind][counter] * qty)
   return sql`
     stock_locked AS MATERIALIZED (
@@ -138,18 +146,19 @@ export function stockClauses(changes: StockChange[], cause: StockCause): Sql {
       UPDATE products SET
         stock_on_hand = stock_on_hand + change.on_hand_delta,
         stock_reserved = stock_reserved + change.reserved_delta,
+        stock_to_ship = stock_to_ship + change.to_ship_delta,
         updated_at = now()
       FROM unnest(
         ${ids}::uuid[], ${kinds}::movement_kind[],
-        ${deltas(0)}::int[], ${deltas(1)}::int[]
-      ) AS change (product_id, kind, on_hand_delta, reserved_delta)
+        ${deltas(0)}::int[], ${deltas(1)}::int[], ${deltas(2)}::int[]
+      ) AS change (product_id, kind, on_hand_delta, reserved_delta, to_ship_delta)
       -- Counting takes every lock before the first write.
       WHERE id = change.product_id AND (SELECT count(*) FROM stock_locked) > 0
       RETURNING change.*
     ),
     stock_recorded AS (
       INSERT INTO stock_movements (
-        product_id, kind, on_hand_delta, reserved_delta,
+        product_id, kind, on_hand_delta, reserved_delta, to_ship_delta,
         order_id, reservation_id, member_id, reason, idempotency_key
       )
       SELECT *,

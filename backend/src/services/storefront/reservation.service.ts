@@ -125,7 +125,9 @@ export function commit(
       if (state === "released") throw conflict("already_released")
       if (state === "lapsed") await holdStock(tx, shopId, id, lines)
       if (state !== "committed") {
-        await moveStock(tx, asChanges("sell", lines), { reservation_id: id })
+        const cause = { reservation_id: id }
+        await moveStock(tx, asChanges("sell", lines), cause)
+        await moveStock(tx, asChanges("dispatch", lines), cause)
       }
       return "committed"
     },

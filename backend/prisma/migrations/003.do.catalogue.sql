@@ -1,0 +1,1 @@
+ALTER TABLE products ADD aliases text[] NOT NULL DEFAULT '{}';

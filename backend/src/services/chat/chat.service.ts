@@ -38,6 +38,7 @@ async function withinStock(
   const asked = lines.map(({ product_id, qty }) => ({
     product_id,
     wanted: qty,
+    quotes: [],
     available: stock.get(product_id) ?? 0,
   }))
   return {
@@ -46,9 +47,10 @@ async function withinStock(
       .map(({ product_id, wanted, available }) => ({
         product_id,
         qty: Math.min(wanted, available),
+        quotes: [],
       })),
     shortages: asked.filter(({ wanted, available }) => wanted > available),
-    choices,
+    choices: choices.map((each) => ({ ...each, paste: 0, start: 0, end: 0 })),
     products,
   }
 }
@@ -68,7 +70,9 @@ export async function readMessage(
     withinStock(shop.id, goods),
   ])
   const address_id = customer && findSavedAddress(customer.addresses, address)
-  return { contact, address, customer, address_id, ...goods, ...inStock }
+  const { truncated } = goods
+  const marks = { unread: [], doubts: [], used: [], truncated }
+  return { contact, address, customer, address_id, ...marks, ...inStock }
 }
 
 /** The gazetteer covers Thailand alone. */

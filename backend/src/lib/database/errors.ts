@@ -1,29 +1,40 @@
 const PRISMA_CODES: Record<string, string> = { P2002: "23505", P2003: "23503" }
 
+const VIOLATIONS = { unique: "23505", foreign_key: "23503", check: "23514" }
+
 type DatabaseError = {
   code?: string
   message?: string
-  cause?: { originalCode?: string; kind?: string }
-  meta?: { code?: string; driverAdapterError?: DatabaseError }
+  cause?: { originalCode?: string; originalMessage?: string }
+  meta?: { code?: string; message?: string; driverAdapterError?: DatabaseError }
 }
 
-/** PostgreSQL's five-character error code, however Prisma wrapped it. */
+/** What PostgreSQL itself said, however Prisma wrapped it. */
+function unwrap(error: unknown): { state?: string; message: string } {
+  const { code, message = "", cause, meta } = (error ?? {}) as DatabaseError
+  const original = meta?.driverAdapterError?.cause ?? cause
+  return {
+    state:
+      original?.originalCode ?? meta?.code ?? PRISMA_CODES[code ?? ""] ?? code,
+    message: original?.originalMessage ?? meta?.message ?? message,
+  }
+}
+
+/** PostgreSQL's five-character error code. */
 export function sqlState(error: unknown): string | undefined {
-  const { code, cause, meta } = (error ?? {}) as DatabaseError
-  return (
-    (meta?.driverAdapterError?.cause ?? cause)?.originalCode ??
-    meta?.code ??
-    PRISMA_CODES[code ?? ""] ??
-    code
-  )
+  return unwrap(error).state
 }
 
+/** Whether a constraint of this kind, and of this name if given, refused a row. */
 export function violates(
   error: unknown,
-  constraint: "unique" | "foreign_key" | "check",
+  kind: keyof typeof VIOLATIONS,
+  name?: string,
 ): boolean {
-  const states = { unique: "23505", foreign_key: "23503", check: "23514" }
-  return sqlState(error) === states[constraint]
+  const { state, message } = unwrap(error)
+  if (state !== VIOLATIONS[kind]) return false
+  // Prisma keeps the name only in the message, whose quotes vary by language.
+  return !name || message.split(/\W+/).includes(name)
 }
 
 export function isDiskFull(error: unknown): boolean {

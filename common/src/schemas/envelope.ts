@@ -1,5 +1,6 @@
 import { z } from "zod"
 import { limits } from "../rules/limits"
+import { fieldValuesSchema } from "./edits"
 import { idField, textField } from "./fields"
 
 export const idParams = z.object({ id: idField })
@@ -39,5 +40,7 @@ export const failureSchema = z.object({
   order: z.object({ id: idField, number: z.int() }).optional(),
   /** With `total_changed`: the total as it is now. */
   total_minor: z.int().optional(),
+  /** With `edit_clash`: those fields as they are now. */
+  current: fieldValuesSchema.optional(),
 })
 export type Failure = z.infer<typeof failureSchema>

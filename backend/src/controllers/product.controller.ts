@@ -5,6 +5,7 @@ import {
   retryHeaders,
 } from "@chat-orders/common/schemas/envelope"
 import {
+  newAliasSchema,
   newProductSchema,
   productPatchSchema,
   productQuery,
@@ -41,6 +42,12 @@ export const add = action(
 export const edit = action(
   { params: idParams, body: productPatchSchema, returns: productSchema },
   ({ shopId, params, body }) => products.editProduct(shopId, params.id, body),
+)
+
+export const addAlias = action(
+  { params: idParams, body: newAliasSchema, returns: productSchema },
+  ({ shopId, params, body }) =>
+    products.addAlias(shopId, params.id, body.alias),
 )
 
 export const adjustStock = action(

@@ -2,6 +2,7 @@ import { z } from "zod"
 import { limits } from "../rules/limits"
 import { orderStatuses } from "../rules/order-status"
 import { movementKinds } from "../rules/stock"
+import { stripInvisible } from "../rules/text"
 import { pageQuery } from "./envelope"
 import {
   blankable,
@@ -18,6 +19,18 @@ import {
 
 export const stockCountField = z.int().min(0).max(limits.stock)
 
+/** Each name once, in the spelling that came first. */
+export function distinctAliases(aliases: string[]): string[] {
+  const keys = aliases.map((alias) => alias.toLowerCase())
+  return aliases.filter((alias, at) => keys.indexOf(alias.toLowerCase()) === at)
+}
+
+export const aliasField = textField(limits.productTextLength)
+  .overwrite((alias) => stripInvisible(alias).replace(/\s+/g, " ").trim())
+  .min(1)
+
+export const newAliasSchema = z.object({ alias: aliasField })
+
 const productFields = z.object({
   sku: textField(limits.productTextLength).optional(),
   name: requiredText(limits.productTextLength),
@@ -25,6 +38,11 @@ const productFields = z.object({
   price_minor: minorField,
   image_url: pictureUrlField,
   active: z.boolean().optional(),
+  aliases: z
+    .array(aliasField)
+    .max(limits.productAliases)
+    .transform(distinctAliases)
+    .optional(),
 })
 
 export const newProductSchema = productFields.extend({
@@ -57,7 +75,7 @@ export const productSchema = z.object({
 export type Product = z.infer<typeof productSchema>
 
 export const productQuery = pageQuery.extend({
-  /** Every word must be part of the name, variant or SKU. */
+  /** Every word must be part of the name, variant, SKU or an alias. */
   q: searchField,
   active: flagField,
   /** Only these products, separated by commas. */

@@ -1,22 +1,25 @@
+import { isDeepStrictEqual } from "node:util"
 import { z } from "zod"
 import { limits } from "@chat-orders/common/rules/limits"
 import { availableStock } from "@chat-orders/common/rules/stock"
 import type { Page } from "@chat-orders/common/schemas/envelope"
 import { textField } from "@chat-orders/common/schemas/fields"
-import type {
-  NewProduct,
-  Product,
-  ProductPatch,
-  ProductQuery,
+import {
+  distinctAliases,
+  type NewProduct,
+  type Product,
+  type ProductPatch,
+  type ProductQuery,
 } from "@chat-orders/common/schemas/product"
 import { announce } from "../../lib/changes"
 import { db, type Tx } from "../../lib/database/connection"
-import { matchingRows, wordSearch } from "../../lib/database/search"
+import { matchingRows } from "../../lib/database/search"
 import { allOf, prepared, select, sql } from "../../lib/database/sql"
 import { readCursor, toPage } from "../../lib/paging"
-import { found } from "../../lib/refusal"
+import { badField, found } from "../../lib/refusal"
 import type { Caller } from "../accounts/session.service"
 import { moveStock } from "../stock/stock.service"
+import { productSearch } from "./product-search"
 
 type Row = Omit<Product, "available"> & { position: number }
 
@@ -25,6 +28,8 @@ const COLUMNS = sql`
   stock_on_hand, stock_reserved, stock_to_ship AS to_ship, aliases, active,
   iso(updated_at) AS updated_at`
 
+/** What the chat reader's index is made of. */
+const INDEXED = ["name", "variant", "sku", "aliases", "active"] as const
 const SEARCHED = { name: "products", commonFrom: 200 }
 const RECENT_PRODUCTS = 8
 const RECENT_ORDERS = 20
@@ -40,7 +45,7 @@ export async function listProducts(
   { q, active, ids, cursor, limit }: ProductQuery,
 ): Promise<Page<Product>> {
   const after = readCursor(cursor, sortKey)
-  const products = await matchingRows(SEARCHED, wordSearch(q))
+  const products = await matchingRows(SEARCHED, productSearch(q))
   const rows = await select<Row>(
     db,
     sql`
@@ -134,12 +139,38 @@ export async function editProduct(
   patch: ProductPatch,
 ): Promise<Product> {
   const before = await readProduct(shop_id, id)
-  const renamed = (["name", "variant", "sku", "active"] as const).some(
-    (field) => patch[field] !== undefined && patch[field] !== before[field],
+  const renamed = INDEXED.some(
+    (field) =>
+      patch[field] !== undefined &&
+      !isDeepStrictEqual(patch[field], before[field]),
   )
   await db.$transaction(async (tx) => {
     if (renamed) await touchCatalogue(tx, shop_id)
     await tx.product.updateMany({ where: { id, shop_id }, data: patch })
+  })
+  announce(shop_id, "products")
+  return readProduct(shop_id, id)
+}
+
+/** Adding one that is already there changes nothing, so a retry is safe. */
+export async function addAlias(
+  shop_id: string,
+  id: string,
+  alias: string,
+): Promise<Product> {
+  await db.$transaction(async (tx) => {
+    await touchCatalogue(tx, shop_id)
+    const product = found(
+      await tx.product.findFirst({ where: { id, shop_id } }),
+    )
+    const aliases = distinctAliases([...product.aliases, alias])
+    if (aliases.length > limits.productAliases) {
+      throw badField("alias", {
+        en: `This product already has ${limits.productAliases} other names. The owner can remove some`,
+        th: `สินค้านี้มีชื่อเรียกอื่นครบ ${limits.productAliases} ชื่อแล้ว เจ้าของร้านลบบางชื่อออกได้`,
+      })
+    }
+    await tx.product.update({ where: { id }, data: { aliases } })
   })
   announce(shop_id, "products")
   return readProduct(shop_id, id)

@@ -1,4 +1,5 @@
 // Starts Expo, with the app pointed at the server on this computer.
+// Given `demo`, it starts that server instead, open to the local network.
 import { spawnSync } from "node:child_process"
 import { existsSync } from "node:fs"
 import { networkInterfaces } from "node:os"
@@ -14,17 +15,24 @@ const server =
   PUBLIC_URL ||
   `http://${address ?? "localhost"}:${PORT || 3000}`
 
-console.log(`The app will call ${server}. To serve the demo there, run beside this:
-  HOST=0.0.0.0 PUBLIC_URL=${server} npm run demo
-`)
-const { status } = spawnSync(
-  "npx",
-  ["expo", "start", ...process.argv.slice(2)],
-  {
-    cwd: "admin",
+function handOver(command: string, cwd: string, env: NodeJS.ProcessEnv): void {
+  const { status } = spawnSync(command, {
+    cwd,
     shell: true,
     stdio: "inherit",
-    env: { ...process.env, EXPO_PUBLIC_API_URL: server },
-  },
-)
-process.exitCode = status ?? 1
+    env: { ...process.env, ...env },
+  })
+  process.exitCode = status ?? 1
+}
+
+const options = process.argv.slice(2).join(" ")
+if (options === "demo") {
+  handOver("npm run demo", ".", { HOST: "0.0.0.0", PUBLIC_URL: server })
+} else {
+  console.log(`The app will call ${server}. To serve the demo there, run beside this:
+  npm run phone demo
+`)
+  handOver(`npx expo start ${options}`, "admin", {
+    EXPO_PUBLIC_API_URL: server,
+  })
+}

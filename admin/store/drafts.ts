@@ -7,51 +7,72 @@ import { Platform } from "react-native"
 import { create } from "zustand"
 import { t } from "@/lib/i18n"
 import { showProblem } from "@/lib/toast"
-import {
-  type Draft,
-  type DraftRule,
-  draftSchema,
-  isWorthKeeping,
-} from "./draft"
+import { type Draft, type DraftRule, isWorthKeeping } from "./draft"
+import { authorOf, readDraft, writeDraft } from "./draft-format"
 
 const KEY_PREFIX = "draft:"
 
-type DraftsState = { loaded: boolean; drafts: Record<string, Draft> }
+/** A stored draft that this release cannot open. It stays stored. */
+type Unreadable = { id: string; author: string | null }
+
+type DraftsState = {
+  loaded: boolean
+  drafts: Record<string, Draft>
+  unreadable: Unreadable[]
+}
 
 export const useDrafts = create<DraftsState>(() => ({
   loaded: false,
   drafts: {},
+  unreadable: [],
 }))
 
-function parseDraft(json: string | null): Draft | undefined {
-  return draftSchema.safeParse(JSON.parse(json ?? "{}")).data
+function remember(draft: Draft): void {
+  useDrafts.setState(({ drafts }) => ({
+    drafts: { ...drafts, [draft.id]: draft },
+  }))
 }
 
-/** Otherwise this tab would offer a placed draft, or save an old copy over a newer. */
-function followOtherTab({ key, newValue }: StorageEvent): void {
-  if (!key?.startsWith(KEY_PREFIX)) return
+function forgetUnreadable(ids: string[]): void {
+  useDrafts.setState(({ unreadable }) => ({
+    unreadable: unreadable.filter(({ id }) => !ids.includes(id)),
+  }))
+}
+
+/** Takes in what is stored under a draft's key, which is null once it is gone. */
+function takeIn(key: string, json: string | null): void {
   const id = key.slice(KEY_PREFIX.length)
-  useDrafts.setState(({ drafts }) => {
-    const own = drafts[id]
-    // One that is gone leaves the shelf, but a step may still be showing it.
-    const draft = parseDraft(newValue) ?? (own && { ...own, touched_at: null })
-    return draft ? { drafts: { ...drafts, [id]: draft } } : {}
+  const own = useDrafts.getState().drafts[id]
+  forgetUnreadable([id])
+  if (json === null) {
+    // It leaves the shelf, but a step may still be showing it.
+    if (own) remember({ ...own, touched_at: null })
+    return
+  }
+  try {
+    remember(readDraft(json))
+  } catch {
+    // Closed, so that it is never saved over what a newer release's tab wrote.
+    if (own) remember({ ...own, closed: true })
+    useDrafts.setState(({ unreadable }) => ({
+      unreadable: [...unreadable, { id, author: authorOf(json) }],
+    }))
+  }
+}
+
+// Otherwise this tab would offer a placed draft, or save an old copy over a newer.
+if (Platform.OS === "web") {
+  window.addEventListener("storage", ({ key, newValue }) => {
+    if (key?.startsWith(KEY_PREFIX)) takeIn(key, newValue)
   })
 }
 
-if (Platform.OS === "web") window.addEventListener("storage", followOtherTab)
-
+/** One by one, since Android fails a whole batch for one value that it cannot read. */
 async function loadDrafts(): Promise<void> {
   const keys = await AsyncStorage.getAllKeys()
-  const stored = await AsyncStorage.multiGet(
-    keys.filter((key) => key.startsWith(KEY_PREFIX)),
-  )
-  const entries = stored
-    .flatMap(([, json]) => parseDraft(json) ?? [])
-    .map((draft) => [draft.id, draft] as const)
-  useDrafts.setState(({ drafts }) => ({
-    drafts: { ...Object.fromEntries(entries), ...drafts },
-  }))
+  for (const key of keys.filter((each) => each.startsWith(KEY_PREFIX))) {
+    takeIn(key, await AsyncStorage.getItem(key).catch(() => ""))
+  }
 }
 
 /** Reads the stored drafts if nothing has yet, and tells when they are in. */
@@ -73,14 +94,26 @@ export function keptDrafts(state: DraftsState, memberId: string): Draft[] {
     .sort((a, b) => (b.touched_at ?? "").localeCompare(a.touched_at ?? ""))
 }
 
+/** A member's unreadable drafts, with those whose author is not known. */
+export function unreadableIds(state: DraftsState, memberId: string): string[] {
+  return state.unreadable
+    .filter(({ author }) => author === null || author === memberId)
+    .map(({ id }) => id)
+}
+
+export async function discardUnreadable(ids: string[]): Promise<void> {
+  await AsyncStorage.multiRemove(ids.map((id) => KEY_PREFIX + id)).then(
+    () => forgetUnreadable(ids),
+    () => showProblem(t("common.wentWrong")),
+  )
+}
+
 /** Shows at once, and resolves when it is on the disk. */
 export async function putDraft(draft: Draft): Promise<void> {
-  useDrafts.setState(({ drafts }) => ({
-    drafts: { ...drafts, [draft.id]: draft },
-  }))
+  remember(draft)
   const key = KEY_PREFIX + draft.id
   const saving = isWorthKeeping(draft)
-    ? AsyncStorage.setItem(key, JSON.stringify(draft))
+    ? AsyncStorage.setItem(key, writeDraft(draft))
     : AsyncStorage.removeItem(key)
   await saving.catch(() => showProblem(t("wizard.draftUnsaved")))
 }

@@ -120,6 +120,26 @@ export const draftWords = defineWords({
     en: "Could not keep the draft on this device. Free some space",
     th: "เก็บฉบับร่างในเครื่องไม่ได้ กรุณาเพิ่มพื้นที่ว่าง",
   },
+  unreadable_one: {
+    en: "{{count}} draft cannot be opened. It is kept on this device, so try updating the app.",
+    th: "เปิดฉบับร่าง {{count}} รายการไม่ได้ ข้อมูลยังอยู่ในเครื่อง ลองอัปเดตแอป",
+  },
+  unreadable_other: {
+    en: "{{count}} drafts cannot be opened. They are kept on this device, so try updating the app.",
+    th: "เปิดฉบับร่าง {{count}} รายการไม่ได้ ข้อมูลยังอยู่ในเครื่อง ลองอัปเดตแอป",
+  },
+  discardUnreadable_one: {
+    en: "Discard {{count}} unreadable draft?",
+    th: "ทิ้งฉบับร่างที่เปิดไม่ได้ {{count}} รายการหรือไม่",
+  },
+  discardUnreadable_other: {
+    en: "Discard {{count}} unreadable drafts?",
+    th: "ทิ้งฉบับร่างที่เปิดไม่ได้ {{count}} รายการหรือไม่",
+  },
+  discardForGood: {
+    en: "This cannot be undone. Your other drafts stay.",
+    th: "ทิ้งแล้วกู้คืนไม่ได้ ฉบับร่างอื่นยังอยู่ครบ",
+  },
   draftsUnreadable: {
     en: "Could not read the drafts on this device",
     th: "อ่านฉบับร่างในเครื่องไม่ได้",

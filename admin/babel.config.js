@@ -1,17 +1,9 @@
-module.exports = (api) => {
+module.exports = (api) => ({
   // Tests have no styles or animations, and compile far sooner without them.
-  const styled = !api.env("test")
-  const expo = {
-    // zustand uses import.meta, which a classic web script cannot parse.
-    unstable_transformImportMeta: true,
-    ...(styled
-      ? { jsxImportSource: "nativewind" }
-      : { worklets: false, reanimated: false }),
-  }
-  return {
-    presets: [
-      ["babel-preset-expo", expo],
-      ...(styled ? ["nativewind/babel"] : []),
-    ],
-  }
-}
+  presets: api.env("test")
+    ? [["babel-preset-expo", { worklets: false, reanimated: false }]]
+    : [
+        ["babel-preset-expo", { jsxImportSource: "nativewind" }],
+        "nativewind/babel",
+      ],
+})

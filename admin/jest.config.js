@@ -7,6 +7,9 @@ const UNCOMPILED = [
   "@shopify/flash-list",
 ]
 
+// Keeps Node's fetch, which reaches the server. Expo's own needs its native module.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1"
+
 module.exports = {
   testTimeout: 60_000,
   // The query cache leaves timers that run for days.

@@ -1,23 +1,27 @@
 import "@/lib/no-eval"
 import "@/global.css"
 import { useFonts } from "expo-font"
-import { SplashScreen, Stack } from "expo-router"
+import * as SplashScreen from "expo-splash-screen"
 import { StatusBar } from "expo-status-bar"
 import { type ReactNode, useEffect } from "react"
+import { ErrorBoundary } from "react-error-boundary"
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context"
+import { CrashScreen } from "@/components/ui/crash-screen"
 import { DeviceRoot } from "@/components/ui/device-root"
 import { iconFont } from "@/components/ui/icon"
 import { ToastHost } from "@/components/ui/toast-host"
 import { fonts } from "@/lib/fonts"
 import { restoreSession, useSession } from "@/providers/session"
-
-export { CrashScreen as ErrorBoundary } from "@/components/ui/crash-screen"
+import { Navigator } from "./_navigator"
 
 void SplashScreen.preventAutoHideAsync()
 
-export default function RootStack(): ReactNode {
+export default function App(): ReactNode {
   const [fontsLoaded, fontsFailed] = useFonts({ ...fonts, ...iconFont })
   const restored = useSession((state) => state.restored)
-  const signedIn = useSession((state) => state.session !== null)
   const ready = restored && (fontsLoaded || fontsFailed !== null)
 
   useEffect(() => {
@@ -30,15 +34,14 @@ export default function RootStack(): ReactNode {
 
   if (!ready) return null
   return (
-    <DeviceRoot>
-      <StatusBar style="dark" />
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={signedIn}>
-          <Stack.Screen name="(member)" />
-        </Stack.Protected>
-        <Stack.Screen name="sign-in" />
-      </Stack>
-      <ToastHost />
-    </DeviceRoot>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <DeviceRoot>
+        <StatusBar style="dark" />
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <Navigator />
+        </ErrorBoundary>
+        <ToastHost />
+      </DeviceRoot>
+    </SafeAreaProvider>
   )
 }

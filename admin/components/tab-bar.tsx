@@ -8,9 +8,9 @@ import { t } from "@/lib/i18n"
 import { useOrderOverview } from "@/queries/orders"
 
 const TABS = [
-  { route: "index", icon: "receipt", title: "orders.title" },
-  { route: "customers", icon: "people", title: "customers.title" },
-  { route: "settings", icon: "settings", title: "settings.title" },
+  { route: "Orders", icon: "receipt", title: "orders.title" },
+  { route: "Customers", icon: "people", title: "customers.title" },
+  { route: "Settings", icon: "settings", title: "settings.title" },
 ] as const
 
 /** Grows with its labels, which the stock bar clips in Thai and in large text. */
@@ -30,7 +30,7 @@ export function TabBar({
         {TABS.map(({ route, icon, title }) => {
           const active = state.routes[state.index]?.name === route
           const tone = active ? "action" : "muted"
-          const count = route === "index" ? inReview : 0
+          const count = route === "Orders" ? inReview : 0
           return (
             <Tappable
               key={route}

@@ -3,15 +3,8 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
 import { launchImageLibraryAsync } from "expo-image-picker"
 import { filePart } from "./file-part"
 import { t } from "./i18n"
+import type { PickedFile } from "./picked-file"
 import { showProblem } from "./toast"
-
-export type PickedFile = {
-  uri: string
-  name: string
-  type: string
-  /** In bytes, where the picker tells. */
-  size?: number
-}
 
 /** Enough to read a slip's small print and its QR. */
 const UPLOAD_EDGE = 2000

@@ -1,7 +1,25 @@
-import { router } from "expo-router"
+import { useNavigation } from "@react-navigation/native"
+import type { NativeStackNavigationProp } from "@react-navigation/native-stack"
+import { useCallback } from "react"
 
-/** Back, or to Orders where a link opened the app on this screen. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back()
-  else router.replace("/")
+/** Every screen's params, as `app/_navigator.tsx` infers them. */
+type Screens = Pick<
+  ReactNavigation.RootParamList,
+  keyof ReactNavigation.RootParamList
+>
+
+export type Tab = NonNullable<NonNullable<Screens["Tabs"]>["screen"]>
+
+/** `useNavigation`, typed with a stack's own actions, such as `replace` and `popTo`. */
+export function useStack(): NativeStackNavigationProp<Screens> {
+  return useNavigation()
+}
+
+/** Closes every screen above the tabs, and shows one tab. */
+export function useOpenTab(): (tab: Tab) => void {
+  const navigation = useStack()
+  return useCallback(
+    (screen) => navigation.popTo("Tabs", { screen }),
+    [navigation],
+  )
 }

@@ -1,8 +1,8 @@
 import { focusManager, QueryClient } from "@tanstack/react-query"
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client"
-import Constants from "expo-constants"
 import { type ReactNode, useEffect, useState } from "react"
 import { AppState } from "react-native"
+import { buildId } from "@/lib/build-id"
 import { type CallFailure, toFailure } from "@/services/failure"
 import { useSession } from "./session"
 import { cachePersister } from "./stored-cache"
@@ -58,8 +58,9 @@ export function MemberCache({
       persistOptions={{
         persister,
         maxAge: KEPT_MS,
-        // A cache stored by another member or release is thrown away unread.
-        buster: `${memberId} ${Constants.expoConfig?.version}`,
+        // Another build's cache may have other shapes, so it is thrown away
+        // unread, as is another member's.
+        buster: `${memberId} ${buildId}`,
         dehydrateOptions: {
           shouldDehydrateQuery: ({ state, meta }) =>
             state.data !== undefined && !meta?.transient,

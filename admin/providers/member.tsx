@@ -52,7 +52,7 @@ export function MemberProvider({
 
 export function useProfile(): Profile {
   const profile = use(ProfileContext)
-  if (!profile) throw new Error("This screen belongs under app/(member)")
+  if (!profile) throw new Error("This screen needs a session")
   return profile
 }
 

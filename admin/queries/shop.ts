@@ -1,7 +1,7 @@
 import type { Regions } from "@chat-orders/common/schemas/regions"
 import type { Picture, Shop, ShopPatch } from "@chat-orders/common/schemas/shop"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
-import type { PickedFile } from "@/lib/files"
+import type { PickedFile } from "@/lib/picked-file"
 import { shopApi } from "@/services/shop"
 import { useWrite, type Write, type WriteOptions } from "./write"
 

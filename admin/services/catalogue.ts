@@ -7,7 +7,8 @@ import type {
   StockMovement,
 } from "@chat-orders/common/schemas/product"
 import type { ImportReport } from "@chat-orders/common/schemas/product-import"
-import { multipart, type PickedFile } from "@/lib/files"
+import { multipart } from "@/lib/files"
+import type { PickedFile } from "@/lib/picked-file"
 import { api, type PageRequest, readPage } from "./client"
 
 /** A new product, or the changes to the one with that `id`. */

@@ -6,7 +6,8 @@ import type {
   OrderSummary,
 } from "@chat-orders/common/schemas/order"
 import type { OrderRequestBody } from "@chat-orders/common/schemas/order-request"
-import { multipart, type PickedFile } from "@/lib/files"
+import { multipart } from "@/lib/files"
+import type { PickedFile } from "@/lib/picked-file"
 import { api, type PageRequest, readPage } from "./client"
 
 export type OrderFilter = {

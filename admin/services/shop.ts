@@ -1,6 +1,7 @@
 import type { Regions } from "@chat-orders/common/schemas/regions"
 import type { Picture, Shop, ShopPatch } from "@chat-orders/common/schemas/shop"
-import { multipart, type PickedFile } from "@/lib/files"
+import { multipart } from "@/lib/files"
+import type { PickedFile } from "@/lib/picked-file"
 import { api } from "./client"
 
 export const shopApi = {

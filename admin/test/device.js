@@ -18,6 +18,10 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 )
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+)
 jest.mock("expo-secure-store", () => {
   const keychain = new Map()
   return {
@@ -26,3 +30,7 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   }
 })
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: () => `${require("../app.json").expo.scheme}://`,
+}))

@@ -2,7 +2,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { act, screen, userEvent } from "@testing-library/react-native"
 import { getStringAsync, setStringAsync } from "expo-clipboard"
-import { router } from "expo-router"
 import { signIn } from "@/providers/session"
 import { api } from "@/services/client"
 import { startDemo } from "./real-server"
@@ -94,7 +93,9 @@ test("a pasted chat becomes an order with a copied link", async () => {
   expect(await drafts()).toEqual([])
   await tap("Back")
   await expectStep("Orders")
-  expect(router.canGoBack()).toBe(false)
+  expect(
+    screen.queryByLabelText("Back", { includeHiddenElements: true }),
+  ).toBeNull()
 }, 180_000)
 
 test("a stepper tap draws only its row and the cart bar", async () => {

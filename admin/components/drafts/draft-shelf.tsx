@@ -1,10 +1,9 @@
 import { countItems, orderTotals } from "@chat-orders/common/rules/totals"
-import { useIsFocused } from "@react-navigation/native"
-import { router } from "expo-router"
+import { useIsFocused, useNavigation } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { useShallow } from "zustand/react/shallow"
-import { stepHref } from "@/components/new-order/navigation"
+import { stepScreens } from "@/components/new-order/navigation"
 import { Button, IconButton } from "@/components/ui/button"
 import { ConfirmSheet } from "@/components/ui/confirm-sheet"
 import { Tappable } from "@/components/ui/tappable"
@@ -42,6 +41,7 @@ function stateOf({ unanswered, agreed, step }: Draft): string {
 type DraftRowProps = { draft: Draft; onDiscard: () => void }
 
 function DraftRow({ draft, onDiscard }: DraftRowProps): ReactNode {
+  const navigation = useNavigation()
   const { money } = useDisplay()
   const title = titleOf(draft)
   const caption = [
@@ -53,7 +53,11 @@ function DraftRow({ draft, onDiscard }: DraftRowProps): ReactNode {
     <View className="flex-row items-center rounded-lg border border-dashed border-outline bg-card pr-1">
       <Tappable
         label={`${t("wizard.resume", { title })}, ${caption}`}
-        onPress={() => router.navigate(stepHref(resumeStep(draft), draft.id))}
+        onPress={() =>
+          navigation.navigate(stepScreens[resumeStep(draft)], {
+            draft: draft.id,
+          })
+        }
         className="flex-1 flex-row items-center gap-3 py-2 pl-3"
       >
         <Thumbnail url={draft.lines[0]?.image_url} size={40} />

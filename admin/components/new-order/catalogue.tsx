@@ -6,6 +6,7 @@ import { ListScroll } from "@/components/ui/screen"
 import { EmptyState } from "@/components/ui/states"
 import { Text } from "@/components/ui/text"
 import { t } from "@/lib/i18n"
+import { useOpenTab } from "@/lib/navigation"
 import { useMember } from "@/providers/member"
 import {
   useProducts,
@@ -17,7 +18,6 @@ import { useDraft, useDraftHandle } from "@/store/current-draft"
 import type { Offer } from "@/store/draft"
 import { DraftNotices } from "./draft-notices"
 import { HoldsSheet } from "./holds-sheet"
-import { leaveForSettings } from "./navigation"
 import { PasteNotice } from "./paste"
 import { ProductRow } from "./product-row"
 import { VariantQuestions } from "./variant-questions"
@@ -80,9 +80,13 @@ const header = (
 )
 
 function NoProducts({ q }: { q: string }): ReactNode {
+  const openTab = useOpenTab()
   const owner = useMember().role === "owner"
   if (q) return <EmptyState icon="search-outline" title={t("wizard.noMatch")} />
-  const action = { label: t("wizard.openSettings"), onPress: leaveForSettings }
+  const action = {
+    label: t("wizard.openSettings"),
+    onPress: () => openTab("Settings"),
+  }
   return (
     <EmptyState
       icon="pricetags-outline"

@@ -1,20 +1,21 @@
-import { Redirect, useLocalSearchParams } from "expo-router"
 import { type ReactNode, useState } from "react"
+import { Redirect } from "@/components/ui/redirect"
 import { useMember } from "@/providers/member"
 import { CurrentDraft } from "@/store/current-draft"
 import { useDrafts, useDraftsLoaded } from "@/store/drafts"
 
 type DraftGateProps = {
+  id: string | undefined
   /** Shown where the route names no open draft of this member's. */
   otherwise?: ReactNode
   children: ReactNode
 }
 
 function OpenDraft({
-  id,
-  otherwise = <Redirect href="/" />,
+  id = "",
+  otherwise = <Redirect tab="Orders" />,
   children,
-}: DraftGateProps & { id: string }): ReactNode {
+}: DraftGateProps): ReactNode {
   const member = useMember()
   // Decided once, so that a step stays drawn while it leaves after placing.
   const [open] = useState(() => {
@@ -26,6 +27,5 @@ function OpenDraft({
 
 /** Gives a step the draft that its route names. */
 export function DraftGate(props: DraftGateProps): ReactNode {
-  const { draft = "" } = useLocalSearchParams<{ draft?: string }>()
-  return useDraftsLoaded() && <OpenDraft key={draft} id={draft} {...props} />
+  return useDraftsLoaded() && <OpenDraft key={props.id} {...props} />
 }

@@ -18,7 +18,7 @@ function Overtaken({
   className,
 }: Placed & { agreed: Agreed }): ReactNode {
   const { id } = useDraftHandle()
-  const { leaveForOrder, replaceSteps } = useStepNavigation()
+  const { leaveForOrder, editAfresh } = useStepNavigation()
   const { order_id, number, revision } = agreed
   const order = useOrder(order_id).data
   const closed = useDraft((draft) => draft.closed)
@@ -28,7 +28,7 @@ function Overtaken({
   function handleLeave(): void {
     closeDraft(id)
     if (!editable) return leaveForOrder(order_id)
-    replaceSteps({ pathname: "/new-order", params: { edit: order_id } })
+    editAfresh(order_id)
   }
 
   return (

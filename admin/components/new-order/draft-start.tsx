@@ -1,10 +1,10 @@
 import { canMove } from "@chat-orders/common/rules/order-status"
-import type { NavigationProp, ParamListBase } from "@react-navigation/native"
-import { router, useLocalSearchParams, useNavigation } from "expo-router"
+import { useNavigation } from "@react-navigation/native"
 import { type ReactNode, useEffect, useState } from "react"
 import { Screen } from "@/components/ui/screen"
 import { EmptyState, Unloaded } from "@/components/ui/states"
 import { t } from "@/lib/i18n"
+import { useStack } from "@/lib/navigation"
 import { randomKey } from "@/lib/random-key"
 import { useProfile } from "@/providers/member"
 import { useEditableOrder } from "@/queries/editable-order"
@@ -14,7 +14,7 @@ import { keptDrafts, putDraft, useDrafts } from "@/store/drafts"
 
 /** Writes the draft's id into the route, so that a reload comes back to it. */
 function Enter({ draft }: { draft: Draft }): null {
-  const navigation = useNavigation<NavigationProp<ParamListBase>>()
+  const navigation = useNavigation()
   const [entered] = useState(draft)
   useEffect(() => {
     void putDraft(entered)
@@ -24,6 +24,7 @@ function Enter({ draft }: { draft: Draft }): null {
 }
 
 function Reopen({ id, blank }: { id: string; blank: Draft }): ReactNode {
+  const navigation = useStack()
   const { currency } = useProfile().shop
   const query = useEditableOrder(id)
   const order = query.data?.order
@@ -38,7 +39,7 @@ function Reopen({ id, blank }: { id: string; blank: Draft }): ReactNode {
           title={t("wizard.notEditable", { number: String(order.number) })}
           action={{
             label: t("wizard.openOrder"),
-            onPress: () => router.dismissTo(`/orders/${id}`),
+            onPress: () => navigation.popTo("Order", { id }),
           }}
         />
       ) : (
@@ -48,9 +49,8 @@ function Reopen({ id, blank }: { id: string; blank: Draft }): ReactNode {
   )
 }
 
-/** Starts an empty draft, or with `?edit=` one that holds that order. */
-export function DraftStart(): ReactNode {
-  const { edit } = useLocalSearchParams<{ edit?: string }>()
+/** Starts an empty draft, or with `edit` one that holds that order. */
+export function DraftStart({ edit }: { edit?: string }): ReactNode {
   const { member, shop } = useProfile()
   const [blank] = useState(() =>
     blankDraft(randomKey(), member.id, shop.country),

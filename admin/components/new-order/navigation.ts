@@ -1,28 +1,26 @@
-import { type Href, router, useNavigation } from "expo-router"
+import type { StaticScreenProps } from "@react-navigation/native"
 import { Keyboard } from "react-native"
+import { useStack } from "@/lib/navigation"
 import { useDraftHandle } from "@/store/current-draft"
 import type { Step } from "@/store/draft"
 
-export function stepHref(step: Step, draft: string): Href {
-  const pathname = step === "products" ? "/new-order" : `/new-order/${step}`
-  return { pathname, params: { draft } }
-}
+export const stepScreens = {
+  products: "NewOrder",
+  customer: "NewOrderCustomer",
+  methods: "NewOrderMethods",
+  review: "NewOrderReview",
+} as const satisfies Record<Step, string>
 
-export function leaveForOrders(): void {
-  router.dismissTo("/")
-}
+/** An address typed into a browser may name no draft. */
+export type StepProps = StaticScreenProps<{ draft: string } | undefined>
 
-export function leaveForSettings(): void {
-  router.dismissTo("/settings")
-}
-
-type OpenRoute = { name: string; params?: { draft?: string; id?: string } }
+type OpenRoute = { name: string; params?: Record<string, unknown> }
 
 type StepNavigation = {
   advanceTo: (step: Step) => void
   returnTo: (step: Step) => void
-  /** Puts one screen in the place of all this draft's steps. */
-  replaceSteps: (href: Href) => void
+  /** Swaps this draft's steps for a new edit of that order. */
+  editAfresh: (orderId: string) => void
   /** No step stays under Order detail, so that Back leads to Orders. */
   leaveForOrder: (id: string) => void
   isOnShow: () => boolean
@@ -31,39 +29,41 @@ type StepNavigation = {
 /** A resumed draft opens part-way, so an earlier step may not be in the stack. */
 export function useStepNavigation(): StepNavigation {
   const { id: draft } = useDraftHandle()
-  const navigation = useNavigation()
-  const stack = (): readonly OpenRoute[] => navigation.getState()?.routes ?? []
+  const navigation = useStack()
+  const stack = (): readonly OpenRoute[] => navigation.getState().routes
   const openSteps = (): OpenRoute[] =>
     stack().filter(({ params }) => params?.draft === draft)
 
-  function replaceSteps(href: Href): void {
+  function popToFirstStep(): void {
     const above = openSteps().length - 1
-    if (above > 0) router.dismiss(above)
-    router.replace(href)
-  }
-
-  function reach(href: Href, isOpen: boolean): void {
-    if (isOpen) router.dismissTo(href)
-    else replaceSteps(href)
+    if (above > 0) navigation.pop(above)
   }
 
   return {
     advanceTo: (step) => {
       Keyboard.dismiss()
       // Unlike push, it opens one screen for a double tap.
-      router.navigate(stepHref(step, draft))
+      navigation.navigate(stepScreens[step], { draft })
     },
     returnTo: (step) => {
-      const route = `new-order/${step === "products" ? "index" : step}`
-      const isOpen = openSteps().some(({ name }) => name === route)
-      reach(stepHref(step, draft), isOpen)
+      const screen = stepScreens[step]
+      if (openSteps().some(({ name }) => name === screen)) {
+        return navigation.popTo(screen, { draft })
+      }
+      popToFirstStep()
+      navigation.replace(screen, { draft })
     },
-    replaceSteps,
-    leaveForOrder: (id) =>
-      reach(
-        `/orders/${id}`,
-        stack().some(({ params }) => params?.id === id),
-      ),
+    editAfresh: (edit) => {
+      popToFirstStep()
+      navigation.replace("NewOrder", { edit })
+    },
+    leaveForOrder: (id) => {
+      if (stack().some(({ params }) => params?.id === id)) {
+        return navigation.popTo("Order", { id })
+      }
+      popToFirstStep()
+      navigation.replace("Order", { id })
+    },
     isOnShow: () => navigation.isFocused(),
   }
 }

@@ -1,15 +1,15 @@
-import { useIsFocused } from "@react-navigation/native"
+import { useIsFocused, useNavigation } from "@react-navigation/native"
 import { type ComponentProps, type ReactNode, useEffect } from "react"
 import { View } from "react-native"
 import { IconButton } from "@/components/ui/button"
 import { Screen } from "@/components/ui/screen"
 import { t } from "@/lib/i18n"
-import { goBack } from "@/lib/navigation"
+import { useOpenTab } from "@/lib/navigation"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
 import { type Step, steps } from "@/store/draft"
 import { updateDraft } from "@/store/drafts"
 import { DraftWatch } from "./draft-watch"
-import { leaveForOrders, useStepNavigation } from "./navigation"
+import { useStepNavigation } from "./navigation"
 
 /** Only the step on show watches the server, and it is where the draft resumes. */
 function WhileOnShow({ step }: { step: Step }): ReactNode {
@@ -41,6 +41,8 @@ type StepScreenProps = Pick<
 
 /** The frame that the four steps share. */
 export function StepScreen({ step, ...props }: StepScreenProps): ReactNode {
+  const navigation = useNavigation()
+  const openTab = useOpenTab()
   const { returnTo } = useStepNavigation()
   const number = useDraft((draft) => draft.agreed?.number)
   const index = steps.indexOf(step)
@@ -56,13 +58,13 @@ export function StepScreen({ step, ...props }: StepScreenProps): ReactNode {
       <Screen
         title={t(`wizard.${step}`)}
         subtitle={`${job} · ${place}`}
-        onBack={previous ? () => returnTo(previous) : goBack}
+        onBack={previous ? () => returnTo(previous) : navigation.goBack}
         actions={
           previous && (
             <IconButton
               icon="close"
               label={t("wizard.finishLater")}
-              onPress={leaveForOrders}
+              onPress={() => openTab("Orders")}
             />
           )
         }

@@ -1,6 +1,6 @@
 import { addressLines } from "@chat-orders/common/rules/address"
 import type { Order } from "@chat-orders/common/schemas/order"
-import { router } from "expo-router"
+import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { IconButton } from "@/components/ui/button"
@@ -13,6 +13,7 @@ import { useDisplay, useShop } from "@/providers/member"
 import { Band, Fact } from "./band"
 
 export function CustomerBand({ order }: { order: Order }): ReactNode {
+  const navigation = useNavigation()
   const { country } = useShop()
   const display = useDisplay()
   const { name, phone, email } = order.customer
@@ -29,7 +30,9 @@ export function CustomerBand({ order }: { order: Order }): ReactNode {
       <View className="flex-row items-center gap-2 rounded-lg bg-inset pr-3">
         <Tappable
           label={`${name}, ${contacts.join(", ")}`}
-          onPress={() => router.push(`/customers/${order.customer_id}`)}
+          onPress={() =>
+            navigation.navigate("Customer", { id: order.customer_id })
+          }
           className="flex-1 p-3"
         >
           <Text variant="row" tone="action">

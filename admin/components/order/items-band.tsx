@@ -1,6 +1,6 @@
 import { canMove } from "@chat-orders/common/rules/order-status"
 import type { Order } from "@chat-orders/common/schemas/order"
-import { router } from "expo-router"
+import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/ui/button"
@@ -14,11 +14,12 @@ import { useOnline } from "@/providers/online"
 import { Band } from "./band"
 
 export function ItemsBand({ order }: { order: Order }): ReactNode {
+  const navigation = useNavigation()
   const { money } = useDisplay()
   const online = useOnline()
 
   function handleEdit(): void {
-    if (online) router.push(`/new-order?edit=${order.id}`)
+    if (online) navigation.navigate("NewOrder", { edit: order.id })
     else showProblem(t("common.connect"))
   }
 

@@ -1,7 +1,7 @@
 import { canMove } from "@chat-orders/common/rules/order-status"
 import type { OrderSummary } from "@chat-orders/common/schemas/order"
 import { statusWords } from "@chat-orders/common/words/order"
-import { router } from "expo-router"
+import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Icon } from "@/components/ui/icon"
@@ -21,6 +21,7 @@ function nextAction(order: OrderSummary): string | null {
 
 /** An order in a list. It opens Order detail. */
 export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
+  const navigation = useNavigation()
   const { money, moment } = useDisplay()
   const action = nextAction(order)
   const tone = order.has_stray_payment ? "danger" : "action"
@@ -40,7 +41,7 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
   return (
     <Tappable
       label={spoken.filter(Boolean).join(", ")}
-      onPress={() => router.push(`/orders/${order.id}`)}
+      onPress={() => navigation.navigate("Order", { id: order.id })}
       className="rounded-lg bg-card shadow-sm"
     >
       <View className="gap-2 px-4 py-3">

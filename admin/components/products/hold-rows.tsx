@@ -1,6 +1,6 @@
 import type { StockHolds } from "@chat-orders/common/schemas/product"
 import { statusWords } from "@chat-orders/common/words/order"
-import { router } from "expo-router"
+import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { SectionCard, SettingsRow } from "@/components/ui/section"
 import { language, t } from "@/lib/i18n"
@@ -15,6 +15,7 @@ type HoldRowsProps = {
 
 /** The unpaid orders and storefront reservations that hold a product. */
 export function HoldRows({ holds, title, onLeave }: HoldRowsProps): ReactNode {
+  const navigation = useNavigation()
   const { moment } = useDisplay()
   return (
     <SectionCard ruled title={title}>
@@ -27,7 +28,7 @@ export function HoldRows({ holds, title, onLeave }: HoldRowsProps): ReactNode {
           value={`× ${order.qty}`}
           onPress={() => {
             onLeave?.()
-            router.push(`/orders/${order.id}`)
+            navigation.navigate("Order", { id: order.id })
           }}
         />
       ))}

@@ -1,5 +1,5 @@
 import type { StockMovement } from "@chat-orders/common/schemas/product"
-import { router } from "expo-router"
+import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Tappable } from "@/components/ui/tappable"
@@ -25,6 +25,7 @@ export function LedgerRow({
 }: {
   movement: StockMovement
 }): ReactNode {
+  const navigation = useNavigation()
   const { moment } = useDisplay()
   const { order_id } = movement
   const kind = t(`products.moved_${movement.kind}`)
@@ -66,7 +67,7 @@ export function LedgerRow({
   return (
     <Tappable
       label={[kind, cause, ...changes, when].join(", ")}
-      onPress={() => router.push(`/orders/${order_id}`)}
+      onPress={() => navigation.navigate("Order", { id: order_id })}
       className={CARD}
     >
       {content}

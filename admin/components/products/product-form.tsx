@@ -5,26 +5,31 @@ import {
   type Product,
   stockCountField,
 } from "@chat-orders/common/schemas/product"
-import { router, useLocalSearchParams } from "expo-router"
 import type { ReactNode } from "react"
 import { useController } from "react-hook-form"
 import { editedFields } from "@/components/forms/edited-fields"
 import { FormScreen, useExit } from "@/components/forms/form-frames"
 import { PictureField } from "@/components/forms/picture-field"
 import { Field } from "@/components/ui/field"
-import { Screen } from "@/components/ui/screen"
 import { SectionCard } from "@/components/ui/section"
-import { Unloaded } from "@/components/ui/states"
 import { typedCountField } from "@/lib/counts"
 import { useSchemaForm } from "@/lib/form"
 import { t } from "@/lib/i18n"
-import { goBack } from "@/lib/navigation"
 import { showToast } from "@/lib/toast"
 import { useShop } from "@/providers/member"
 import { useSaveProduct } from "@/queries/catalogue"
-import { useProduct } from "@/queries/products"
 
-export function ProductForm({ product }: { product?: Product }): ReactNode {
+type ProductFormProps = {
+  title: string
+  product?: Product
+  onSaved: (id: string) => void
+}
+
+export function ProductForm({
+  title,
+  product,
+  onSaved,
+}: ProductFormProps): ReactNode {
   const { currency } = useShop()
   const { leaving, leave } = useExit()
   const form = useSchemaForm(
@@ -52,13 +57,13 @@ export function ProductForm({ product }: { product?: Product }): ReactNode {
     inline: true,
     onDone: ({ id }) => {
       showToast(t("common.saved"))
-      leave(product ? goBack : () => router.replace(`/products/${id}`))
+      leave(() => onSaved(id))
     },
   })
 
   return (
     <FormScreen
-      title={t(product ? "products.edit" : "products.add")}
+      title={title}
       dirty={isDirty && !leaving}
       write={save}
       onSubmit={form.handleSubmit((fields) =>
@@ -108,16 +113,5 @@ export function ProductForm({ product }: { product?: Product }): ReactNode {
         )}
       </SectionCard>
     </FormScreen>
-  )
-}
-
-export function EditProductScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>()
-  const query = useProduct(id)
-  if (query.data) return <ProductForm product={query.data} />
-  return (
-    <Screen title={t("products.edit")}>
-      <Unloaded query={query} />
-    </Screen>
   )
 }

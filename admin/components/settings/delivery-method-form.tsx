@@ -10,20 +10,24 @@ import { Field } from "@/components/ui/field"
 import { SectionCard } from "@/components/ui/section"
 import { useSchemaForm } from "@/lib/form"
 import { t } from "@/lib/i18n"
-import { goBack } from "@/lib/navigation"
 import { useShop } from "@/providers/member"
 import {
   useDeleteDeliveryMethod,
-  useDeliveryMethods,
   useSaveDeliveryMethod,
 } from "@/queries/methods"
-import { MethodDeletion, RoutedMethod } from "./method-parts"
+import { MethodDeletion } from "./method-parts"
+
+type DeliveryMethodFormProps = {
+  title: string
+  method?: DeliveryMethod
+  onDone: () => void
+}
 
 export function DeliveryMethodForm({
+  title,
   method,
-}: {
-  method?: DeliveryMethod
-}): ReactNode {
+  onDone,
+}: DeliveryMethodFormProps): ReactNode {
   const { currency } = useShop()
   const { leaving, leave } = useExit()
   const form = useSchemaForm(
@@ -38,12 +42,12 @@ export function DeliveryMethodForm({
   const save = useSaveDeliveryMethod({
     form,
     inline: true,
-    onDone: finishing(() => leave(goBack)),
+    onDone: finishing(() => leave(onDone)),
   })
 
   return (
     <FormScreen
-      title={t(method ? "settings.editDelivery" : "settings.addDelivery")}
+      title={title}
       dirty={form.formState.isDirty && !leaving}
       write={save}
       onSubmit={form.handleSubmit((fields) =>
@@ -70,20 +74,9 @@ export function DeliveryMethodForm({
           method={method}
           name={method.name}
           useDelete={useDeleteDeliveryMethod}
-          onDeleted={() => leave(goBack)}
+          onDeleted={() => leave(onDone)}
         />
       )}
     </FormScreen>
-  )
-}
-
-export function EditDeliveryMethodScreen(): ReactNode {
-  return (
-    <RoutedMethod
-      title={t("settings.editDelivery")}
-      query={useDeliveryMethods()}
-    >
-      {(method) => <DeliveryMethodForm method={method} />}
-    </RoutedMethod>
   )
 }

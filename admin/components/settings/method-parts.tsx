@@ -1,5 +1,4 @@
 import type { UseQueryResult } from "@tanstack/react-query"
-import { useLocalSearchParams } from "expo-router"
 import { type ReactNode, useState } from "react"
 import { finishing } from "@/components/forms/form-frames"
 import { RemovalSheet } from "@/components/forms/removal-sheet"
@@ -90,19 +89,20 @@ export function MethodDeletion({
   )
 }
 
-type RoutedMethodProps<Item> = {
+type ListedMethodProps<Item> = {
+  id: string
   title: string
   query: UseQueryResult<Item[]>
   children: (method: Item) => ReactNode
 }
 
-/** Finds the route's method in its list, and renders its form. */
-export function RoutedMethod<Item extends Method>({
+/** Finds a method in its list, and renders its form. */
+export function ListedMethod<Item extends Method>({
+  id,
   title,
   query,
   children,
-}: RoutedMethodProps<Item>): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>()
+}: ListedMethodProps<Item>): ReactNode {
   const listed = query.data?.find((method) => method.id === id)
   // Once open, the form outlives its method, so that deleting can finish.
   const [opened, setOpened] = useState(listed)

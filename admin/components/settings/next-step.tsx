@@ -1,4 +1,4 @@
-import { router } from "expo-router"
+import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { Notice } from "@/components/ui/notice"
 import { t } from "@/lib/i18n"
@@ -7,6 +7,7 @@ import { useProducts } from "@/queries/products"
 
 /** The first thing that the shop still lacks to take an order, if any. */
 export function NextStep(): ReactNode {
+  const navigation = useNavigation()
   const delivery = useDeliveryMethods().data
   const payment = usePaymentMethods().data
   const products = useProducts({ active: true }).data
@@ -14,17 +15,17 @@ export function NextStep(): ReactNode {
     {
       lacking: delivery?.every((method) => !method.active),
       message: t("settings.nextDelivery"),
-      href: "/settings/delivery-methods",
+      screen: "DeliveryMethods",
     },
     {
       lacking: payment?.every((method) => !method.offered),
       message: t("settings.nextPayment"),
-      href: "/settings/payment-methods",
+      screen: "PaymentMethods",
     },
     {
       lacking: products?.length === 0,
       message: t("settings.nextProducts"),
-      href: "/products",
+      screen: "Products",
     },
   ] as const
   const step = steps.find(({ lacking }) => lacking)
@@ -35,7 +36,7 @@ export function NextStep(): ReactNode {
       message={step.message}
       action={{
         label: t("settings.setUp"),
-        onPress: () => router.push(step.href),
+        onPress: () => navigation.navigate(step.screen),
       }}
     />
   )

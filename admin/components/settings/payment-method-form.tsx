@@ -13,14 +13,9 @@ import { Notice } from "@/components/ui/notice"
 import { SectionCard } from "@/components/ui/section"
 import { useSchemaForm } from "@/lib/form"
 import { t } from "@/lib/i18n"
-import { goBack } from "@/lib/navigation"
 import { useProfile, useShop } from "@/providers/member"
-import {
-  useDeletePaymentMethod,
-  usePaymentMethods,
-  useSavePaymentMethod,
-} from "@/queries/methods"
-import { MethodDeletion, RoutedMethod } from "./method-parts"
+import { useDeletePaymentMethod, useSavePaymentMethod } from "@/queries/methods"
+import { MethodDeletion } from "./method-parts"
 
 type Typed = z.input<typeof paymentMethodInputSchema>
 
@@ -70,11 +65,17 @@ function TransferFields({ control }: TransferFieldsProps): ReactNode {
   )
 }
 
-export function PaymentMethodForm({
-  method,
-}: {
+type PaymentMethodFormProps = {
+  title: string
   method?: PaymentMethod
-}): ReactNode {
+  onDone: () => void
+}
+
+export function PaymentMethodForm({
+  title,
+  method,
+  onDone,
+}: PaymentMethodFormProps): ReactNode {
   const { server } = useProfile()
   const { leaving, leave } = useExit()
   const form = useSchemaForm(formSchema, {
@@ -91,12 +92,12 @@ export function PaymentMethodForm({
   const save = useSavePaymentMethod({
     form,
     inline: true,
-    onDone: finishing(() => leave(goBack)),
+    onDone: finishing(() => leave(onDone)),
   })
 
   return (
     <FormScreen
-      title={t(method ? "settings.editPayment" : "settings.addPayment")}
+      title={title}
       dirty={form.formState.isDirty && !leaving}
       write={save}
       onSubmit={form.handleSubmit((fields) =>
@@ -135,17 +136,9 @@ export function PaymentMethodForm({
           method={method}
           name={method.label}
           useDelete={useDeletePaymentMethod}
-          onDeleted={() => leave(goBack)}
+          onDeleted={() => leave(onDone)}
         />
       )}
     </FormScreen>
-  )
-}
-
-export function EditPaymentMethodScreen(): ReactNode {
-  return (
-    <RoutedMethod title={t("settings.editPayment")} query={usePaymentMethods()}>
-      {(method) => <PaymentMethodForm method={method} />}
-    </RoutedMethod>
   )
 }

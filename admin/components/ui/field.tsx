@@ -139,10 +139,13 @@ export function Field<Typed extends FieldValues, Parsed>({
   onBlur,
   ...props
 }: FieldProps<Typed, Parsed>): ReactNode {
-  const { field, fieldState } = useController({ control, name })
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name })
   return (
     <Input
-      ref={field.ref}
+      ref={ref}
       value={field.value ?? ""}
       error={fieldState.error?.message}
       onChangeText={(text) => {

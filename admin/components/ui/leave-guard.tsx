@@ -1,8 +1,8 @@
 import {
   type NavigationAction,
+  useNavigation,
   usePreventRemove,
 } from "@react-navigation/native"
-import { useNavigation } from "expo-router"
 import { type ReactNode, useState } from "react"
 import { t } from "@/lib/i18n"
 import { ConfirmSheet } from "./confirm-sheet"

@@ -1,10 +1,9 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
-import { useIsFocused } from "@react-navigation/native"
+import { useIsFocused, useNavigation } from "@react-navigation/native"
 import { createContext, type ReactNode, use, useState } from "react"
 import { Platform, type ScrollViewProps, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { t } from "@/lib/i18n"
-import { goBack } from "@/lib/navigation"
 import { useOnline } from "@/providers/online"
 import { IconButton } from "./button"
 import { Icon } from "./icon"
@@ -59,13 +58,14 @@ type ScreenProps = {
 export function Screen({
   title,
   subtitle,
-  onBack = goBack,
+  onBack,
   actions,
   underTitle,
   footer,
   layout = "padded",
   children,
 }: ScreenProps): ReactNode {
+  const navigation = useNavigation()
   const { top, bottom, left, right } = useSafeAreaInsets()
   const isTab = use(BottomTabBarHeightContext) !== undefined
   const [footerHeight, setFooterHeight] = useState(0)
@@ -91,7 +91,7 @@ export function Screen({
               <IconButton
                 icon="arrow-back"
                 label={t("common.back")}
-                onPress={onBack}
+                onPress={onBack ?? navigation.goBack}
               />
             )}
             <View className="flex-1">

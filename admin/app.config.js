@@ -1,0 +1,4 @@
+module.exports = ({ config }) => ({
+  ...config,
+  extra: { builtAt: new Date().toISOString() },
+})

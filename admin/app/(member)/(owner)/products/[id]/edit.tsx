@@ -1,1 +1,0 @@
-export { EditProductScreen as default } from "@/components/products/product-form"

@@ -1,1 +1,0 @@
-export { ProductScreen as default } from "@/components/products/product-screen"

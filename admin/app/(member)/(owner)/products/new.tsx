@@ -1,1 +1,0 @@
-export { ProductForm as default } from "@/components/products/product-form"

@@ -1,1 +1,0 @@
-export { EditDeliveryMethodScreen as default } from "@/components/settings/delivery-method-form"

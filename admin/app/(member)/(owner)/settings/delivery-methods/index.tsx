@@ -1,1 +1,0 @@
-export { DeliveryMethodsScreen as default } from "@/components/settings/delivery-methods-screen"

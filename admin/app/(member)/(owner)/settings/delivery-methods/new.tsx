@@ -1,1 +1,0 @@
-export { DeliveryMethodForm as default } from "@/components/settings/delivery-method-form"

@@ -1,1 +1,0 @@
-export { EditPaymentMethodScreen as default } from "@/components/settings/payment-method-form"

@@ -1,1 +1,0 @@
-export { PaymentMethodsScreen as default } from "@/components/settings/payment-methods-screen"

@@ -1,1 +1,0 @@
-export { PaymentMethodForm as default } from "@/components/settings/payment-method-form"

@@ -1,1 +1,0 @@
-export { ShopProfileScreen as default } from "@/components/settings/shop-profile-screen"

@@ -1,1 +1,0 @@
-export { StaffScreen as default } from "@/components/settings/staff-screen"

@@ -1,1 +1,0 @@
-export { StorefrontKeysScreen as default } from "@/components/settings/storefront-keys-screen"

@@ -1,1 +1,0 @@
-export { CustomersScreen as default } from "@/components/customers/customers-screen"

@@ -1,1 +1,0 @@
-export { SettingsHome as default } from "@/components/settings/settings-home"

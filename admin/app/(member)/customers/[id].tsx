@@ -1,1 +1,0 @@
-export { CustomerScreen as default } from "@/components/customers/customer-screen"

@@ -1,1 +1,0 @@
-export { CustomerStep as default } from "@/components/new-order/customer-step"

@@ -1,1 +1,0 @@
-export { ProductsStep as default } from "@/components/new-order/products-step"

@@ -1,1 +1,0 @@
-export { MethodsStep as default } from "@/components/new-order/methods-step"

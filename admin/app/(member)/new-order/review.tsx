@@ -1,1 +1,0 @@
-export { ReviewStep as default } from "@/components/new-order/review-step"

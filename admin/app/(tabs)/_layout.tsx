@@ -1,0 +1,15 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import { TabBar } from "@/components/tab-bar"
+import CustomersScreen from "./customers"
+import OrdersScreen from "./index"
+import SettingsHome from "./settings"
+
+export const Tabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: (props) => <TabBar {...props} />,
+  screens: {
+    Orders: { screen: OrdersScreen, linking: "" },
+    Customers: { screen: CustomersScreen, linking: "customers" },
+    Settings: { screen: SettingsHome, linking: "settings" },
+  },
+})

@@ -1,0 +1,7 @@
+export type PickedFile = {
+  uri: string
+  name: string
+  type: string
+  /** In bytes, where the picker tells. */
+  size?: number
+}

@@ -22,7 +22,8 @@ const require = __createRequire(import.meta.url);`
 export async function buildWorker(): Promise<void> {
   await build({
     ...forNode,
-    entryPoints: ["backend/src/lib/database/embedded-worker.ts"],
+    entryPoints: ["backend/src/lib/**/*-worker.ts"],
+    entryNames: "[name]",
     outdir: "backend/dist/worker",
   })
 }

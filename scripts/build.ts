@@ -30,8 +30,8 @@ const steps: Record<string, Step> = {
     build: () => run("npx prisma generate", { cwd: "backend" }),
   },
   worker: {
-    doing: "Building the embedded database's worker",
-    inputs: ["backend/src/lib/database"],
+    doing: "Building the workers",
+    inputs: ["backend/src/lib"],
     output: "backend/dist/worker",
     build: buildWorker,
   },

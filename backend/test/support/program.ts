@@ -58,7 +58,7 @@ export async function inspect(env, look) {
     ? {
         poolConfig: {
           connectionString: env.DATABASE_URL,
-          options: "-c timezone=UTC",
+          onConnect: (client) => client.query("SET timezone = 'UTC'"),
         },
       }
     : await startEmbedded(`${env.DATA_DIR}/demo`)

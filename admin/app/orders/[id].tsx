@@ -1,4 +1,4 @@
-import { canMove } from "@chat-orders/common/rules/order-status"
+import { canMove } from "@chat-orders/common/rules/order-moves"
 import type { Order } from "@chat-orders/common/schemas/order"
 import { type StaticScreenProps } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
@@ -57,7 +57,7 @@ function OrderBands({ order }: { order: Order }): ReactNode {
       <CustomerBand order={order} />
       <PastTransfersBand order={order} />
       <TimelineBand events={order.events} />
-      {canMove(order.status, "cancelled") && (
+      {canMove(order, "cancelled") && (
         <View className="px-4">
           <Button
             look="danger"

@@ -1,5 +1,5 @@
 import { limits } from "@chat-orders/common/rules/limits"
-import { canMove } from "@chat-orders/common/rules/order-status"
+import { canMove } from "@chat-orders/common/rules/order-moves"
 import type { ReactNode } from "react"
 import { Notice } from "@/components/ui/notice"
 import { t } from "@/lib/i18n"
@@ -23,7 +23,7 @@ function Overtaken({
   const order = useOrder(order_id).data
   const closed = useDraft((draft) => draft.closed)
   if (closed || !order || order.revision <= revision) return null
-  const editable = canMove(order.status, "edited")
+  const editable = canMove(order, "edited")
 
   function handleLeave(): void {
     closeDraft(id)

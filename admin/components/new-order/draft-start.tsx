@@ -1,4 +1,4 @@
-import { canMove } from "@chat-orders/common/rules/order-status"
+import { canMove } from "@chat-orders/common/rules/order-moves"
 import { useNavigation } from "@react-navigation/native"
 import { type ReactNode, useEffect, useState } from "react"
 import { Screen } from "@/components/ui/screen"
@@ -28,7 +28,7 @@ function Reopen({ id, blank }: { id: string; blank: Draft }): ReactNode {
   const { currency } = useProfile().shop
   const query = useEditableOrder(id)
   const order = query.data?.order
-  if (query.data && order && canMove(order.status, "edited")) {
+  if (query.data && order && canMove(order, "edited")) {
     return <Enter draft={reopenOrder(blank, query.data, currency)} />
   }
   return (

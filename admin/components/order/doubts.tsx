@@ -1,4 +1,4 @@
-import { canMove } from "@chat-orders/common/rules/order-status"
+import { canMove } from "@chat-orders/common/rules/order-moves"
 import type { Order, TransferNotice } from "@chat-orders/common/schemas/order"
 import type { ReactNode } from "react"
 import { Notice } from "@/components/ui/notice"
@@ -7,7 +7,7 @@ import { useDisplay } from "@/providers/member"
 
 /** The transfer that Confirm and Reject would act on. */
 export function pendingNotice(order: Order): TransferNotice | undefined {
-  return canMove(order.status, "payment_confirmed")
+  return canMove(order, "payment_confirmed")
     ? order.transfer_notices.filter(({ state }) => state === "pending").at(-1)
     : undefined
 }

@@ -34,7 +34,7 @@ export function EmailRow({ order }: { order: Order }): ReactNode {
     return t(`order.email.${latest.kind}.${latest.state}`)
   }
 
-  if (!emailKindFor(order.status)) return null
+  if (!emailKindFor(order)) return null
   return (
     <View className="flex-row items-center gap-2 border-t border-inset pt-3">
       <Icon {...(latest ? MARKS[latest.state] : { name: "mail-outline" })} />

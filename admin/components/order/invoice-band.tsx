@@ -1,4 +1,4 @@
-import { canMove } from "@chat-orders/common/rules/order-status"
+import { canMove } from "@chat-orders/common/rules/order-moves"
 import type { Order } from "@chat-orders/common/schemas/order"
 import type { ReactNode } from "react"
 import { View } from "react-native"
@@ -29,7 +29,7 @@ export function InvoiceBand({
   const { shop, server } = useProfile()
   const shareQr = useSharePicture(`promptpay-${order.number}.png`)
   const { invoice_url, promptpay_qr_url } = order
-  const due = canMove(order.status, "transfer_reported")
+  const due = canMove(order, "paid_online")
 
   return (
     <Band title={t("order.invoiceLink")}>

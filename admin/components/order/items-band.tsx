@@ -1,4 +1,4 @@
-import { canMove } from "@chat-orders/common/rules/order-status"
+import { canMove } from "@chat-orders/common/rules/order-moves"
 import type { Order } from "@chat-orders/common/schemas/order"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
@@ -27,7 +27,7 @@ export function ItemsBand({ order }: { order: Order }): ReactNode {
     <Band
       title={t("order.items")}
       action={
-        canMove(order.status, "edited") && (
+        canMove(order, "edited") && (
           <Button
             compact
             look="plain"

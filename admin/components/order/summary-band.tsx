@@ -1,4 +1,4 @@
-import { canMove } from "@chat-orders/common/rules/order-status"
+import { canMove } from "@chat-orders/common/rules/order-moves"
 import type { Order } from "@chat-orders/common/schemas/order"
 import type { ReactNode } from "react"
 import { View } from "react-native"
@@ -43,13 +43,13 @@ export function SummaryBand({ order, onShip }: SummaryBandProps): ReactNode {
             })}
           />
         ))}
-      {expires_at && canMove(order.status, "expired") && (
+      {expires_at && canMove(order, "expired") && (
         <Notice
           icon="time-outline"
           message={t("order.expires", { moment: moment(expires_at) })}
         />
       )}
-      {canMove(order.status, "shipped") && (
+      {canMove(order, "shipped") && (
         <Button icon="cube-outline" label={t("order.ship")} onPress={onShip} />
       )}
       {tracking_no && (

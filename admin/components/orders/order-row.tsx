@@ -1,4 +1,4 @@
-import { canMove } from "@chat-orders/common/rules/order-status"
+import { canMove } from "@chat-orders/common/rules/order-moves"
 import type { OrderSummary } from "@chat-orders/common/schemas/order"
 import { statusWords } from "@chat-orders/common/words/order"
 import { useNavigation } from "@react-navigation/native"
@@ -14,9 +14,7 @@ import { StatusPill } from "./status-pill"
 
 function nextAction(order: OrderSummary): string | null {
   if (order.has_stray_payment) return t("orders.strayPayment")
-  return canMove(order.status, "payment_confirmed")
-    ? t("orders.checkTransfer")
-    : null
+  return canMove(order, "payment_confirmed") ? t("orders.checkTransfer") : null
 }
 
 /** An order in a list. It opens Order detail. */

@@ -1,5 +1,5 @@
+import { paymentKinds } from "@chat-orders/common/rules/order-status"
 import {
-  paymentKinds,
   type PaymentMethod,
   paymentMethodInputSchema,
 } from "@chat-orders/common/schemas/method"

@@ -4,6 +4,7 @@ model Customer {
   name       String
   phone      String
   email      String?
+  corrected  Boolean  @default(false)
   created_at DateTime @default(now()) @db.Timestamptz(3)
   updated_at DateTime @default(now()) @updatedAt @db.Timestamptz(3)
 

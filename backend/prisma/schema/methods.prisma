@@ -4,6 +4,7 @@ model DeliveryMethod {
   position  Int     @default(autoincrement())
   name      String
   fee_minor Int
+  pickup    Boolean @default(false)
   active    Boolean @default(true)
 
   shop   Shop    @relation(fields: [shop_id], references: [id])
@@ -33,6 +34,7 @@ model PaymentMethod {
 enum PaymentKind {
   bank_transfer
   online
+  cash_on_delivery
 
   @@map("payment_kind")
 }

@@ -14,30 +14,41 @@ model Order {
   revision             Int         @default(1)
   status               OrderStatus @default(awaiting_payment)
   source               OrderSource
-  customer_id          String      @db.Uuid
+  customer_id          String?     @db.Uuid
   customer_name        String
-  customer_phone       String
-  address_snapshot     Json
+  customer_phone       String?
+  customer_email       String?
+  customer_unverified  Boolean     @default(false)
+  address_snapshot     Json?
   delivery_method_id   String      @db.Uuid
   delivery_method_name String
+  pickup               Boolean     @default(false)
   payment_method_id    String      @db.Uuid
   payment_method_label String
+  payment_kind         PaymentKind
   subtotal_minor       Int
   delivery_fee_minor   Int
   discount_minor       Int         @default(0)
+  free_delivery        Boolean     @default(false)
   total_minor          Int
+  paid_minor           Int         @default(0)
+  written_off_minor    Int         @default(0)
+  balance_minor        Int
+  waiting_notices      Int         @default(0)
   note                 String?
   tracking_no          String?
   invoice_token        String      @unique
+  link_revision        Int         @default(1)
   idempotency_key      String?
   request_hash         String?
   expires_at           DateTime?   @db.Timestamptz(3)
+  confirmed_at         DateTime?   @db.Timestamptz(3)
   created_by           String      @db.Uuid
   created_at           DateTime    @default(now()) @db.Timestamptz(3)
   updated_at           DateTime    @default(now()) @updatedAt @db.Timestamptz(3)
 
   shop             Shop             @relation(fields: [shop_id], references: [id])
-  customer         Customer         @relation(fields: [customer_id], references: [id])
+  customer         Customer?        @relation(fields: [customer_id], references: [id])
   delivery_method  DeliveryMethod   @relation(fields: [delivery_method_id], references: [id])
   payment_method   PaymentMethod    @relation(fields: [payment_method_id], references: [id])
   creator          Member           @relation(fields: [created_by], references: [id])
@@ -45,6 +56,7 @@ model Order {
   events           OrderEvent[]
   transfer_notices TransferNotice[]
   payment_attempts PaymentAttempt[]
+  payments         Payment[]
   emails           EmailLog[]
   stock_movements  StockMovement[]
 
@@ -63,6 +75,7 @@ model OrderLine {
   unit_price_minor Int
   qty              Int
   line_total_minor Int
+  returned_qty     Int     @default(0)
 
   order   Order   @relation(fields: [order_id], references: [id])
   product Product @relation(fields: [product_id], references: [id])
@@ -72,13 +85,15 @@ model OrderLine {
 }
 
 model OrderEvent {
-  id         Int       @default(autoincrement())
-  order_id   String    @db.Uuid
-  kind       String
-  actor      ActorKind
-  member_id  String?   @db.Uuid
-  detail     String?
-  created_at DateTime  @default(now()) @db.Timestamptz(3)
+  id           Int       @default(autoincrement())
+  order_id     String    @db.Uuid
+  kind         String
+  actor        ActorKind
+  member_id    String?   @db.Uuid
+  detail       String?
+  amount_minor Int?
+  request_hash String?
+  created_at   DateTime  @default(now()) @db.Timestamptz(3)
 
   order  Order   @relation(fields: [order_id], references: [id])
   member Member? @relation(fields: [member_id], references: [id])
@@ -88,14 +103,16 @@ model OrderEvent {
 }
 
 model EmailLog {
-  id              String     @id @default(uuid()) @db.Uuid
-  order_id        String     @db.Uuid
-  kind            EmailKind
-  state           EmailState @default(queued)
-  attempts        Int        @default(0)
-  last_error      String?
-  next_attempt_at DateTime   @default(now()) @db.Timestamptz(3)
-  created_at      DateTime   @default(now()) @db.Timestamptz(3)
+  id               String     @id @default(uuid()) @db.Uuid
+  order_id         String     @db.Uuid
+  kind             EmailKind
+  state            EmailState @default(queued)
+  attempts         Int        @default(0)
+  last_error       String?
+  sent_to          String?
+  sent_total_minor Int?
+  next_attempt_at  DateTime   @default(now()) @db.Timestamptz(3)
+  created_at       DateTime   @default(now()) @db.Timestamptz(3)
 
   order Order @relation(fields: [order_id], references: [id])
 

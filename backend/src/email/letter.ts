@@ -36,10 +36,11 @@ function detailsOf(
 ): Letter["details"] {
   const words = emailWords[language]
   const { address_snapshot: address, customer } = order
+  const phone = address?.recipient_phone ?? customer.phone
   const destination = [
-    address.recipient_name ?? customer.name,
-    ...addressLines(address, country),
-    displayPhone(address.recipient_phone ?? customer.phone, country),
+    address?.recipient_name ?? customer.name,
+    ...(address ? addressLines(address, country) : []),
+    ...(phone ? [displayPhone(phone, country)] : []),
   ]
   return [
     { label: words.deliverTo, lines: destination },

@@ -22,15 +22,35 @@ const FAULTS = `
     (SELECT sum(line_total_minor) FROM order_lines WHERE order_id = o.id)
   UNION ALL
   SELECT 'timeline', o.id FROM orders o
-  WHERE revision <> (
-    SELECT count(*) FROM order_events
-    WHERE order_id = o.id AND kind NOT IN ('email_resent', 'stray_payment'))
+  WHERE NOT (
+    -- In data format 1, a stray payment made no revision.
+    SELECT revision BETWEEN count(*) FILTER (WHERE kind <> 'stray_payment') AND count(*)
+    FROM order_events WHERE order_id = o.id
+      AND kind NOT IN ('email_resent', 'payment_declined', 'order_confirmed'))
+  UNION ALL
+  SELECT 'money', o.id FROM orders o
+  WHERE (paid_minor, written_off_minor) <> (
+    SELECT coalesce(sum(amount_minor) FILTER (WHERE kind <> 'written_off'), 0)::int,
+      coalesce(sum(amount_minor) FILTER (WHERE kind = 'written_off'), 0)::int
+    FROM payments WHERE order_id = o.id)
+  UNION ALL
+  SELECT 'waiting', o.id FROM orders o
+  WHERE waiting_notices <> (
+    SELECT count(*) FROM transfer_notices WHERE order_id = o.id AND state = 'pending')
+  UNION ALL
+  SELECT 'to ship', o.id FROM orders o
+  LEFT JOIN (
+    SELECT order_id, sum(to_ship_delta) AS units FROM stock_movements GROUP BY order_id
+  ) moved ON order_id = o.id
+  WHERE units <> (
+    SELECT coalesce(sum(qty - returned_qty), 0) FROM order_lines
+    WHERE order_id = o.id AND status = 'paid')
   UNION ALL
   SELECT 'numbers', shop_id FROM order_counters c
   WHERE (last_number, last_number) <> (
     SELECT count(*)::int, coalesce(max(number), 0) FROM orders WHERE shop_id = c.shop_id)`
 
-/** The ledger adds up, reserved equals what is held, and no order is partial. */
+/** Both ledgers add up, reserved equals what is held, and no order is partial. */
 export async function expectBooksBalance(database = pool) {
   expect((await database.query(FAULTS)).rows).toEqual([])
 }

@@ -5,49 +5,81 @@ export const orderStatuses = [
   "shipped",
   "cancelled",
 ] as const
-
 export type OrderStatus = (typeof orderStatuses)[number]
 
 /** Orders in these statuses hold their lines as reserved stock. */
-export const holdingStatuses = ["awaiting_payment", "payment_review"] as const
+export const holdingStatuses: readonly OrderStatus[] = [
+  "awaiting_payment",
+  "payment_review",
+]
 
-type MoveRule = {
-  from: readonly OrderStatus[]
-  to: OrderStatus
-  stock?: "sell" | "release" | "dispatch"
+export const paymentKinds = [
+  "bank_transfer",
+  "online",
+  "cash_on_delivery",
+] as const
+export type PaymentKind = (typeof paymentKinds)[number]
+
+/** How an order stands. A list's row, the whole order and its invoice all tell. */
+export type Standing = {
+  status: OrderStatus
+  payment_kind: PaymentKind
+  paid_minor: number
+  balance_minor: number
+  waiting_notices: number
+  item_count: number
+  returned_count: number
+  lacks_address: boolean
+  lacks_details: boolean
 }
 
-/**
- * Every way that an order can change, named as its timeline names it. The
- * server enforces this table and the app picks its buttons from it.
- */
-export const orderMoves = {
-  edited: { from: ["awaiting_payment"], to: "awaiting_payment" },
-  transfer_reported: { from: ["awaiting_payment"], to: "payment_review" },
-  payment_confirmed: { from: ["payment_review"], to: "paid", stock: "sell" },
-  payment_rejected: { from: ["payment_review"], to: "awaiting_payment" },
-  paid_online: { from: ["awaiting_payment"], to: "paid", stock: "sell" },
-  shipped: { from: ["paid"], to: "shipped", stock: "dispatch" },
-  cancelled: { from: holdingStatuses, to: "cancelled", stock: "release" },
-  expired: { from: ["awaiting_payment"], to: "cancelled", stock: "release" },
-} as const satisfies Record<string, MoveRule>
-
-export type OrderMove = keyof typeof orderMoves
-
-export function moveRule(move: OrderMove): MoveRule {
-  return orderMoves[move]
+export function isUnpaid({ status }: Pick<Standing, "status">): boolean {
+  return holdingStatuses.includes(status)
 }
 
-export function canMove(status: OrderStatus, move: OrderMove): boolean {
-  return moveRule(move).from.includes(status)
+export function paysOnDelivery(order: Pick<Standing, "payment_kind">): boolean {
+  return order.payment_kind === "cash_on_delivery"
 }
 
-/** Which email fits an order now. A cancelled order has none. */
+export function isWhollyReturned(order: Standing): boolean {
+  return order.returned_count === order.item_count
+}
+
+/** Someone has sent money for it, or says so. */
+export function holdsMoney(order: Standing): boolean {
+  return order.paid_minor > 0 || order.waiting_notices > 0
+}
+
+/** What the page, the QR and the email ask the customer to send now. */
+export function amountAsked(order: Standing): number {
+  if (paysOnDelivery(order) || order.waiting_notices > 0) return 0
+  return Math.max(0, order.balance_minor)
+}
+
+/** What the courier takes at the door. */
+export function cashToCollect(order: Standing): number {
+  return paysOnDelivery(order) ? Math.max(0, order.balance_minor) : 0
+}
+
+/** Its page offers Confirm order, since nothing is paid in advance to show consent. */
+export function awaitsConfirmation(
+  order: Standing & { confirmed_at: string | null },
+): boolean {
+  return paysOnDelivery(order) && isUnpaid(order) && !order.confirmed_at
+}
+
+/** Whether the shop's time limit on unpaid orders runs for it. */
+export function isTimed(
+  order: Pick<Standing, "status" | "payment_kind" | "paid_minor">,
+): boolean {
+  const { status, paid_minor } = order
+  return status === "awaiting_payment" && !paid_minor && !paysOnDelivery(order)
+}
+
+/** Which email fits an order now. One that is called off has none. */
 export function emailKindFor(
-  status: OrderStatus,
+  order: Standing,
 ): "order_placed" | "payment_received" | null {
-  if (status === "cancelled") return null
-  return status === "paid" || status === "shipped"
-    ? "payment_received"
-    : "order_placed"
+  if (order.status === "cancelled" || isWhollyReturned(order)) return null
+  return order.balance_minor > 0 ? "order_placed" : "payment_received"
 }

@@ -61,6 +61,11 @@ export function blankable<Out>(
 }
 
 export const idField = z.guid().toLowerCase()
+/** In a query, with commas between. */
+export const idsField = z
+  .string()
+  .transform((list) => list.split(","))
+  .pipe(z.array(idField).max(limits.pageSize))
 export const momentField = z.iso.datetime({ offset: true })
 export const minorField = z.int().min(0).max(limits.amountMinor)
 export const nameField = requiredText(limits.nameLength)

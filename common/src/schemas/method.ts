@@ -1,5 +1,6 @@
 import { z } from "zod"
 import { limits } from "../rules/limits"
+import { paymentKinds } from "../rules/order-status"
 import { normalisePromptPayId } from "../rules/promptpay"
 import { toAsciiDigits } from "../rules/text"
 import {
@@ -22,6 +23,7 @@ const methodRecord = z.object({
 export const deliveryMethodInputSchema = z.object({
   name: nameField,
   fee_minor: minorField,
+  pickup: z.boolean().optional(),
   active: z.boolean().optional(),
 })
 export type DeliveryMethodInput = z.output<typeof deliveryMethodInputSchema>
@@ -31,11 +33,10 @@ export const deliveryMethodPatchSchema = deliveryMethodInputSchema.partial()
 export const deliveryMethodSchema = methodRecord.extend({
   name: z.string(),
   fee_minor: z.int(),
+  /** The customer comes for it, so no address is needed. */
+  pickup: z.boolean(),
 })
 export type DeliveryMethod = z.infer<typeof deliveryMethodSchema>
-
-export const paymentKinds = ["bank_transfer", "online"] as const
-export type PaymentKind = (typeof paymentKinds)[number]
 
 const paymentFields = z.object({
   kind: z.enum(paymentKinds),

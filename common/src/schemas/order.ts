@@ -1,17 +1,13 @@
 import { z } from "zod"
-import {
-  type OrderMove,
-  orderMoves,
-  orderStatuses,
-} from "../rules/order-status"
-import {
-  addressSchema,
-  choicesSchema,
-  contactSchema,
-  orderSources,
-} from "./customer"
+import { orderMoveNames } from "../rules/order-moves"
+import { orderStatuses, paymentKinds } from "../rules/order-status"
+import { addressSchema, choicesSchema, orderSources } from "./customer"
 import { idField, momentField } from "./fields"
-import { paymentKinds } from "./method"
+import {
+  paymentAttemptSchema,
+  paymentSchema,
+  transferNoticeSchema,
+} from "./payment"
 
 export const orderLineSchema = z.object({
   id: idField,
@@ -24,6 +20,7 @@ export const orderLineSchema = z.object({
   unit_price_minor: z.int(),
   qty: z.int(),
   line_total_minor: z.int(),
+  returned_qty: z.int(),
 })
 export type OrderLine = z.infer<typeof orderLineSchema>
 
@@ -31,45 +28,24 @@ export const orderEventSchema = z.object({
   id: z.int(),
   kind: z.enum([
     "placed",
-    ...(Object.keys(orderMoves) as OrderMove[]),
+    ...orderMoveNames,
+    // These three change nothing that a revision stands for.
     "email_resent",
-    // Money arrived online for an order that could no longer take it.
-    "stray_payment",
+    "payment_declined",
+    "order_confirmed",
   ]),
   actor: z.enum(["member", "customer", "system"]),
   member_name: z.string().nullable(),
-  /** The reason for a rejection, or a tracking number. */
+  /**
+   * A rejection's reason, a tracking number, the goods of a return, a new
+   * method's label, or the fields of a correction with commas between.
+   */
   detail: z.string().nullable(),
+  /** The money that it was about. */
+  amount_minor: z.int().nullable(),
   created_at: momentField,
 })
 export type OrderEvent = z.infer<typeof orderEventSchema>
-
-export const transferNoticeSchema = z.object({
-  id: idField,
-  amount_minor: z.int(),
-  amount_mismatch: z.boolean(),
-  paid_at: momentField,
-  /** Needs the member's token. */
-  slip_url: z.string().nullable(),
-  /** The number of another order that was sent the same slip. */
-  reused_on: z.int().nullable(),
-  note: z.string().nullable(),
-  state: z.enum(["pending", "accepted", "rejected"]),
-  reject_reason: z.string().nullable(),
-  created_at: momentField,
-})
-export type TransferNotice = z.infer<typeof transferNoticeSchema>
-
-export const paymentAttemptSchema = z.object({
-  id: idField,
-  provider_ref: z.string(),
-  state: z.enum(["created", "approved", "captured", "failed"]),
-  amount_minor: z.int(),
-  /** Captured, but it did not pay the order. Staff must settle it by hand. */
-  stray: z.boolean(),
-  created_at: momentField,
-})
-export type PaymentAttempt = z.infer<typeof paymentAttemptSchema>
 
 export const emailLogSchema = z.object({
   id: idField,
@@ -77,6 +53,8 @@ export const emailLogSchema = z.object({
   state: z.enum(["queued", "sent", "failed"]),
   attempts: z.int(),
   last_error: z.string().nullable(),
+  /** It went out with another total, or to another address, than the order has now. */
+  outdated: z.boolean(),
   created_at: momentField,
 })
 export type EmailLog = z.infer<typeof emailLogSchema>
@@ -84,12 +62,39 @@ export type EmailLog = z.infer<typeof emailLogSchema>
 export const orderSummarySchema = z.object({
   id: idField,
   number: z.int(),
+  revision: z.int(),
   status: z.enum(orderStatuses),
   source: z.enum(orderSources),
-  /** Name and phone as they were on the order; the email as it is now. */
-  customer: contactSchema,
+  /** The order's own copy. It has no id or phone until the details are given. */
+  customer: z.object({
+    id: idField.nullable(),
+    name: z.string(),
+    phone: z.string().nullable(),
+    email: z.string().nullable(),
+  }),
+  /** It needs an address and has none, so it cannot ship. */
+  lacks_address: z.boolean(),
+  /** It lacks an address or a phone, and its invoice asks for them. */
+  lacks_details: z.boolean(),
+  delivery_method_name: z.string(),
+  pickup: z.boolean(),
+  payment_kind: z.enum(paymentKinds),
   item_count: z.int(),
+  returned_count: z.int(),
+  /** Its first three lines, less what was returned. */
+  goods: z.array(
+    z.object({
+      name: z.string(),
+      variant: z.string().nullable(),
+      qty: z.int(),
+    }),
+  ),
   total_minor: z.int(),
+  /** Received, less what was undone or given back. */
+  paid_minor: z.int(),
+  /** Still owed. Negative when the shop owes. */
+  balance_minor: z.int(),
+  waiting_notices: z.int(),
   has_stray_payment: z.boolean(),
   created_at: momentField,
 })
@@ -99,15 +104,19 @@ export type OrderSummary = z.infer<typeof orderSummarySchema>
 export const orderSchema = orderSummarySchema.extend({
   ...choicesSchema.shape,
   shop_id: idField,
-  revision: z.int(),
-  customer_id: idField,
-  address_snapshot: addressSchema,
-  delivery_method_name: z.string(),
+  customer_id: idField.nullable(),
+  /** Joined to that record by a phone typed on the invoice, so it never changes the record. */
+  customer_unverified: z.boolean(),
+  address_snapshot: addressSchema.nullable(),
   payment_method_label: z.string(),
-  payment_kind: z.enum(paymentKinds),
+  /** The method was deactivated, so the invoice shows no account. */
+  payment_method_retired: z.boolean(),
   subtotal_minor: z.int(),
   delivery_fee_minor: z.int(),
   discount_minor: z.int(),
+  /** The discount is the delivery fee, whatever that becomes. */
+  free_delivery: z.boolean(),
+  written_off_minor: z.int(),
   note: z.string().nullable(),
   tracking_no: z.string().nullable(),
   invoice_token: z.string(),
@@ -116,18 +125,21 @@ export const orderSchema = orderSummarySchema.extend({
   promptpay_qr_url: z.string().nullable(),
   /** When the order is cancelled if it is still awaiting payment. */
   expires_at: momentField.nullable(),
+  /** When the customer confirmed a cash-on-delivery order as it now stands. */
+  confirmed_at: momentField.nullable(),
   created_by: idField,
   updated_at: momentField,
   lines: z.array(orderLineSchema),
   events: z.array(orderEventSchema),
   transfer_notices: z.array(transferNoticeSchema),
   payment_attempts: z.array(paymentAttemptSchema),
+  payments: z.array(paymentSchema),
   emails: z.array(emailLogSchema),
 })
 export type Order = z.infer<typeof orderSchema>
 
 export const orderOverviewSchema = z.object({
-  /** Slips that wait for review. */
+  /** Orders of any status with a slip that waits for review. */
   in_review: z.int(),
   /** From this member's latest order. */
   last_choices: choicesSchema.nullable(),

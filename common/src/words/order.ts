@@ -1,3 +1,4 @@
+import { balanceOf, type Costed, costOf, type Ledger } from "../rules/balance"
 import type { OrderStatus } from "../rules/order-status"
 import type { Totals, TotalsProblem } from "../rules/totals"
 import type { Language, Wording } from "./language"
@@ -39,6 +40,48 @@ export function totalsRows(totals: Totals, language: Language): TotalsRow[] {
       label: totalsWords[key][language],
       minor: key === "discount_minor" ? -totals[key] : totals[key],
     }))
+}
+
+const balanceWords = {
+  returned: { en: "Returned", th: "คืนสินค้า" },
+  cancelled: statusWords.cancelled,
+  paid: { en: "Paid", th: "ชำระแล้ว" },
+  waived: { en: "Waived", th: "ร้านยกให้" },
+  kept: { en: "Not refunded", th: "ไม่คืนเงิน" },
+  remaining: { en: "Remaining", th: "ยอดคงเหลือ" },
+  owedBack: { en: "To be refunded", th: "ยอดรอคืนเงิน" },
+} satisfies Record<string, Wording>
+
+export type BalanceRow = Omit<TotalsRow, "key"> & {
+  key: keyof typeof balanceWords
+}
+
+/**
+ * The rows that lead from the total to the balance, which is last. An order
+ * that is simply unpaid, paid in full or cancelled has none.
+ */
+export function balanceRows(
+  order: Costed & Ledger,
+  language: Language,
+): BalanceRow[] {
+  const { status, total_minor, paid_minor, written_off_minor } = order
+  const [cost, balance] = [costOf(order), balanceOf(order)]
+  const whole = cost === total_minor || status === "cancelled"
+  if (whole && !written_off_minor && (!paid_minor || !balance)) return []
+  const row = (key: BalanceRow["key"], minor: number): BalanceRow => ({
+    key,
+    label: balanceWords[key][language],
+    minor,
+  })
+  const steps = [
+    row(status === "cancelled" ? "cancelled" : "returned", cost - total_minor),
+    row("paid", -paid_minor),
+    row(written_off_minor > 0 ? "waived" : "kept", -written_off_minor),
+  ]
+  return [
+    ...steps.filter(({ minor }) => minor !== 0),
+    row(balance < 0 ? "owedBack" : "remaining", Math.abs(balance)),
+  ]
 }
 
 /** "Crew T-shirt (Black / M)" */

@@ -18,7 +18,7 @@ export const amountProblemWords: Record<AmountProblem, Wording> = {
   too_big: { en: "This amount is too large", th: "จำนวนเงินสูงเกินไป" },
 }
 
-const REQUIRED: Wording = { en: "Required", th: "จำเป็นต้องกรอก" }
+export const requiredWords: Wording = { en: "Required", th: "จำเป็นต้องกรอก" }
 const INVALID: Wording = { en: "This is not valid", th: "ข้อมูลไม่ถูกต้อง" }
 
 function atLeast(min: number | bigint, origin: string): Wording {
@@ -29,7 +29,7 @@ function atLeast(min: number | bigint, origin: string): Wording {
     return { en: `Must be ${min} or more`, th: `ต้องไม่น้อยกว่า ${min}` }
   }
   return min === 1
-    ? REQUIRED
+    ? requiredWords
     : { en: `Use at least ${min} characters`, th: `ต้องมีอย่างน้อย ${min} ตัวอักษร` }
 }
 
@@ -43,7 +43,7 @@ function wordingOf(issue: z.core.$ZodRawIssue): Wording {
   if (issue.code === "custom") {
     return (issue.params?.wording as Wording | undefined) ?? INVALID
   }
-  if (issue.input === undefined || issue.input === null) return REQUIRED
+  if (issue.input === undefined || issue.input === null) return requiredWords
   switch (issue.code) {
     case "too_small":
       return atLeast(issue.minimum, issue.origin)

@@ -1,4 +1,4 @@
-import { getCountryCallingCode } from "libphonenumber-js/min"
+import { AsYouType, getCountryCallingCode } from "libphonenumber-js/min"
 import { type Country, phoneFragment } from "@chat-orders/common/rules/phone"
 import { stripInvisible } from "@chat-orders/common/rules/text"
 import { db } from "./connection"
@@ -11,6 +11,8 @@ const MOST_WORDS = 8
 /** The length of the pieces that the database's `pieces` cuts a text into. */
 const PIECE = 3
 const SAMPLE = 1000
+/** Up to this many digits, a leading 66 is part of a number, not its country. */
+const LONGEST_FRAGMENT = 5
 
 export type SearchedTable = {
   name: string
@@ -26,20 +28,31 @@ export function wordSearch(query = ""): Search {
   return words.length > 0 ? [words.slice(0, MOST_WORDS)] : []
 }
 
-/** As `wordSearch`, but "081-23" also finds +668123…. */
-export function contactSearch(
-  query: string | undefined,
-  country: Country,
-): Search {
-  const digits = phoneFragment(query ?? "")
+/** The digits after a "+", as the database's `dialled` stores them. */
+function dialled(international: string): string {
+  const phone = new AsYouType()
+  phone.input(`+${international}`)
+  return `0${international.slice(phone.getCallingCode()?.length)}`
+}
+
+/** As `wordSearch`, but a phone number is found however it is written. */
+export function contactSearch(query = "", country: Country): Search {
+  const digits = phoneFragment(query)
   if (!digits) return wordSearch(query)
-  if (!digits.startsWith("0")) return [[digits]]
-  return [[digits], [`+${getCountryCallingCode(country)}${digits.slice(1)}`]]
+  if (query.includes("+")) return [[dialled(digits)]]
+  const lacksPlus =
+    digits.length > LONGEST_FRAGMENT &&
+    digits.startsWith(getCountryCallingCode(country))
+  return lacksPlus ? [[digits], [dialled(digits)]] : [[digits]]
 }
 
 function contains(word: string): Sql {
   const pattern = `%${word.replace(/[\\%_]/g, "\\$&")}%`
   return sql`search_text LIKE searchable(${pattern})`
+}
+
+export function isMatch(search: Search): Sql {
+  return anyOf(search.map((words) => allOf(words.map(contains))))
 }
 
 function piecesOf(word: string): string[] {
@@ -68,7 +81,7 @@ export async function matchingRows(
 ): Promise<Sql> {
   const table = raw(name)
   if (search.length === 0) return table
-  const matches = anyOf(search.map((words) => allOf(words.map(contains))))
+  const matches = isMatch(search)
   const hits = await select(
     db,
     sql`SELECT true AS hit

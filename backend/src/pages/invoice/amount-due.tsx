@@ -23,7 +23,7 @@ function PromptPay(props: PartProps & { qr: QrOutline }): ReactNode {
           </svg>
           <img
             src={picture}
-            alt={`${say("qr")} ${money(invoice.total_minor)}`}
+            alt={`${say("qr")} ${money(invoice.balance_minor)}`}
           />
         </div>
       </figure>
@@ -43,8 +43,9 @@ function PromptPay(props: PartProps & { qr: QrOutline }): ReactNode {
 
 function BankTransfer(props: PartProps): ReactNode {
   const { qr, say } = props
+  if (!props.invoice.account) return null
   const { bank_name, account_name, account_number, promptpay_id } =
-    props.invoice.method
+    props.invoice.account
   return (
     <>
       {qr && <PromptPay {...props} qr={qr} />}
@@ -97,8 +98,9 @@ function PayNow(props: PartProps): ReactNode {
 
 export function AmountDue(props: PartProps): ReactNode {
   const { invoice, say, money, moment } = props
-  const { total_minor, expires_at, method, notice, shop } = invoice
-  const byTransfer = method.kind === "bank_transfer"
+  const { balance_minor, expires_at, shop } = invoice
+  const notice = invoice.notices.at(-1)
+  const byTransfer = invoice.payment_kind === "bank_transfer"
   return (
     <>
       {notice?.state === "rejected" && (
@@ -114,12 +116,12 @@ export function AmountDue(props: PartProps): ReactNode {
       )}
       <div className="due">
         <h2>{say("amountDue")}</h2>
-        <p>{money(total_minor)}</p>
+        <p>{money(balance_minor)}</p>
         {byTransfer && (
           <CopyButton
             say={say}
             label={say("amountDue")}
-            text={plainAmount(total_minor, shop.currency)}
+            text={plainAmount(balance_minor, shop.currency)}
           />
         )}
       </div>

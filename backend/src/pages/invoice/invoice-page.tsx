@@ -25,8 +25,8 @@ function Band({ invoice, language }: InvoiceView): ReactNode {
   const other = language === "th" ? "en" : "th"
   return (
     <>
-      {invoice.logo_url && (
-        <img className="logo" src={invoice.logo_url} alt="" />
+      {invoice.shop.logo_url && (
+        <img className="logo" src={invoice.shop.logo_url} alt="" />
       )}
       <h1 className="grow">{invoice.shop.name}</h1>
       <a
@@ -44,7 +44,7 @@ function Body(props: PartProps): ReactNode {
   const { invoice, language, refused, say, moment } = props
   const { status, confirming } = invoice
   const due = status === "awaiting_payment" && !confirming
-  const hasForm = due && invoice.method.kind === "bank_transfer"
+  const hasForm = due && invoice.payment_kind === "bank_transfer"
   // Pay now was pressed on a page that has since become one with a form.
   const aboutForm = hasForm && !refused?.wasPayNow
   return (

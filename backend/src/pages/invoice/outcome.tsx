@@ -35,7 +35,8 @@ const OUTCOMES = {
 
 /** Where an order stands once there is nothing for the customer to pay. */
 export function Outcome({ invoice, say, money, moment }: PartProps): ReactNode {
-  const { status, notice, tracking_no } = invoice
+  const { status, tracking_no } = invoice
+  const notice = invoice.notices.at(-1)
   const { icon, words } = OUTCOMES[status]
   return (
     <>

@@ -56,7 +56,7 @@ export function linkTo(
 
 /** Changes whenever an open page would mislead someone about to pay. */
 export function versionOf(invoice: Invoice): string {
-  const { revision, status, method, confirming, has_stray_payment } = invoice
-  const facts = [revision, status, method, confirming, has_stray_payment]
+  const { revision, status, account, confirming, has_stray_payment } = invoice
+  const facts = [revision, status, account, confirming, has_stray_payment]
   return sha256(JSON.stringify(facts)).slice(0, 12)
 }

@@ -1,7 +1,7 @@
+import type { PaymentKind } from "@chat-orders/common/rules/order-status"
 import {
   type DeliveryMethod,
   type DeliveryMethodInput,
-  type PaymentKind,
   type PaymentMethod,
   type PaymentMethodInput,
   paymentMethodInputSchema,
@@ -36,7 +36,7 @@ export function listDeliveryMethods(shopId: string): Promise<DeliveryMethod[]> {
   return select(
     db,
     sql`
-      SELECT id, shop_id, name, fee_minor, active,
+      SELECT id, shop_id, name, fee_minor, pickup, active,
         ${isInUse(sql`delivery_method_id`)} AS in_use
       FROM delivery_methods m WHERE shop_id = ${shopId}::uuid ORDER BY position`,
   )

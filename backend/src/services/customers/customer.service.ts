@@ -2,7 +2,6 @@ import { z } from "zod"
 import { limits } from "@chat-orders/common/rules/limits"
 import { normalisePhone } from "@chat-orders/common/rules/phone"
 import type {
-  Address,
   ContactInput,
   Customer,
   CustomerQuery,
@@ -20,12 +19,11 @@ import {
   jsonRow,
   prepared,
   select,
-  type Sql,
   sql,
 } from "../../lib/database/sql"
 import { readCursor, toPage } from "../../lib/paging"
 import { found, notFound, Refusal } from "../../lib/refusal"
-import { sha256 } from "../../lib/secrets"
+import { phoneTaken } from "./customer-filing"
 
 const COLUMNS = sql`
   c.id, c.shop_id, c.name, c.phone, c.email,
@@ -92,15 +90,7 @@ export async function editCustomer(
     const holder = await db.customer.findFirst({
       where: { shop_id, phone: data.phone },
     })
-    throw new Refusal(
-      409,
-      "phone_taken",
-      {
-        en: `This phone number belongs to ${holder?.name ?? "another customer"}`,
-        th: `เบอร์นี้เป็นของ ${holder?.name ?? "ลูกค้ารายอื่น"}`,
-      },
-      { field: "phone" },
-    )
+    throw phoneTaken("phone", holder)
   }
   announce(shop_id, "customers", "orders")
   return readCustomer(shop_id, id)
@@ -121,49 +111,4 @@ export async function deleteCustomer(
     })
   if (count === 0) throw notFound()
   announce(shop_id, "customers")
-}
-
-/** Equal for one address typed with other spacing, commas or letter case. */
-function fingerprint(address: Address): string {
-  const parts = Object.entries(address)
-    .sort(([a], [b]) => a.localeCompare(b))
-    .map(([, part]) => (part ?? "").toLowerCase())
-    // A gap between digits stays: "1 23" and "12 3" are different houses.
-    .map((part) =>
-      part.replace(/(?<=\d)[\s,.]+(?=\d)/g, "_").replace(/[\s,.]/g, ""),
-    )
-  return sha256(parts.join("\n"))
-}
-
-/**
- * WITH clauses that find or create the customer by phone and save the address.
- * `customer` has the record's id and email. A missing email erases nothing.
- */
-export function customerClauses(
-  shopId: string,
-  contact: ContactInput,
-  address: Address,
-): Sql {
-  return sql`
-    customer AS (
-      INSERT INTO customers AS known (shop_id, name, phone, email)
-      VALUES (${shopId}::uuid, ${contact.name}, ${contact.phone}, ${contact.email ?? null})
-      ON CONFLICT (shop_id, phone) DO UPDATE SET
-        name = excluded.name,
-        email = coalesce(excluded.email, known.email),
-        updated_at = now()
-      RETURNING id, email
-    ),
-    address_saved AS (
-      INSERT INTO addresses (
-        customer_id, fingerprint, line1, subdistrict, district, province,
-        postcode, country, recipient_name, recipient_phone
-      )
-      SELECT id, ${fingerprint(address)}, ${address.line1}, ${address.subdistrict},
-        ${address.district}, ${address.province}, ${address.postcode},
-        ${address.country}, ${address.recipient_name}, ${address.recipient_phone}
-      FROM customer
-      ON CONFLICT (customer_id, fingerprint) DO UPDATE SET last_used_at = now()
-      RETURNING 1
-    )`
 }

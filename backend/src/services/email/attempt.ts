@@ -23,7 +23,7 @@ async function send(email: ClaimedEmail, carrier: Carrier): Promise<void> {
   const order = await readOrder({ shop_id, id: order_id })
   const shop = await readShop(shop_id)
   const { name, email: address } = order.customer
-  if (!emailKindFor(order.status)) {
+  if (!emailKindFor(order)) {
     return withdrawEmail(email, withdrawalWords.cancelled[shop.language])
   }
   if (!address) {
@@ -41,7 +41,7 @@ async function send(email: ClaimedEmail, carrier: Carrier): Promise<void> {
     const reason = oneLine((err as Error).message).slice(0, LONGEST_REASON)
     return recordFailure(email, reason)
   }
-  await recordSent(email)
+  await recordSent(email, order)
 }
 
 /** Holds the claim, and no transaction, for as long as the mail server takes. */

@@ -1,4 +1,4 @@
-import type { EmailLog } from "@chat-orders/common/schemas/order"
+import type { EmailLog, Order } from "@chat-orders/common/schemas/order"
 import { db, type Tx } from "../../lib/database/connection"
 import { prepared, type Sql, sql } from "../../lib/database/sql"
 import { settings } from "../../lib/settings"
@@ -35,18 +35,14 @@ export function insertEmail(
     FROM (${recipient}) recipient WHERE email IS NOT NULL`
 }
 
-/** False where the customer has no email. */
+/** Does nothing where the order has no email address. */
 export async function queueEmail(
   tx: Tx,
-  order: { id: string; customer_id: string },
+  orderId: string,
   kind: EmailLog["kind"],
-): Promise<boolean> {
-  const recipient = sql`SELECT email FROM customers WHERE id = ${order.customer_id}::uuid`
-  const queued = await prepared(
-    tx,
-    sql`${insertEmail(order.id, kind, recipient)} RETURNING id`,
-  )
-  return queued.length > 0
+): Promise<void> {
+  const recipient = sql`SELECT customer_email AS email FROM orders WHERE id = ${orderId}::uuid`
+  await prepared(tx, insertEmail(orderId, kind, recipient))
 }
 
 /** Leases the emails that are due. No two servers get the same one. */
@@ -80,10 +76,11 @@ export function renewClaim(email: ClaimedEmail): Promise<void> {
   return updateClaimed(email, sql`next_attempt_at = ${LEASE_END}`)
 }
 
-export function recordSent(email: ClaimedEmail): Promise<void> {
+export function recordSent(email: ClaimedEmail, order: Order): Promise<void> {
   return updateClaimed(
     email,
-    sql`state = 'sent', attempts = attempts + 1, last_error = NULL`,
+    sql`state = 'sent', attempts = attempts + 1, last_error = NULL,
+        sent_to = ${order.customer.email}, sent_total_minor = ${order.total_minor}`,
   )
 }
 

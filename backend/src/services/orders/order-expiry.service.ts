@@ -1,16 +1,13 @@
+import type { Order } from "@chat-orders/common/schemas/order"
 import { db, type Tx } from "../../lib/database/connection"
-import {
-  type LockedOrder,
-  moveOrder,
-  withLockedOrder,
-} from "./order-status.service"
+import { moveOrder, withLockedOrder } from "./order-status.service"
 
 const BATCH = 500
 
 /** Asked again under the lock: a notice or another server may have come first. */
-async function expireIfOverdue(tx: Tx, order: LockedOrder): Promise<void> {
-  if (!order.expires_at || order.expires_at > new Date()) return
-  await moveOrder(tx, order, "expired", { actor: "system" })
+async function expireIfOverdue(tx: Tx, order: Order): Promise<void> {
+  if (!order.expires_at || Date.parse(order.expires_at) > Date.now()) return
+  await moveOrder(tx, order, { move: "expired", actor: "system" })
 }
 
 /** Cancels the unpaid orders whose time limit has passed. */

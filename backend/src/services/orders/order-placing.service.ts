@@ -1,34 +1,64 @@
 import { randomUUID } from "node:crypto"
+import { isTimed } from "@chat-orders/common/rules/order-status"
 import type { Order } from "@chat-orders/common/schemas/order"
 import type { OrderRequest } from "@chat-orders/common/schemas/order-request"
+import type { Order as StoredOrder } from "../../generated/prisma/client"
 import { announce } from "../../lib/changes"
 import { db } from "../../lib/database/connection"
 import { violates } from "../../lib/database/errors"
+import { asRowsOf, columnsOf } from "../../lib/database/rows"
 import { prepared, sql } from "../../lib/database/sql"
 import { Refusal } from "../../lib/refusal"
 import { randomToken, sha256 } from "../../lib/secrets"
-import { customerClauses } from "../customers/customer.service"
+import type { Caller } from "../accounts/session.service"
+import { customerClauses } from "../customers/customer-filing"
 import { insertEmail } from "../email/email-log.service"
+import { asChanges, stockClauses } from "../stock/stock.service"
+import { insertEvent } from "./order-events"
 import { readOrder } from "./order-query.service"
 import {
+  buyerOf,
   insertLines,
-  orderTerms,
   type Quote,
   quoteOrder,
 } from "./order-quote.service"
-import { insertEvent, paymentDeadline } from "./order-status.service"
-import type { Caller } from "../accounts/session.service"
-import { asChanges, stockClauses } from "../stock/stock.service"
+import { paymentDeadline } from "./order-status.service"
 
 type Idempotency = { idempotency_key: string; request_hash: string }
 
 const MOST_TRIES = 10
 
-const TERMS = sql`
-  source, customer_name, customer_phone, address_snapshot, delivery_method_id,
-  delivery_method_name, payment_method_id, payment_method_label,
-  subtotal_minor, delivery_fee_minor, discount_minor, total_minor, note,
-  id, shop_id, invoice_token, idempotency_key, request_hash, expires_at, created_by`
+/** The columns that start at their default, or that the statement works out. */
+// prettier-ignore
+type LeftToDatabase =
+  | "number" | "customer_id" | "customer_email" | "lacks_address"
+  | "status" | "revision" | "link_revision" | "customer_unverified"
+  | "paid_minor" | "written_off_minor" | "waiting_notices"
+  | "tracking_no" | "confirmed_at" | "created_at" | "updated_at"
+
+/** A new column of `orders` fails to compile until it is set here or listed above. */
+function newOrder(
+  caller: Caller,
+  { customer, address }: OrderRequest,
+  { terms }: Quote,
+  idempotency?: Idempotency,
+): Omit<StoredOrder, LeftToDatabase> {
+  const timed = isTimed({ ...terms, status: "awaiting_payment", paid_minor: 0 })
+  return {
+    ...terms,
+    id: randomUUID(),
+    shop_id: caller.shop_id,
+    customer_name: customer.name,
+    customer_phone: customer.phone ?? null,
+    address_snapshot: address ?? null,
+    balance_minor: terms.total_minor,
+    invoice_token: randomToken(),
+    idempotency_key: idempotency?.idempotency_key ?? null,
+    request_hash: idempotency?.request_hash ?? null,
+    expires_at: timed ? paymentDeadline(caller.shop) : null,
+    created_by: caller.id,
+  }
+}
 
 /**
  * The whole order in one statement, and so in one transaction whose locks are
@@ -41,26 +71,19 @@ async function writeOrder(
   quote: Quote,
   idempotency?: Idempotency,
 ): Promise<string> {
-  const id = randomUUID()
-  const terms = JSON.stringify({
-    ...orderTerms(request, quote),
-    ...idempotency,
-    id,
-    shop_id: caller.shop_id,
-    invoice_token: randomToken(),
-    expires_at: paymentDeadline(caller.shop),
-    created_by: caller.id,
-  })
+  const row = newOrder(caller, request, quote, idempotency)
+  const { id } = row
+  const columns = columnsOf(row)
   const cause = { order_id: id, member_id: caller.id }
   const recipient = sql`SELECT email FROM customer`
   await prepared(
     db,
     sql`
       WITH
-        ${customerClauses(caller.shop_id, request.customer, request.address)},
+        ${customerClauses(caller.shop_id, buyerOf(request), request.address)},
         ${stockClauses(asChanges("reserve", quote.lines), cause)},
         lines AS (${insertLines(id, quote.lines)} RETURNING 1),
-        event AS (${insertEvent(id, "placed", caller)} RETURNING 1),
+        event AS (${insertEvent(id, "placed", { actor: caller })} RETURNING 1),
         email AS (${insertEmail(id, "order_placed", recipient)} RETURNING 1),
         counter AS (
           UPDATE order_counters SET last_number = last_number + 1
@@ -76,9 +99,10 @@ async function writeOrder(
           RETURNING last_number
         ),
         placed AS (
-          INSERT INTO orders (number, customer_id, ${TERMS})
-          SELECT (SELECT last_number FROM counter), (SELECT id FROM customer), ${TERMS}
-          FROM json_populate_record(NULL::orders, ${terms}::json)
+          INSERT INTO orders (number, customer_id, customer_email, ${columns})
+          SELECT (SELECT last_number FROM counter), (SELECT id FROM customer),
+            (${recipient}), ${columns}
+          FROM ${asRowsOf("orders", [row])}
           RETURNING number
         )
       SELECT number FROM placed`,
@@ -97,8 +121,10 @@ async function quoteAndWrite(
     try {
       return await writeOrder(caller, request, quote, idempotency)
     } catch (error) {
-      if (!violates(error, "check") && !violates(error, "foreign_key"))
-        throw error
+      const lostRace =
+        violates(error, "check", "products_stock_in_bounds") ||
+        violates(error, "foreign_key")
+      if (!lostRace) throw error
     }
   }
   throw new Refusal(409, "busy", {

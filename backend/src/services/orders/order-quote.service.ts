@@ -5,11 +5,17 @@ import {
   type Totals,
   totalsProblem,
 } from "@chat-orders/common/rules/totals"
-import type { PaymentKind } from "@chat-orders/common/schemas/method"
-import type { OrderRequest } from "@chat-orders/common/schemas/order-request"
+import type { PaymentKind } from "@chat-orders/common/rules/order-status"
+import type { Order } from "@chat-orders/common/schemas/order"
+import type {
+  OrderContact,
+  OrderRequest,
+} from "@chat-orders/common/schemas/order-request"
 import { totalsProblemWords } from "@chat-orders/common/words/order"
-import type { Order, OrderLine } from "../../generated/prisma/client"
+import { requiredWords } from "@chat-orders/common/words/problems"
+import type { OrderLine } from "../../generated/prisma/client"
 import type { Tx } from "../../lib/database/connection"
+import { asRowsOf, columnsOf } from "../../lib/database/rows"
 import {
   jsonList,
   jsonRow,
@@ -25,21 +31,35 @@ import {
   stockedProducts,
 } from "../stock/stock.service"
 
-type QuotedLine = Omit<OrderLine, "id" | "order_id">
+type QuotedLine = Omit<OrderLine, "id" | "order_id" | "returned_qty">
 
-export type Quote = Totals & {
+type TermColumn =
+  | "source"
+  | "note"
+  | "free_delivery"
+  | "delivery_method_id"
+  | "delivery_method_name"
+  | "pickup"
+  | "payment_method_id"
+  | "payment_method_label"
+  | "payment_kind"
+
+export type Quote = {
   lines: QuotedLine[]
-  delivery_method_name: string
-  payment_method_label: string
+  /** The columns of `orders` that it decides. */
+  terms: Totals & Pick<Order, TermColumn>
 }
 
 /** The order being edited. What is already on it stays as it was agreed. */
-type Agreed = Order & { lines: QuotedLine[] }
+type Agreed = Order
+
+type Delivery = { name: string; fee_minor: number; pickup: boolean }
+type Paying = { label: string; kind: PaymentKind }
 
 type Offer = {
   products: StockedProduct[]
-  delivery: { name: string; fee_minor: number; active: boolean } | null
-  payment: { label: string; kind: PaymentKind; active: boolean } | null
+  delivery: (Delivery & { active: boolean }) | null
+  payment: (Paying & { active: boolean }) | null
 }
 
 async function readOffer(
@@ -53,7 +73,7 @@ async function readOffer(
     sql`
       SELECT ${jsonList(stockedProducts(shopId, ids))} AS products,
         ${jsonRow(sql`
-          SELECT name, fee_minor, active FROM delivery_methods
+          SELECT name, fee_minor, pickup, active FROM delivery_methods
           WHERE id = ${request.delivery_method_id}::uuid
             AND shop_id = ${shopId}::uuid`)} AS delivery,
         ${jsonRow(sql`
@@ -80,28 +100,29 @@ function deliveryFor(
   { delivery }: Offer,
   request: OrderRequest,
   agreed?: Agreed,
-): { name: string; fee_minor: number } {
+): Delivery {
   if (agreed?.delivery_method_id === request.delivery_method_id) {
     return {
       name: agreed.delivery_method_name,
       fee_minor: agreed.delivery_fee_minor,
+      pickup: agreed.pickup,
     }
   }
   if (!delivery?.active) throw unavailable("delivery_method_id", delivery)
   return delivery
 }
 
-function paymentLabelFor(
+function paymentFor(
   { payment }: Offer,
   request: OrderRequest,
   agreed?: Agreed,
-): string {
+): Paying {
   if (agreed?.payment_method_id === request.payment_method_id) {
-    return agreed.payment_method_label
+    return { label: agreed.payment_method_label, kind: agreed.payment_kind }
   }
   if (!payment || !isOffered(payment))
     throw unavailable("payment_method_id", payment)
-  return payment.label
+  return payment
 }
 
 function linesFor(
@@ -111,15 +132,16 @@ function linesFor(
 ): QuotedLine[] {
   return requireStock(request.lines, offer.products, agreed?.lines).map(
     ({ product, product_id, qty }, position) => {
-      const terms = agreed?.lines.find(
-        (line) => line.product_id === product_id,
-      ) ?? {
-        name_snapshot: product.name,
-        variant_snapshot: product.variant,
-        sku_snapshot: product.sku,
-        unit_price_minor: product.price_minor,
+      const kept = agreed?.lines.find((line) => line.product_id === product_id)
+      const line = {
+        product_id,
+        position,
+        qty,
+        name_snapshot: kept ? kept.name_snapshot : product.name,
+        variant_snapshot: kept ? kept.variant_snapshot : product.variant,
+        sku_snapshot: kept ? kept.sku_snapshot : product.sku,
+        unit_price_minor: kept ? kept.unit_price_minor : product.price_minor,
       }
-      const line = { ...terms, product_id, position, qty }
       return { ...line, line_total_minor: lineTotal(line) }
     },
   )
@@ -155,52 +177,48 @@ export async function quoteOrder(
 ): Promise<Quote> {
   const offer = await readOffer(tx, shopId, request)
   const delivery = deliveryFor(offer, request, agreed)
-  const payment_method_label = paymentLabelFor(offer, request, agreed)
-  const lines = linesFor(offer, request, agreed)
-  const totals = orderTotals(lines, delivery.fee_minor, request.discount_minor)
-  checkTotals(totals, request.expected_total_minor)
-  return {
-    ...totals,
-    lines,
-    delivery_method_name: delivery.name,
-    payment_method_label,
+  if (!(request.address || request.details_later || delivery.pickup)) {
+    throw badField("address", requiredWords)
   }
+  const payment = paymentFor(offer, request, agreed)
+  const lines = linesFor(offer, request, agreed)
+  const {
+    source,
+    note,
+    delivery_method_id,
+    payment_method_id,
+    free_delivery = false,
+  } = request
+  const discount = free_delivery ? delivery.fee_minor : request.discount_minor
+  const totals = orderTotals(lines, delivery.fee_minor, discount)
+  checkTotals(totals, request.expected_total_minor)
+  const terms = {
+    ...totals,
+    source,
+    note,
+    free_delivery,
+    delivery_method_id,
+    delivery_method_name: delivery.name,
+    pickup: delivery.pickup,
+    payment_method_id,
+    payment_method_label: payment.label,
+    payment_kind: payment.kind,
+  }
+  return { lines, terms }
 }
 
-/** The columns of `orders` that a request and its quote decide. */
-export function orderTerms(
-  request: OrderRequest,
-  { lines: _, ...quote }: Quote,
-): Omit<Quote, "lines"> &
-  Pick<
-    Order,
-    | "source"
-    | "delivery_method_id"
-    | "payment_method_id"
-    | "note"
-    | "customer_name"
-    | "customer_phone"
-  > & {
-    address_snapshot: OrderRequest["address"]
-  } {
-  return {
-    ...quote,
-    source: request.source,
-    delivery_method_id: request.delivery_method_id,
-    payment_method_id: request.payment_method_id,
-    note: request.note,
-    customer_name: request.customer.name,
-    customer_phone: request.customer.phone,
-    address_snapshot: request.address,
-  }
+/** Until the details come, the name may be a chat's nickname, and renames nobody. */
+export function buyerOf({
+  customer,
+  details_later,
+}: OrderRequest): OrderContact {
+  if (!details_later) return customer
+  return { ...customer, order_only: ["name", ...(customer.order_only ?? [])] }
 }
 
 export function insertLines(orderId: string, lines: QuotedLine[]): Sql {
-  const columns = sql`
-    product_id, position, name_snapshot, variant_snapshot, sku_snapshot,
-    unit_price_minor, qty, line_total_minor`
+  const columns = columnsOf(found(lines[0]))
   return sql`
     INSERT INTO order_lines (order_id, ${columns})
-    SELECT ${orderId}::uuid, ${columns}
-    FROM json_populate_recordset(NULL::order_lines, ${JSON.stringify(lines)}::json)`
+    SELECT ${orderId}::uuid, ${columns} FROM ${asRowsOf("order_lines", lines)}`
 }

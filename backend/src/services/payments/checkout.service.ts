@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { displayMoney } from "@chat-orders/common/rules/money"
-import { canMove } from "@chat-orders/common/rules/order-status"
+import { canMove } from "@chat-orders/common/rules/order-moves"
 import type { Language } from "@chat-orders/common/words/language"
 import { db } from "../../lib/database/connection"
 import { log } from "../../lib/log"
@@ -24,7 +24,7 @@ type Visit = {
 }
 
 function requirePayable(invoice: Invoice, revision: number): PaymentProvider {
-  if (!canMove(invoice.status, "paid_online") || invoice.confirming) {
+  if (!canMove(invoice, "paid_online") || invoice.confirming) {
     throw new Refusal(409, "move_not_allowed", {
       en: "There is nothing to pay on this order now",
       th: "ตอนนี้ออเดอร์นี้ไม่มียอดที่ต้องชำระ",
@@ -37,7 +37,12 @@ function requirePayable(invoice: Invoice, revision: number): PaymentProvider {
       th: `ร้านแก้ไขออเดอร์นี้ ยอดรวมตอนนี้คือ ${total} ยังไม่มีการตัดเงิน โปรดตรวจสอบก่อนชำระ`,
     })
   }
-  if (provider && invoice.method.kind === "online") return provider
+  if (
+    provider &&
+    invoice.payment_kind === "online" &&
+    !invoice.payment_method_retired
+  )
+    return provider
   throw new Refusal(409, "method_unavailable", {
     en: "This order cannot be paid online",
     th: "ออเดอร์นี้ชำระออนไลน์ไม่ได้",
@@ -74,7 +79,7 @@ export async function beginCheckout(
     attempt_id: id,
     shop_id: invoice.shop.id,
     order_number: invoice.number,
-    amount_minor: invoice.total_minor,
+    amount_minor: invoice.balance_minor,
     currency: invoice.shop.currency,
     language,
     return_url: settings.publicUrl + returnPath(id),
@@ -87,7 +92,7 @@ export async function beginCheckout(
       order_id: invoice.id,
       order_revision: revision,
       provider_ref: reference,
-      amount_minor: invoice.total_minor,
+      amount_minor: invoice.balance_minor,
       next_check_at: new Date(Date.now() + FIRST_CHECK_SECONDS * 1000),
     },
     select: { id: true },

@@ -4,7 +4,7 @@ import { pathToFileURL } from "node:url"
 import { z } from "zod"
 import type { Currency } from "@chat-orders/common/rules/money"
 import { minorField, requiredText } from "@chat-orders/common/schemas/fields"
-import { paymentAttemptSchema } from "@chat-orders/common/schemas/order"
+import { paymentAttemptSchema } from "@chat-orders/common/schemas/payment"
 import type { Language } from "@chat-orders/common/words/language"
 import { OperatorError } from "../../lib/operator-error"
 

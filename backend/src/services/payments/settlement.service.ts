@@ -1,9 +1,9 @@
 // Brings an online payment to its end. The browser's return, the provider's
 // callback and the job all only say when to look: the provider is always
 // asked, and never inside a transaction.
-import { canMove } from "@chat-orders/common/rules/order-status"
-import type { Order, PaymentAttempt } from "../../generated/prisma/client"
-import { announce } from "../../lib/changes"
+import { amountAsked } from "@chat-orders/common/rules/order-status"
+import type { Order } from "@chat-orders/common/schemas/order"
+import type { PaymentAttempt } from "../../generated/prisma/client"
 import { db } from "../../lib/database/connection"
 import { prepared, sql } from "../../lib/database/sql"
 import { log } from "../../lib/log"
@@ -16,26 +16,24 @@ import {
   type Standing,
   standingSchema,
 } from "./provider"
-import {
-  insertEvent,
-  moveOrder,
-  withLockedOrder,
-} from "../orders/order-status.service"
+import { moveOrder, withLockedOrder } from "../orders/order-status.service"
+import { insertEvent } from "../orders/order-events"
+import { readOrder } from "../orders/order-query.service"
 
 export const FIRST_CHECK_SECONDS = 3
 const BATCH = 20
 
 type Attempt = PaymentAttempt & {
-  order: Order & { shop: { currency: string } }
+  order: Order
+  currency: string
 }
 
 /** This is the very payment that the order, as it stands, asks for. */
 function pays(order: Order, attempt: Attempt, seen: Standing): boolean {
   return (
-    canMove(order.status, "paid_online") &&
     order.revision === attempt.order_revision &&
-    order.total_minor === seen.amount_minor &&
-    attempt.order.shop.currency === seen.currency
+    amountAsked(order) === seen.amount_minor &&
+    attempt.currency === seen.currency
   )
 }
 
@@ -45,8 +43,7 @@ function decide(
   seen: Standing,
 ): Promise<"capture" | "wait" | "drop"> {
   const { id, order_id, order_revision } = attempt
-  const key = { id: order_id, shop_id: attempt.order.shop_id }
-  return withLockedOrder(key, async (tx, order) => {
+  return withLockedOrder(attempt.order, async (tx, order) => {
     if (!pays(order, attempt, seen)) return "drop"
     const rivals = await tx.paymentAttempt.count({
       where: { order_id, order_revision, state: "approved", id: { not: id } },
@@ -60,10 +57,9 @@ function decide(
   })
 }
 
-/** Money has moved. It pays the order, or else staff are told of it. */
+/** Money has moved, so it goes on the order, whether or not that asked for it. */
 function recordCapture(attempt: Attempt, seen: Standing): Promise<void> {
-  const key = { id: attempt.order_id, shop_id: attempt.order.shop_id }
-  return withLockedOrder(key, async (tx, order) => {
+  return withLockedOrder(attempt.order, async (tx, order) => {
     const stray = !pays(order, attempt, seen)
     const { count } = await tx.paymentAttempt.updateMany({
       where: { id: attempt.id, state: { not: "captured" } },
@@ -75,20 +71,46 @@ function recordCapture(attempt: Attempt, seen: Standing): Promise<void> {
       },
     })
     if (count === 0) return
-    if (stray)
-      await prepared(tx, insertEvent(order.id, "stray_payment", "system"))
-    else await moveOrder(tx, order, "paid_online", { actor: "customer" })
+    // Another currency has no place in the ledger, so the timeline alone tells.
+    const money =
+      seen.currency === attempt.currency
+        ? { amount_minor: seen.amount_minor }
+        : { detail: seen.currency }
+    await moveOrder(
+      tx,
+      order,
+      stray
+        ? { ...money, move: "stray_payment", actor: "system" }
+        : { ...money, move: "paid_online", actor: "customer" },
+    )
   })
 }
 
 /** Until the provider too calls it failed, money may come, so checks go on. */
 async function recordFailure(attempt: Attempt, seen: Standing): Promise<void> {
-  const final = seen.state === "failed"
+  const { id, order_id, amount_minor } = attempt
+  const declined = seen.state === "failed"
+  if (attempt.state !== "failed") {
+    await withLockedOrder(attempt.order, async (tx) => {
+      const { count } = await tx.paymentAttempt.updateMany({
+        where: { id, state: { in: ["created", "approved"] } },
+        data: { state: "failed" },
+      })
+      if (count === 0 || !declined) return
+      await prepared(
+        tx,
+        insertEvent(order_id, "payment_declined", {
+          actor: "system",
+          amount_minor,
+        }),
+      )
+    })
+  }
+  if (!declined) return
   await db.paymentAttempt.updateMany({
-    where: { id: attempt.id, state: { not: "captured" } },
-    data: { state: "failed", ...(final && { next_check_at: null }) },
+    where: { id, state: "failed" },
+    data: { next_check_at: null },
   })
-  if (attempt.state !== "failed") announce(attempt.order.shop_id, "orders")
 }
 
 async function advance(
@@ -125,11 +147,22 @@ export async function settle(
 ): Promise<void> {
   const attempt = await db.paymentAttempt.findUnique({
     where,
-    include: { order: { include: { shop: { select: { currency: true } } } } },
+    include: {
+      order: {
+        select: {
+          id: true,
+          shop_id: true,
+          shop: { select: { currency: true } },
+        },
+      },
+    },
   })
   if (!provider || !attempt || attempt.state === "captured") return
-  await advance(provider, attempt).catch((err: unknown) =>
-    log.error({ err, attempt: attempt.id }, "payment could not be settled"),
+  const { currency } = attempt.order.shop
+  const order = await readOrder(attempt.order)
+  await advance(provider, { ...attempt, order, currency }).catch(
+    (err: unknown) =>
+      log.error({ err, attempt: attempt.id }, "payment could not be settled"),
   )
 }
 

@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { canMove } from "@chat-orders/common/rules/order-status"
+import { limits } from "@chat-orders/common/rules/limits"
 import { fail } from "@chat-orders/common/schemas/fields"
 import type { Order } from "@chat-orders/common/schemas/order"
 import type { Shop } from "@chat-orders/common/schemas/shop"
@@ -15,13 +15,9 @@ import { found, Refusal } from "../../lib/refusal"
 import { sha256 } from "../../lib/secrets"
 import { readSlipReference } from "./slip-reference"
 import { fromWallClock } from "../../lib/wall-clock"
+import type { Actor } from "../orders/order-events"
 import { readOrder } from "../orders/order-query.service"
-import {
-  type Actor,
-  type LockedOrder,
-  moveOrder,
-  withLockedOrder,
-} from "../orders/order-status.service"
+import { moveOrder, withLockedOrder } from "../orders/order-status.service"
 import type { Caller } from "../accounts/session.service"
 
 const DAY_MS = 24 * 3600_000
@@ -88,19 +84,6 @@ async function readNotice(
   }
 }
 
-async function fileNotice(
-  tx: Tx,
-  order: LockedOrder,
-  { slip, ...notice }: Notice,
-  actor: Actor,
-): Promise<void> {
-  await moveOrder(tx, order, "transfer_reported", { actor })
-  await tx.transferNotice.create({
-    data: { ...notice, order_id: order.id, slip: { create: slip } },
-    select: { id: true },
-  })
-}
-
 async function isWaitingAlready(
   tx: Tx,
   order_id: string,
@@ -111,6 +94,41 @@ async function isWaitingAlready(
     where: { ...notice, order_id, state: "pending", slip: sameSlip },
   })
   return twins > 0
+}
+
+/**
+ * Takes a notice in any status and asks for no revision, since the money has
+ * already moved. The same form sent twice makes one notice.
+ */
+async function fileNotice(
+  tx: Tx,
+  order: Order,
+  notice: Notice,
+  actor: Actor,
+): Promise<void> {
+  if (await isWaitingAlready(tx, order.id, notice)) return
+  if (order.transfer_notices.length >= limits.orderNotices) {
+    throw new Refusal(409, "too_many_notices", {
+      en: `This transfer was not recorded, because an order takes at most ${limits.orderNotices}. Send your slip to the shop in the chat`,
+      th: `ยังไม่ได้บันทึกการโอนนี้ เพราะออเดอร์หนึ่งแจ้งโอนได้ไม่เกิน ${limits.orderNotices} ครั้ง โปรดส่งสลิปให้ร้านทางแชต`,
+    })
+  }
+  const { slip, ...fields } = notice
+  await tx.transferNotice.create({
+    data: {
+      ...fields,
+      order_id: order.id,
+      order_revision: order.revision,
+      due_minor: order.balance_minor,
+      slip: { create: slip },
+    },
+    select: { id: true },
+  })
+  await moveOrder(tx, order, {
+    move: "transfer_reported",
+    actor,
+    amount_minor: notice.amount_minor,
+  })
 }
 
 /** Staff enter a transfer that the customer reported in the chat. */
@@ -128,27 +146,16 @@ export async function enterTransfer(
   return readOrder(key)
 }
 
-/**
- * The customer reports a transfer. No revision is asked for, since the money
- * has already moved. The same form sent twice makes one notice.
- */
+/** The customer reports a transfer. */
 export async function reportTransfer(
   shop: Shop,
   invoice_token: string,
   posted: PostedTransfer,
 ): Promise<void> {
   const notice = await readNotice(shop, posted)
-  await withLockedOrder({ invoice_token }, async (tx, order) => {
-    if (canMove(order.status, "transfer_reported")) {
-      return fileNotice(tx, order, notice, "customer")
-    }
-    const inReview = order.status === "payment_review"
-    if (inReview && (await isWaitingAlready(tx, order.id, notice))) return
-    throw new Refusal(409, "move_not_allowed", {
-      en: "This transfer was not recorded, because the order is no longer awaiting payment. Send your slip to the shop in the chat",
-      th: "ยังไม่ได้บันทึกการโอนนี้ เพราะออเดอร์ไม่ได้รอชำระเงินแล้ว โปรดส่งสลิปให้ร้านทางแชต",
-    })
-  })
+  await withLockedOrder({ invoice_token }, (tx, order) =>
+    fileNotice(tx, order, notice, "customer"),
+  )
 }
 
 export async function readSlipImage(

@@ -149,3 +149,40 @@ describe("stock", () => {
     }
   })
 })
+
+describe("a shelf count", () => {
+  const count = (count, headers?) =>
+    shop.owner.post(`/products/${shirt.id}/stock-counts`, { count }, headers)
+
+  async function paidOrder(qty) {
+    const order = await shop.place([[shirt, qty]])
+    await ok(shop.report(order))
+    return ok(shop.owner.post(`/orders/${order.id}/confirm-payment`))
+  }
+
+  test("does not put paid units back on sale", async () => {
+    const order = await paidOrder(2)
+    expect(await ok(count(3))).toMatchObject({ available: 1, to_ship: 2 })
+    expect(await ok(count(10))).toMatchObject({ available: 8, to_ship: 2 })
+    await ok(shop.owner.post(`/orders/${order.id}/ship`))
+    expect(await ok(count(7))).toMatchObject({ available: 7, to_ship: 0 })
+  })
+
+  test("is refused below what is reserved and to ship", async () => {
+    await paidOrder(1)
+    await shop.place([[shirt, 1]])
+    const { status, body } = await count(1)
+    expect(status).toBe(409)
+    expect(body.fields.count).toMatch(/least 2 .*1 to ship.*1 reserved for #2/)
+    expect((await ok(count(2))).available).toBe(0)
+  })
+
+  test("sent again after a parcel has left changes nothing", async () => {
+    const order = await paidOrder(2)
+    const headers = { "idempotency-key": "count-1" }
+    await ok(count(3, headers))
+    await ok(shop.owner.post(`/orders/${order.id}/ship`))
+    expect((await ok(count(3, headers))).available).toBe(1)
+    expect((await count(4, headers)).body.code).toBe("idempotency_key_reused")
+  })
+})

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from "vitest"
 import { db } from "../src/lib/database/connection"
+import { expectBooksBalance } from "./support/books"
 import { ok } from "./support/client"
 import { serve } from "./support/server"
 import { openShop } from "./support/shop"
@@ -80,5 +81,51 @@ describe("Thai typed without spaces", () => {
     ["เสื้อยืดแดง", []],
   ])("%s finds %j", async (q, expected) => {
     expect(await search(shop, q)).toEqual(expected)
+  })
+})
+
+test("Add product, sent again, makes one product with one opening count", async () => {
+  const shop = await openShop()
+  const body = { sku: "N", name: "Cap", price_minor: 100, stock_on_hand: 4 }
+  const send = (changed?) =>
+    shop.owner.post(
+      "/products",
+      { ...body, ...changed },
+      { "idempotency-key": "k" },
+    )
+  const replies = await Promise.all([send(), send(), send()])
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 201])
+  expect((await send({ name: "Hat" })).body.code).toBe("idempotency_key_reused")
+  expect((await ok(shop.owner.get("/products"))).items).toMatchObject([body])
+})
+
+test("two forms keep each other's fields, and clash on the same one", async () => {
+  const shop = await openShop()
+  const { id } = await shop.product(1, { aliases: ["tee"] })
+  const save = (patch) => shop.owner.patch(`/products/${id}`, patch)
+  await ok(save({ price_minor: 200, was: { price_minor: 15000 } }))
+  await ok(shop.owner.post(`/products/${id}/aliases`, { alias: "top" }))
+  expect(await ok(save({ name: "Tee", was: { name: "Shirt" } }))).toMatchObject(
+    { name: "Tee", price_minor: 200 },
+  )
+  const { body } = await save({ aliases: [], was: { aliases: ["tee"] } })
+  expect(body).toMatchObject({
+    code: "edit_clash",
+    current: { aliases: ["tee", "top"] },
+  })
+})
+
+describe("deleting", () => {
+  const remove = async (shop, { id }) =>
+    (await shop.owner.delete(`/products/${id}`)).status
+
+  test("takes a product that was never ordered, and no other", async () => {
+    const shop = await openShop()
+    const [spare, sold] = [await shop.product(3), await shop.product(3)]
+    const order = await shop.place([[sold, 1]])
+    await ok(shop.owner.post(`/orders/${order.id}/cancel`))
+    expect(await remove(shop, sold)).toBe(409)
+    expect(await remove(shop, spare)).toBe(204)
+    expect(await remove(shop, spare)).toBe(404)
   })
 })

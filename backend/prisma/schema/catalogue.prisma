@@ -11,23 +11,25 @@ model Picture {
 }
 
 model Product {
-  id              String   @id @default(uuid()) @db.Uuid
-  shop_id         String   @db.Uuid
-  position        Int      @default(autoincrement())
-  sku             String   @default("")
-  name            String
-  variant         String?
-  price_minor     Int
-  image_url       String?
-  stock_on_hand   Int      @default(0)
-  stock_reserved  Int      @default(0)
-  stock_to_ship   Int      @default(0)
-  aliases         String[] @default([])
-  active          Boolean  @default(true)
-  import_key      String?
-  idempotency_key String?
-  request_hash    String?
-  updated_at      DateTime @default(now()) @updatedAt @db.Timestamptz(3)
+  id                String   @id @default(uuid()) @db.Uuid
+  shop_id           String   @db.Uuid
+  position          Int      @default(autoincrement())
+  sku               String   @default("")
+  name              String
+  variant           String?
+  price_minor       Int
+  image_url         String?
+  stock_on_hand     Int      @default(0)
+  stock_reserved    Int      @default(0)
+  stock_to_ship     Int      @default(0)
+  aliases           String[] @default([])
+  active            Boolean  @default(true)
+  import_key        String?
+  unpublished       Boolean  @default(false)
+  catalogue_version Int      @default(0)
+  idempotency_key   String?
+  request_hash      String?
+  updated_at        DateTime @default(now()) @updatedAt @db.Timestamptz(3)
 
   shop              Shop              @relation(fields: [shop_id], references: [id])
   order_lines       OrderLine[]
@@ -35,4 +37,13 @@ model Product {
   stock_movements   StockMovement[]
 
   @@map("products")
+}
+
+model ImportMapping {
+  shop_id     String @db.Uuid
+  titles_hash String
+  choices     Json
+
+  @@id([shop_id, titles_hash])
+  @@map("import_mappings")
 }

@@ -11,6 +11,7 @@ import {
   productQuery,
   productSchema,
   stockAdjustmentSchema,
+  stockCountSchema,
   stockHoldsSchema,
   stockMovementSchema,
 } from "@chat-orders/common/schemas/product"
@@ -35,13 +36,31 @@ export const read = action(
 )
 
 export const add = action(
-  { body: newProductSchema, returns: productSchema, status: 201 },
-  ({ caller, body }) => products.addProduct(caller, body),
+  {
+    headers: retryHeaders,
+    body: newProductSchema,
+    returns: productSchema,
+    status: 201,
+  },
+  async ({ caller, body, headers, res }) => {
+    const key = headers["idempotency-key"]
+    const { repeated, ...product } = await products.addProduct(
+      caller,
+      body,
+      key,
+    )
+    if (repeated) res.status(200)
+    return product
+  },
 )
 
 export const edit = action(
   { params: idParams, body: productPatchSchema, returns: productSchema },
   ({ shopId, params, body }) => products.editProduct(shopId, params.id, body),
+)
+
+export const remove = action({ params: idParams }, ({ shopId, params }) =>
+  products.deleteProduct(shopId, params.id),
 )
 
 export const addAlias = action(
@@ -60,6 +79,23 @@ export const adjustStock = action(
   },
   ({ caller, params, body, headers }) =>
     ledger.adjustStock(caller, params.id, body, headers["idempotency-key"]),
+)
+
+export const countStock = action(
+  {
+    params: idParams,
+    headers: retryHeaders,
+    body: stockCountSchema,
+    returns: productSchema,
+    status: 201,
+  },
+  ({ caller, params, body, headers }) =>
+    ledger.countStock(
+      caller,
+      params.id,
+      body.count,
+      headers["idempotency-key"],
+    ),
 )
 
 export const movements = action(

@@ -9,6 +9,8 @@ export const productRoutes: Route[] = [
   route("GET /products/:id/stock-movements", "member", product.movements),
   route("POST /products", "owner", product.add),
   route("PATCH /products/:id", "owner", product.edit),
+  route("DELETE /products/:id", "owner", product.remove),
   route("POST /products/:id/aliases", "member", product.addAlias),
   route("POST /products/:id/stock-adjustments", "owner", product.adjustStock),
+  route("POST /products/:id/stock-counts", "owner", product.countStock),
 ]

@@ -30,6 +30,8 @@ export default {
   }),
   "POST /products/:id/aliases": change({ alias: "an alias" }),
   "POST /products/:id/stock-adjustments": change({ delta: 1, reason: "r" }),
+  "POST /products/:id/stock-counts": change({ count: 7 }),
+  "DELETE /products/:id": change(undefined),
   "POST /product-imports": () => ({
     body: {
       file: Buffer.from("sku,name,price\nA,B,1"),

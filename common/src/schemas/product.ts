@@ -3,6 +3,7 @@ import { limits } from "../rules/limits"
 import { orderStatuses } from "../rules/order-status"
 import { movementKinds } from "../rules/stock"
 import { stripInvisible } from "../rules/text"
+import { wasShape } from "./edits"
 import { pageQuery } from "./envelope"
 import {
   blankable,
@@ -50,9 +51,18 @@ export const newProductSchema = productFields.extend({
 })
 export type NewProduct = z.output<typeof newProductSchema>
 
-/** Stock is not among these: it changes only by an adjustment. */
-export const productPatchSchema = productFields.partial()
+/** Stock is not among these: it changes only by an adjustment or a count. */
+export const productPatchSchema = productFields.partial().extend(wasShape)
 export type ProductPatch = z.output<typeof productPatchSchema>
+
+/** Of a linked product, these are edited on the website and not here. */
+export const websiteFields = [
+  "sku",
+  "name",
+  "variant",
+  "price_minor",
+  "image_url",
+] as const
 
 export const productSchema = z.object({
   id: idField,
@@ -70,6 +80,8 @@ export const productSchema = z.object({
   /** The other names that customers use for it. */
   aliases: z.array(z.string()),
   active: z.boolean(),
+  /** The shop's linked website sells it. */
+  linked: z.boolean(),
   updated_at: momentField,
 })
 export type Product = z.infer<typeof productSchema>
@@ -99,6 +111,12 @@ export const stockAdjustmentSchema = z.object({
   reason: requiredText(limits.nameLength),
 })
 export type StockAdjustment = z.output<typeof stockAdjustmentSchema>
+
+export const stockCountSchema = z.object({
+  /** All that is on the shelf, with the units that are reserved or to ship. */
+  count: stockCountField,
+})
+export type StockCount = z.output<typeof stockCountSchema>
 
 /** A change to on-hand or reserved. A dispatch changes neither. */
 export const stockMovementSchema = z.object({

@@ -73,19 +73,25 @@ async function insertProducts(
   tx: Tx,
   caller: Caller,
   products: FreshProduct[],
+  version: number,
 ): Promise<void> {
   for (const batch of inBatches(products)) {
     await insertWithStock(
       tx,
-      sql`shop_id, ${DETAILS}`,
-      sql`SELECT ${caller.shop_id}::uuid AS shop_id, * FROM ${asRows(batch)}`,
+      sql`shop_id, catalogue_version, ${DETAILS}`,
+      sql`SELECT ${caller.shop_id}::uuid AS shop_id, ${version}::int AS catalogue_version, *
+          FROM ${asRows(batch)}`,
       { member_id: caller.id },
     )
   }
 }
 
 /** Locks in id order, within each batch and from one batch to the next. */
-async function updateProducts(tx: Tx, changes: ProductChange[]): Promise<void> {
+async function updateProducts(
+  tx: Tx,
+  changes: ProductChange[],
+  version: number,
+): Promise<void> {
   const byId = changes.toSorted((a, b) => (a.id < b.id ? -1 : 1))
   for (const batch of inBatches(byId)) {
     const ids = batch.map(({ id }) => id)
@@ -93,7 +99,7 @@ async function updateProducts(tx: Tx, changes: ProductChange[]): Promise<void> {
       SELECT FROM products WHERE id = ANY(${ids}::uuid[])
       ORDER BY id FOR NO KEY UPDATE`
     await tx.$executeRaw`
-      UPDATE products SET updated_at = now(), (${DETAILS}) =
+      UPDATE products SET updated_at = now(), catalogue_version = ${version}, (${DETAILS}) =
         (SELECT ${DETAILS} FROM jsonb_populate_record(products, change))
       FROM jsonb_array_elements(${JSON.stringify(batch)}::jsonb) change
       WHERE id = (change->>'id')::uuid AND id = ANY(${ids}::uuid[])`
@@ -108,7 +114,7 @@ async function applyCatalogue(
   const { shop_id, shop } = caller
   const plan = await db.$transaction(async (tx) => {
     // Imports take turns here, so each plans against what the last one made.
-    await touchCatalogue(tx, shop_id)
+    const version = await touchCatalogue(tx, shop_id)
     if ((await readShop(shop_id, tx)).currency !== shop.currency) {
       throw new Refusal(409, "currency_changed", {
         en: "The shop's currency has just changed. Check the prices and try again",
@@ -118,9 +124,9 @@ async function applyCatalogue(
     const stored = await storedProducts(tx, shop_id)
     const plan = planImport(catalogue, stored, openingStock)
     await distrustStatistics(tx)
-    await insertProducts(tx, caller, plan.created)
+    await insertProducts(tx, caller, plan.created, version)
     // Last, since orders for these products wait from here to the commit.
-    await updateProducts(tx, [...plan.updated, ...plan.rekeyed])
+    await updateProducts(tx, [...plan.updated, ...plan.rekeyed], version)
     return plan
   })
   // Until the database gets round to it, each list would sort all the new rows.

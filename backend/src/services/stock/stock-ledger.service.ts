@@ -1,7 +1,7 @@
 import { z } from "zod"
 import { limits } from "@chat-orders/common/rules/limits"
 import { holdingStatuses } from "@chat-orders/common/rules/order-status"
-import { availableStock } from "@chat-orders/common/rules/stock"
+import { onShelf } from "@chat-orders/common/rules/shelf"
 import type { Page, PageQuery } from "@chat-orders/common/schemas/envelope"
 import type {
   Product,
@@ -16,7 +16,8 @@ import { readCursor, toPage } from "../../lib/paging"
 import { badField, found, Refusal } from "../../lib/refusal"
 import { readProduct } from "../catalogue/product.service"
 import type { Caller } from "../accounts/session.service"
-import { lockProducts, moveStock, type StockedProduct } from "./stock.service"
+import { countedReason, countTooLow } from "./count-words"
+import { lockProducts, moveStock } from "./stock.service"
 
 const MOST_HOLDERS_NAMED = 10
 
@@ -81,63 +82,110 @@ export async function listMovements(
   return toPage(rows, limit, (movement) => movement.id)
 }
 
-function belowReserved(product: StockedProduct, holds: StockHolds): Refusal {
-  const holders = [
-    ...holds.orders.map((order) => `#${order.number}`),
-    ...holds.reservations.map((reservation) => reservation.reference),
-  ]
-  const named =
-    holders.slice(0, MOST_HOLDERS_NAMED).join(", ") +
-    (holders.length > MOST_HOLDERS_NAMED ? ", …" : "")
-  const free = availableStock(product)
-  const wording = {
-    en: `At most ${free} can be taken off${named && `: the rest is reserved for ${named}`}`,
-    th: `ลดได้ไม่เกิน ${free} ชิ้น${named && ` ส่วนที่เหลือถูกจองไว้ให้ ${named}`}`,
-  }
-  return new Refusal(409, "stock_reserved", wording, { field: "delta" })
-}
-
-/** True for a repeat, as when the first reply was lost. */
-async function madeEarlier(
+/** The orders and reservations that hold a product, as "#12, web-7". */
+export async function holdersOf(
   tx: Tx,
-  product_id: string,
-  idempotency_key: string,
-  delta: number,
-): Promise<boolean> {
-  const earlier = await tx.stockMovement.findFirst({
-    where: { product_id, idempotency_key },
-  })
-  if (!earlier || earlier.on_hand_delta === delta) return Boolean(earlier)
-  throw new Refusal(409, "idempotency_key_reused", {
-    en: `An adjustment of ${earlier.on_hand_delta} was already saved. Close this and check the count`,
-    th: `บันทึกการปรับสต็อก ${earlier.on_hand_delta} ไปแล้ว โปรดปิดหน้านี้และตรวจสอบจำนวน`,
-  })
+  shopId: string,
+  productId: string,
+): Promise<string> {
+  const { orders, reservations } = await holdsOn(tx, shopId, productId)
+  const holders = [
+    ...orders.map((order) => `#${order.number}`),
+    ...reservations.map((reservation) => reservation.reference),
+  ]
+  const more = holders.length > MOST_HOLDERS_NAMED ? ", …" : ""
+  return holders.slice(0, MOST_HOLDERS_NAMED).join(", ") + more
 }
 
-export async function adjustStock(
+/** An owner's change to on-hand, by a difference or by a count. */
+type Correction = {
+  reason: string
+  /** The change for the locked product, unless it refuses. */
+  deltaFor: (
+    product: Product,
+    holders: () => Promise<string>,
+  ) => Promise<number>
+  /** Whether a movement under the same idempotency key was this very one. */
+  repeats: (earlier: {
+    on_hand_delta: number
+    reason: string | null
+  }) => boolean
+}
+
+async function correctStock(
+  { id: member_id, shop_id }: Caller,
+  product_id: string,
+  key: string | undefined,
+  { reason, deltaFor, repeats }: Correction,
+): Promise<Product> {
+  const idempotency_key = key || undefined
+  await db.$transaction(async (tx) => {
+    await lockProducts(tx, shop_id, [product_id])
+    const product = await readProduct(shop_id, product_id, tx)
+    const where = { product_id, idempotency_key }
+    const earlier = key && (await tx.stockMovement.findFirst({ where }))
+    if (earlier) {
+      if (repeats(earlier)) return
+      throw new Refusal(409, "idempotency_key_reused", {
+        en: `An adjustment of ${earlier.on_hand_delta} was already saved. Close this and check the count`,
+        th: `บันทึกการปรับสต็อก ${earlier.on_hand_delta} ไปแล้ว โปรดปิดหน้านี้และตรวจสอบจำนวน`,
+      })
+    }
+    const qty = await deltaFor(product, () =>
+      holdersOf(tx, shop_id, product_id),
+    )
+    const cause = { member_id, reason, idempotency_key }
+    await moveStock(tx, [{ kind: "adjust", product_id, qty }], cause)
+  })
+  announce(shop_id, "products")
+  return readProduct(shop_id, product_id)
+}
+
+export function adjustStock(
   caller: Caller,
   id: string,
   { delta, reason }: StockAdjustment,
   key?: string,
 ): Promise<Product> {
-  await db.$transaction(async (tx) => {
-    const product = found((await lockProducts(tx, caller.shop_id, [id]))[0])
-    if (key && (await madeEarlier(tx, id, key, delta))) return
-    if (availableStock(product) + delta < 0) {
-      throw belowReserved(product, await holdsOn(tx, caller.shop_id, id))
-    }
-    if (product.stock_on_hand + delta > limits.stock) {
-      throw badField("delta", {
-        en: `Stock can be at most ${limits.stock}`,
-        th: `สต็อกต้องไม่เกิน ${limits.stock}`,
-      })
-    }
-    await moveStock(tx, [{ kind: "adjust", product_id: id, qty: delta }], {
-      member_id: caller.id,
-      reason,
-      idempotency_key: key || undefined,
-    })
+  return correctStock(caller, id, key, {
+    reason,
+    repeats: (earlier) => earlier.on_hand_delta === delta,
+    async deltaFor({ available, stock_on_hand }, holders) {
+      if (available + delta < 0) {
+        const named = await holders()
+        const wording = {
+          en: `At most ${available} can be taken off${named && `: the rest is reserved for ${named}`}`,
+          th: `ลดได้ไม่เกิน ${available} ชิ้น${named && ` ส่วนที่เหลือถูกจองไว้ให้ ${named}`}`,
+        }
+        throw new Refusal(409, "stock_reserved", wording, { field: "delta" })
+      }
+      if (stock_on_hand + delta > limits.stock) {
+        throw badField("delta", {
+          en: `Stock can be at most ${limits.stock}`,
+          th: `สต็อกต้องไม่เกิน ${limits.stock}`,
+        })
+      }
+      return delta
+    },
   })
-  announce(caller.shop_id, "products")
-  return readProduct(caller.shop_id, id)
+}
+
+/** The ledger records a count also when it changes nothing. */
+export function countStock(
+  caller: Caller,
+  id: string,
+  count: number,
+  key?: string,
+): Promise<Product> {
+  const reason = countedReason(count)[caller.shop.language]
+  return correctStock(caller, id, key, {
+    reason,
+    repeats: (earlier) => earlier.reason === reason,
+    async deltaFor(product, holders) {
+      const delta = count - onShelf(product)
+      if (product.available + delta >= 0) return delta
+      const wording = countTooLow(product, await holders())
+      throw new Refusal(409, "stock_reserved", wording, { field: "count" })
+    },
+  })
 }

@@ -3,7 +3,7 @@ import { parse } from "promptparse"
 import { describe, expect, test, vi } from "vitest"
 import { db } from "../src/lib/database/connection"
 import { readQrCodes } from "../src/services/payments/slip-reference"
-import { readInvoice } from "../src/services/orders/invoice.service"
+import * as invoices from "../src/services/orders/invoice.service"
 import { expectBooksBalance } from "./support/books"
 import { client, form, ok } from "./support/client"
 import {
@@ -15,8 +15,6 @@ import {
 } from "./support/invoice"
 import { serve } from "./support/server"
 import { ADDRESS } from "./support/shop"
-
-vi.mock("../src/services/orders/invoice.service", { spy: true })
 
 const server = serve()
 
@@ -80,7 +78,9 @@ describe("the page", () => {
 
   test("that cannot be read offers to try again, and does not call the order missing", async () => {
     const { customer } = await invoiced()
-    vi.mocked(readInvoice).mockRejectedValueOnce(new Error("no database"))
+    vi.spyOn(invoices, "readInvoice").mockRejectedValueOnce(
+      new Error("no database"),
+    )
     const { status, body } = await customer.open()
     expect(status).toBe(500)
     expect(textOf(body)).toContain("This page cannot open right now")

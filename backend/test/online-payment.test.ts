@@ -4,7 +4,7 @@ import { OperatorError } from "../src/lib/operator-error"
 import { loadProvider } from "../src/services/payments/provider"
 import { settleDueAttempts } from "../src/services/payments/settlement.service"
 import { expectBooksBalance } from "./support/books"
-import { client } from "./support/client"
+import { client, ok } from "./support/client"
 import { invoiced, invoicePath, textOf } from "./support/invoice"
 import { startPaymentCompany } from "./support/payment-company"
 import { serve } from "./support/server"
@@ -191,6 +191,33 @@ test.each([
     status: "awaiting_payment",
     payment_attempts: [attempt],
   })
+})
+
+test("a declined card shows in the timeline once, and the page can still pay", async () => {
+  const sale = await online()
+  const { payment, comeBack, callBack } = await payNow(sale)
+  payment.state = "failed"
+  await Promise.all([comeBack(), callBack()])
+  expect(kinds((await sale.latest()).events)).toEqual([
+    "placed",
+    "payment_declined",
+  ])
+  expect((await sale.customer.pay()).status).toBe(303)
+})
+
+test("after a deposit by transfer the card takes the rest, which cannot be undone", async () => {
+  const sale = await online()
+  await ok(sale.shop.report(sale.order))
+  sale.order.revision = (
+    await sale.staff("accept-part-payment", { amount_minor: 10000 })
+  ).revision
+  const { payment, comeBack } = await payNow(sale)
+  expect(payment.amount_minor).toBe(24000)
+  payment.state = "approved"
+  await comeBack()
+  expect((await sale.latest()).status).toBe("paid")
+  expect((await sale.staff("undo-payment")).paid_minor).toBe(24000)
+  await expect(sale.staff("undo-payment")).rejects.toThrow("409")
 })
 
 test("a callback is only a hint to ask the provider", async () => {

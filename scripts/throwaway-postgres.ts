@@ -9,8 +9,9 @@ import {
   rmSync,
 } from "node:fs"
 import { tmpdir } from "node:os"
-import { delimiter, join } from "node:path"
+import { dirname, join } from "node:path"
 import pg from "pg"
+import { findProgram } from "./find-program.ts"
 import { freePort } from "./free-port.ts"
 
 export type Cluster = {
@@ -21,16 +22,18 @@ export type Cluster = {
 }
 
 const DEBIAN = "/usr/lib/postgresql"
+const LOCALES: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: "en_US.UTF-8",
+  win32: "en-US",
+}
 
 /** The folder of PostgreSQL's server programs, where they are installed. */
 export function postgresPrograms(): string | undefined {
   const debian = existsSync(DEBIAN)
     ? readdirSync(DEBIAN).map((version) => join(DEBIAN, version, "bin"))
     : []
-  return [
-    ...debian.reverse(),
-    ...(process.env.PATH ?? "").split(delimiter),
-  ].find((folder) => existsSync(join(folder, "initdb")))
+  const initdb = findProgram(["initdb"], debian.reverse())
+  return initdb && dirname(initdb)
 }
 
 /** PostgreSQL refuses to run as root. */
@@ -53,12 +56,14 @@ export async function startCluster(options: string[] = []): Promise<Cluster> {
     execFileSync(join(programs, program), ["-D", data, ...args], {
       ...user,
       cwd: folder,
+      // On Windows the server would inherit a pipe, and hold it open for good.
+      stdio: ["ignore", "ignore", "inherit"],
     })
   }
   const flags = [
     `port=${port}`,
     "listen_addresses=127.0.0.1",
-    `unix_socket_directories=${folder}`,
+    "unix_socket_directories=",
     ...options,
   ]
     .map((option) => `-c ${option}`)
@@ -68,8 +73,12 @@ export async function startCluster(options: string[] = []): Promise<Cluster> {
   const stop: Cluster["stop"] = (mode = "fast") =>
     run("pg_ctl", "-w", "-m", mode, "stop")
 
-  const locale = process.platform === "darwin" ? "en_US.UTF-8" : "C.UTF-8"
-  run("initdb", "-N", "-U", "postgres", "-A", "trust", `--locale=${locale}`)
+  const text = [
+    "-E",
+    "UTF8",
+    `--locale=${LOCALES[process.platform] ?? "C.UTF-8"}`,
+  ]
+  run("initdb", "-N", "-U", "postgres", "-A", "trust", ...text)
   start()
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,

@@ -1,9 +1,4 @@
-import { vi } from "vitest"
+import bcrypt from "bcrypt"
 
 // Real bcrypt at its lowest cost, since every test opens a shop and signs in.
-vi.mock("bcrypt", async (original) => {
-  const { default: bcrypt } = await original()
-  return {
-    default: { ...bcrypt, hash: (password) => bcrypt.hash(password, 4) },
-  }
-})
+bcrypt.hash = async (password) => bcrypt.hashSync(password, 4)

@@ -1,3 +1,4 @@
+import "../../backend/test/support/quick-passwords"
 import { db } from "../../backend/src/lib/database/connection"
 
 export { configure } from "../../backend/src/lib/settings"

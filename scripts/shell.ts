@@ -1,14 +1,16 @@
 import { spawn } from "node:child_process"
 import { once } from "node:events"
 
-/** Keeps the build tools off the network. */
-const OFFLINE = {
+export const TOOL_SETTINGS = {
+  // Compilers make much garbage. With this room, far less of it is copied.
+  NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`,
+  // These keep them off the network.
   CHECKPOINT_DISABLE: "1",
   EXPO_NO_TELEMETRY: "1",
   EXPO_OFFLINE: "1",
 }
 
-type Place = { cwd?: string; env?: NodeJS.ProcessEnv }
+export type Place = { cwd?: string; env?: NodeJS.ProcessEnv }
 
 /** Runs a command and returns what it printed, or throws with that text. */
 export async function run(
@@ -18,7 +20,7 @@ export async function run(
   const child = spawn(command, {
     cwd,
     shell: true,
-    env: { ...process.env, ...OFFLINE, ...env },
+    env: { ...process.env, ...TOOL_SETTINGS, ...env },
     stdio: ["ignore", "pipe", "pipe"],
   })
   let output = ""

@@ -1,29 +1,51 @@
-// Lint, types and every test. Name checks to run only those.
+// Lint, types and every test. Name checks to run only those. With --all, they
+// are repeated on the other phone platform and the other databases.
 import { availableParallelism } from "node:os"
+import { parseArgs } from "node:util"
 import { obtainChromium } from "./chromium"
-import { run } from "./shell"
+import { type Place, run } from "./shell"
 
-type Check = { command: string; cwd?: string }
+const {
+  values: { all },
+  positionals: wanted,
+} = parseArgs({ options: { all: { type: "boolean" } }, allowPositionals: true })
 
-// The longest come first, so that the lanes end together.
+// Hermes ships its compiler for x64 and macOS alone.
+const hasHermes = process.platform !== "linux" || process.arch === "x64"
+const bundling = all
+  ? `--platform ios --platform android ${hasHermes ? "" : "--no-bytecode"}`
+  : "--platform android --no-bytecode --no-minify"
+
+type Check = Place & { commands: string[] }
+
+// The longest come first, so that the lanes end together. Compilers get one
+// process each, since every further one has to warm up again.
 const checks: Record<string, Check> = {
-  browser: { command: "npx playwright test" },
-  server: { command: "npx vitest run --reporter=dot" },
+  browser: { commands: ["tsx scripts/build.ts web", "playwright test"] },
+  server: {
+    commands: ["vitest run --reporter=dot --silent=passed-only --maxWorkers 2"],
+    env: { SKIP_REPEATS: all ? "" : "1" },
+  },
   bundles: {
-    command:
-      "npx expo export --platform ios --platform android --output-dir .expo/native" +
-      // Hermes ships its compiler for x64 and macOS alone.
-      (process.platform === "linux" && process.arch !== "x64"
-        ? " --no-bytecode"
-        : ""),
+    commands: [
+      `expo export ${bundling} --max-workers 1 --output-dir .expo/native`,
+    ],
     cwd: "admin",
   },
-  phone: { command: "npx jest --runInBand", cwd: "admin" },
-  types: { command: "npx tsc && npx tsc --project admin" },
-  lint: { command: "npx eslint --max-warnings 0 && npx prettier --check ." },
+  phone: {
+    commands: [`jest --runInBand ${all ? "" : "--selectProjects ios"}`],
+    cwd: "admin",
+  },
+  types: { commands: ["tsc", "tsc --project admin"] },
+  lint: {
+    commands: [
+      "eslint --max-warnings 0",
+      "prettier --check .",
+      "tsx scripts/lint-php.ts",
+    ],
+  },
 }
 
-const wanted = process.argv.slice(2)
 const chosen = Object.entries(checks).filter(
   ([name]) => wanted.length === 0 || wanted.includes(name),
 )
@@ -31,15 +53,17 @@ if (chosen.length < wanted.length) {
   throw new Error(`The checks are: ${Object.keys(checks).join(", ")}.`)
 }
 if (chosen.some(([name]) => name === "browser")) await obtainChromium()
+console.log(await run("npx tsx scripts/build.ts client worker pages server"))
 
 const failed: string[] = []
 const queue = chosen.values()
 
 async function lane(): Promise<void> {
-  for (const [name, { command, cwd }] of queue) {
+  for (const [name, { commands, ...place }] of queue) {
     console.log(`▶ ${name}`)
     const began = Date.now()
-    const output = await run(command, { cwd }).catch((error: Error) => {
+    const command = commands.map((tool) => `npx ${tool}`).join(" && ")
+    const output = await run(command, place).catch((error: Error) => {
       failed.push(name)
       return error.message
     })

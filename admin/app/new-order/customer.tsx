@@ -20,7 +20,7 @@ import {
   PasteButton,
   PasteNotice,
 } from "@/components/new-order/paste"
-import { PlaceSuggestions } from "@/components/new-order/place-suggestions"
+import { PlaceSuggestions } from "@/components/contact/place-suggestions"
 import { SourcePicker } from "@/components/new-order/source-picker"
 import { StepScreen } from "@/components/new-order/step-screen"
 import { Button } from "@/components/ui/button"

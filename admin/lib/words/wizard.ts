@@ -84,6 +84,32 @@ export const wizardWords = defineWords({
   newAddress: { en: "New address", th: "ที่อยู่ใหม่" },
   places: { en: "Matching places", th: "พื้นที่ที่ตรงกัน" },
   someoneElse: { en: "Send to someone else", th: "ส่งให้ผู้รับคนอื่น" },
+  recipientHint: {
+    en: "Who gets the parcel, if not the buyer",
+    th: "ผู้รับพัสดุ หากไม่ใช่ผู้ซื้อ",
+  },
+  stillSame: {
+    en: "The phone has changed. Is this still {{name}}?",
+    th: "เบอร์โทรเปลี่ยนไป ยังเป็น {{name}} คนเดิมหรือไม่",
+  },
+  samePerson: { en: "Same person", th: "คนเดิม" },
+  keepsLink: {
+    en: "Their phone is corrected, and the link stays",
+    th: "แก้เบอร์ของลูกค้า และใช้ลิงก์เดิม",
+  },
+  movesTo: {
+    en: "This phone is saved as {{name}}. The order moves there, with a new link",
+    th: "เบอร์นี้บันทึกไว้ในชื่อ {{name}} ออเดอร์จะย้ายไปที่ลูกค้ารายนั้นและได้ลิงก์ใหม่",
+  },
+  otherPerson: { en: "Someone else", th: "คนอื่น" },
+  detailsGo: {
+    en: "The details of {{name}} go, and the old link stops working",
+    th: "ข้อมูลของ {{name}} จะถูกนำออก และลิงก์เดิมจะเปิดไม่ได้",
+  },
+  holdsMoney: {
+    en: "{{name}} has sent money for this order. For someone else, place a new one.",
+    th: "{{name}} โอนเงินสำหรับออเดอร์นี้แล้ว หากเป็นคนอื่น ให้สร้างออเดอร์ใหม่",
+  },
   field_name: { en: "Name", th: "ชื่อ" },
   field_phone: { en: "Phone", th: "เบอร์โทร" },
   field_email: { en: "Email", th: "อีเมล" },

@@ -5,10 +5,10 @@ import { ScrollView } from "react-native"
 import { Icon } from "@/components/ui/icon"
 import { Tappable } from "@/components/ui/tappable"
 import { Text } from "@/components/ui/text"
+import { placeParts } from "@/lib/address-form"
 import { useDebounced } from "@/lib/debounce"
 import { t } from "@/lib/i18n"
 import { usePlaces } from "@/queries/chat"
-import { placeParts } from "@/store/details"
 
 const PAUSE_MS = 80
 

@@ -9,7 +9,7 @@ CREATE TABLE websites (
 
 CREATE TYPE website_item_state AS ENUM ('waiting', 'apart', 'linked');
 CREATE TYPE website_item_problem AS ENUM
-  ('unclear', 'no_price', 'bad_name', 'count_differs', 'uncounted');
+  ('unclear', 'no_price', 'no_name', 'count_differs', 'uncounted');
 
 CREATE TABLE website_items (
   shop_id uuid NOT NULL REFERENCES websites ON DELETE CASCADE,
@@ -30,6 +30,8 @@ CREATE TABLE website_items (
   CHECK (state <> 'linked' OR product_id IS NOT NULL)
 );
 CREATE INDEX website_items_by_product ON website_items (product_id);
+CREATE INDEX website_items_unsettled ON website_items (shop_id)
+  WHERE state = 'waiting' OR problem IS NOT NULL;
 
 CREATE TABLE website_orders (
   shop_id uuid NOT NULL REFERENCES websites ON DELETE CASCADE,

@@ -114,7 +114,7 @@ enum WebsiteItemState {
 enum WebsiteItemProblem {
   unclear
   no_price
-  bad_name
+  no_name
   count_differs
   uncounted
 

@@ -1,5 +1,7 @@
+import { PLUGIN_PATH } from "@chat-orders/common/schemas/website"
 import * as product from "../controllers/product.controller"
 import * as storefront from "../controllers/storefront.controller"
+import * as website from "../controllers/website.controller"
 import { type Route, route } from "./route"
 
 export const storefrontRoutes: Route[] = [
@@ -19,4 +21,16 @@ export const storefrontRoutes: Route[] = [
     "storefront",
     storefront.release,
   ),
+
+  route(`GET ${PLUGIN_PATH}`, "public", website.plugin),
+  route("GET /storefront/website", "storefront", website.status),
+  route("POST /storefront/website/link", "storefront", website.link),
+  route("POST /storefront/website/items", "storefront", website.items),
+  route("POST /storefront/website/poll", "storefront", website.poll),
+  route("POST /storefront/website/checkout", "storefront", website.checkout),
+  route("POST /storefront/website/order", "storefront", website.order),
+  route("GET /website", "owner", website.status),
+  route("POST /website/matches", "owner", website.match),
+  route("POST /website/dismissals", "owner", website.dismiss),
+  route("DELETE /website", "owner", website.unlink),
 ]

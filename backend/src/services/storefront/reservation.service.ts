@@ -7,7 +7,7 @@ import type {
 import type { Wording } from "@chat-orders/common/words/language"
 import { announce } from "../../lib/changes"
 import { db, type Tx } from "../../lib/database/connection"
-import { jsonList, prepared, sql } from "../../lib/database/sql"
+import { prepared, sql } from "../../lib/database/sql"
 import { found, Refusal } from "../../lib/refusal"
 import {
   asChanges,
@@ -40,6 +40,18 @@ function conflict(code: keyof typeof CONFLICTS): Refusal {
   return new Refusal(409, code, CONFLICTS[code])
 }
 
+/**
+ * Read once the reservation is locked: a statement that waited for the lock
+ * would still see the lines from before a website edited them.
+ */
+export function reservedLines(tx: Tx, id: string): Promise<WantedLine[]> {
+  return prepared(
+    tx,
+    sql`SELECT product_id, qty FROM reservation_lines
+        WHERE reservation_id = ${id}::uuid ORDER BY product_id`,
+  )
+}
+
 /** Runs `work` in a transaction that has the reservation to itself. */
 async function withReservation(
   shopId: string,
@@ -47,18 +59,16 @@ async function withReservation(
   work: (tx: Tx, reservation: Stored) => Promise<Reservation["state"]>,
 ): Promise<Reservation> {
   const result = await db.$transaction(async (tx) => {
-    const [row] = await prepared<Stored>(
+    const [row] = await prepared<Omit<Stored, "lines">>(
       tx,
       sql`
-        SELECT id, reference, state, iso(expires_at) AS expires_at,
-          ${jsonList(sql`
-            SELECT product_id, qty FROM reservation_lines
-            WHERE reservation_id = r.id ORDER BY product_id`)} AS lines
-        FROM reservations r
+        SELECT id, reference, state, iso(expires_at) AS expires_at
+        FROM reservations
         WHERE shop_id = ${shopId}::uuid AND reference = ${reference}
         FOR NO KEY UPDATE`,
     )
-    const { id, ...reservation } = found(row)
+    const { id, ...locked } = found(row)
+    const reservation = { ...locked, lines: await reservedLines(tx, id) }
     const state = await work(tx, { id, ...reservation })
     if (state !== reservation.state) {
       await tx.reservation.update({ where: { id }, data: { state } })
@@ -152,15 +162,20 @@ export function release(
 
 /** Frees the stock of checkouts that were abandoned. */
 export async function lapseReservations(): Promise<void> {
+  const now = new Date()
   const overdue = await prepared<{ shop_id: string; reference: string }>(
     db,
     sql`SELECT shop_id, reference FROM reservations
-        WHERE state = 'held' AND expires_at <= now() LIMIT ${BATCH}`,
+        WHERE state = 'held' AND expires_at <= ${now.toISOString()}::timestamptz
+        LIMIT ${BATCH}`,
   )
   for (const { shop_id, reference } of overdue) {
     await withReservation(shop_id, reference, async (tx, reservation) => {
+      const { state, expires_at } = reservation
+      const renewed = new Date(expires_at) > now
+      if (state !== "held" || renewed) return state
       await letGo(tx, reservation)
-      return reservation.state === "held" ? "lapsed" : reservation.state
+      return "lapsed"
     })
   }
   if (overdue.length === BATCH) await lapseReservations()

@@ -1,0 +1,84 @@
+// Which of the website's items we count, and what it should show for them.
+import { obtainable, type StockCounters } from "@chat-orders/common/rules/stock"
+import type { UnitsByItem } from "@chat-orders/common/schemas/website"
+import { announce } from "../../../lib/changes"
+import { db, type Tx } from "../../../lib/database/connection"
+import { allOf, select, sql } from "../../../lib/database/sql"
+import { moveStock, type StockChange } from "../../stock/stock.service"
+import type { LinkedItem } from "./item"
+
+type Counters = StockCounters & { id: string; active: boolean }
+
+/** For these items, or for all. */
+export async function stockToShow(
+  shopId: string,
+  ids?: string[],
+): Promise<UnitsByItem> {
+  const rows = await select<Counters>(
+    db,
+    sql`
+      SELECT i.id, stock_on_hand, stock_reserved, active
+      FROM website_items i JOIN products p ON p.id = i.product_id
+      WHERE ${allOf([
+        sql`i.shop_id = ${shopId}::uuid`,
+        sql`state = 'linked' AND counted_at IS NOT NULL`,
+        ids && sql`i.id = ANY(${ids}::text[])`,
+      ])}`,
+  )
+  return Object.fromEntries(rows.map((row) => [row.id, obtainable(row)]))
+}
+
+/**
+ * Our count stands where we have one, and the site's opens the ledger where we
+ * have none. With neither, the site goes on selling the item without a limit.
+ * The products must be locked. Returns the items as they now are.
+ */
+export async function startCounting(
+  tx: Tx,
+  items: LinkedItem[],
+): Promise<LinkedItem[]> {
+  const ids = items.flatMap((item) => (item.counted_at ? [] : item.product_id))
+  if (ids.length === 0) return items
+  const rows = await select<Counters>(
+    tx,
+    sql`SELECT id, stock_on_hand, stock_reserved, active FROM products p
+        WHERE id = ANY(${ids}::uuid[])
+          AND EXISTS (SELECT FROM stock_movements WHERE product_id = p.id)`,
+  )
+  const counts = new Map(rows.map((row) => [row.id, obtainable(row)]))
+  const openings: StockChange[] = []
+  const counted = items.map((item): LinkedItem => {
+    if (item.counted_at) return item
+    const { product_id, stock } = item
+    const ours = counts.get(product_id)
+    if (ours === undefined) {
+      if (stock === null) return { ...item, problem: "uncounted" }
+      if (stock > 0) openings.push({ kind: "open", product_id, qty: stock })
+    }
+    const differs = ours !== undefined && stock !== null && ours !== stock
+    const problem = differs ? "count_differs" : null
+    return { ...item, problem, counted_at: new Date() }
+  })
+  await moveStock(tx, openings, {})
+  return counted
+}
+
+/** Clears the problems that the owner has since solved by counting the shelf. */
+export async function noticeCounts(shopId: string): Promise<void> {
+  const solved = await select(
+    db,
+    sql`
+      UPDATE website_items SET problem = NULL,
+        counted_at = coalesce(counted_at, ${new Date().toISOString()}::timestamptz)
+      WHERE shop_id = ${shopId}::uuid AND id = ANY(ARRAY(
+        SELECT id FROM website_items i
+        WHERE shop_id = ${shopId}::uuid AND problem IN ('uncounted', 'count_differs')
+          AND EXISTS (
+            SELECT FROM stock_movements m
+            WHERE m.product_id = i.product_id AND kind IN ('open', 'adjust')
+              AND m.created_at > coalesce(i.counted_at, '-infinity'))
+        FOR NO KEY UPDATE SKIP LOCKED))
+      RETURNING 1`,
+  )
+  if (solved.length > 0) announce(shopId, "settings")
+}

@@ -1,0 +1,93 @@
+// Writes the website's items, and through them the products that they are.
+import type { Tx } from "../../../lib/database/connection"
+import { asRowsOf } from "../../../lib/database/rows"
+import { select, type Sql, sql } from "../../../lib/database/sql"
+import { startCounting } from "./counts"
+import { importKeyOf, isLinkedItem, type Item, type LinkedItem } from "./item"
+
+/** A transaction that has the catalogue to itself. */
+export type Turn = { tx: Tx; shopId: string; version: number }
+
+const BATCH = 1000
+
+function* inBatches<Row>(rows: Row[]): Generator<Row[]> {
+  for (let at = 0; at < rows.length; at += BATCH)
+    yield rows.slice(at, at + BATCH)
+}
+
+function asTable(items: Item[]): Sql {
+  return asRowsOf("website_items", items)
+}
+
+/** Each gets the importer's key, so that a later export of the site finds it. */
+export async function addProducts(
+  { tx, version }: Turn,
+  items: LinkedItem[],
+): Promise<void> {
+  for (const batch of inBatches(items)) {
+    await tx.$executeRaw`
+      INSERT INTO products (
+        id, shop_id, sku, name, variant, price_minor, image_url,
+        catalogue_version, import_key)
+      SELECT product_id, shop_id, sku, name, variant, price_minor, image_url,
+        ${version}::int,
+        nullif(unnest, (SELECT import_key FROM products
+                        WHERE shop_id = item.shop_id AND import_key = unnest))
+      FROM ROWS FROM (${asTable(batch)}, unnest(${batch.map(importKeyOf)}::text[])) item`
+  }
+}
+
+/**
+ * What the site leaves blank stays as it is, but for a picture of its own. A
+ * product that was imported as a draft goes on sale once the site publishes it.
+ */
+async function copyDetails(
+  { tx, version }: Turn,
+  items: LinkedItem[],
+): Promise<void> {
+  const ids = items.map(({ product_id }) => product_id)
+  await select(
+    tx,
+    sql`SELECT FROM products WHERE id = ANY(${ids}::uuid[])
+        ORDER BY id FOR NO KEY UPDATE`,
+  )
+  const theirs = sql`(
+    coalesce(nullif(i.sku, ''), p.sku), coalesce(nullif(i.name, ''), p.name),
+    i.variant, coalesce(i.price_minor, p.price_minor),
+    coalesce(i.image_url, substring(p.image_url FROM '^/images/.*')),
+    p.active OR (p.unpublished AND i.published), p.unpublished AND NOT i.published)`
+  await tx.$executeRaw`
+    UPDATE products p SET updated_at = now(), catalogue_version = ${version},
+      (sku, name, variant, price_minor, image_url, active, unpublished) = ${theirs}
+    FROM ${asTable(items)} i
+    WHERE p.id = i.product_id AND p.id = ANY(${ids}::uuid[])
+      AND (p.sku, p.name, p.variant, p.price_minor, p.image_url, p.active, p.unpublished)
+        IS DISTINCT FROM ${theirs}`
+}
+
+async function upsert(tx: Tx, items: Item[]): Promise<void> {
+  await tx.$executeRaw`
+    INSERT INTO website_items SELECT * FROM ${asTable(items)}
+    ON CONFLICT (shop_id, id) DO UPDATE SET
+      sku = excluded.sku, name = excluded.name, variant = excluded.variant,
+      price_minor = excluded.price_minor, image_url = excluded.image_url,
+      stock = excluded.stock, state = excluded.state, problem = excluded.problem,
+      candidates = excluded.candidates, product_id = excluded.product_id,
+      counted_at = excluded.counted_at`
+}
+
+/** A linked item also hands its details to its product, and starts its count. */
+export async function saveItems(turn: Turn, items: Item[]): Promise<void> {
+  const { tx } = turn
+  for (const batch of inBatches(items.filter((item) => !isLinkedItem(item)))) {
+    await upsert(tx, batch)
+  }
+  // Products are locked in id order, from one batch to the next too.
+  const linked = items
+    .filter(isLinkedItem)
+    .sort((a, b) => (a.product_id < b.product_id ? -1 : 1))
+  for (const batch of inBatches(linked)) {
+    await copyDetails(turn, batch)
+    await upsert(tx, await startCounting(tx, batch))
+  }
+}

@@ -1,33 +1,7 @@
 import { plainAmount } from "@chat-orders/common/rules/money"
 import fc from "fast-check"
-import { DateTime } from "luxon"
 import { describe, expect, test } from "vitest"
-import writeWorkbook from "write-excel-file/node"
-import { readCatalogue } from "./catalogue"
-import { planImport } from "./plan"
-
-const now = DateTime.fromISO("2027-01-06T00:30", { zone: "Asia/Bangkok" })
-
-async function read(file, currency = "THB") {
-  const bytes = Buffer.from(Array.isArray(file) ? file.join("\n") : file)
-  const plan = planImport(await readCatalogue(bytes, { currency, now }), [], 9)
-  const remarks = (list) => list.map(({ row, reason }) => `${row} ${reason.en}`)
-  return {
-    ...plan,
-    products: plan.created.map((p) => [
-      p.sku,
-      p.name,
-      p.variant,
-      p.price_minor,
-      p.opening_stock,
-    ]),
-    prices: plan.created.map((p) => p.price_minor),
-    skipped: remarks(plan.skipped),
-    warnings: remarks(plan.warnings),
-  }
-}
-
-const like = (...patterns) => patterns.map((p) => expect.stringMatching(p))
+import { like, read } from "../../../../test/support/product-file"
 
 describe("a plain sheet", () => {
   test("reads the same however it was saved", async () => {
@@ -164,123 +138,18 @@ describe("a plain sheet", () => {
 
   test.each([
     ["", /No row names the columns/],
-    ["Name,Cost\nCap,5", /Name and Price/],
+    ["Dear customer\nThank you", /Name and Price/],
+    ["Order ID,Name,Price\n1,Cap,5", /lists orders/],
     ["Title\nName,Price", /no products below the header in row 2/],
-    ["Name,Price,price\nCap,1,2", /Row 1: .*"Price" and "price"/],
+    [
+      "Name,Price,Qty\nCap,1,2\nName,Qty,Price\nBag,3,4",
+      /Row 3 starts another/,
+    ],
     ["Name,Price (USD)\nCap,1", /not in the shop's currency/],
     ['Name,Price\nCap,1\n"Bag,2\nHat,3', /Row 3: a quotation mark/],
     ['Name,Price\n"Bag,2\n"Hat",3', /Row 2: a quotation mark/],
     ["PK\x03\x04 cut short", /CSV UTF-8 or \.xlsx/],
   ])("refuses %j", async (file, message) => {
     await expect(read(file)).rejects.toThrow(message)
-  })
-})
-
-describe("a workbook", () => {
-  test("reads the first sheet of products, numbers and all", async () => {
-    const header = ["SKU", "Name", "Price", "Stock"]
-    const file = await writeWorkbook([
-      { sheet: "Notes", data: [["Counted on Monday"]] },
-      {
-        sheet: "Shirts",
-        data: [
-          ["Shirts"],
-          [],
-          header,
-          ["007", "เสื้อ", 19.99 * 3, 3],
-          [8851234567890, "Soap", "฿1,290.50", null],
-          ["C", "Thread", 1.234, 1],
-        ],
-      },
-      { sheet: "Bags", data: [header, ["D", "Bag", 5, 1]] },
-    ]).toBuffer()
-    const { products, skipped, warnings } = await read(file)
-    expect(products).toEqual([
-      ["007", "เสื้อ", null, 5997, 3],
-      ["8851234567890", "Soap", null, 129050, 9],
-    ])
-    expect(skipped).toEqual(like(/^6 .*too many decimal/))
-    expect(warnings).toEqual(like(/"Shirts".*"Bags"/))
-  })
-
-  test("is refused when one far cell makes it vast", async () => {
-    const far = [...Array(16_000).fill(null), "x"]
-    const rows = [["Name", "Price"], ...Array(1000).fill(["Cap", 1]), far]
-    await expect(read(await writeWorkbook(rows).toBuffer())).rejects.toThrow(
-      /too large once unpacked/,
-    )
-  })
-})
-
-test.each([
-  "Handle,Title,Published,Status,Option1 Value,Option2 Value,Variant SKU,Variant Inventory Tracker,Variant Inventory Qty,Variant Price,Variant Compare At Price,Image Src,Variant Image",
-  "URL handle,Title,Published on online store,Status,Option1 value,Option2 value,SKU,Inventory tracker,Inventory quantity,Price,Compare-at price,Product image URL,Variant image URL",
-])("a Shopify export with the header %.10s…", async (header) => {
-  const { products, created, skipped, without_stock } = await read([
-    header,
-    "tee,Tee,TRUE,active,S,Red,'0041,shopify,4,19.99,25,https://p.test/a,",
-    "tee,,,,M,Red,X,shopify,-2,21,25,https://p.test/b,https://p.test/m",
-    "tee,,,,,,,,,,,https://p.test/c,",
-    "mug,Mug,false,active,Default Title,,X,,1,5,,,",
-    "pin,Pin,true,draft,Default Title,,,shopify,,2,,,",
-  ])
-  expect(products).toEqual([
-    ["0041", "Tee", "S / Red", 1999, 4],
-    ["X", "Tee", "M / Red", 2100, 0],
-    ["X", "Mug", null, 500, 9],
-    ["", "Pin", null, 200, 9],
-  ])
-  expect(created.map((p) => [p.active, p.image_url])).toEqual([
-    [true, "https://p.test/a"],
-    [true, "https://p.test/m"],
-    [false, null],
-    [false, null],
-  ])
-  expect(skipped).toEqual(like(/^4 Only an extra picture/))
-  expect(without_stock).toBe(2)
-})
-
-describe("a WooCommerce export", () => {
-  test("sells simple products and variations", async () => {
-    const { products, created, skipped, warnings } = await read([
-      "ID,Type,SKU,Name,Published,In stock?,Stock,Regular price,Images,Parent,Attribute 1 value(s)",
-      '3,"variation, virtual",,,1,1,parent,30,,id:1,"1\\,5 m"',
-      '1,variable,,Rope &amp; hook,0,1,50,,"https://p.test/a, https://p.test/b",,"1\\,5 m, 2 m"',
-      "2,variable,tee,Tee,1,1,,,,,Red",
-      "4,variation,tee-red,Tee - Red,1,1,'-1,20,,tee,Red",
-      '5,"simple, downloadable",song,Song,\'-1,1,,3,,,Blue',
-      "6,simple,cap,Cap,1.0,0,,8,,,",
-      "7,grouped,set,Set,1,1,,,,,",
-      "8,external,flag,Flag,1,1,,11,,,",
-    ])
-    expect(products).toEqual([
-      ["", "Rope & hook", "1,5 m", 3000, 9],
-      ["tee-red", "Tee", "Red", 2000, 0],
-      ["song", "Song", null, 300, 9],
-      ["cap", "Cap", null, 800, 0],
-    ])
-    expect(created.map((p) => p.active)).toEqual([false, true, false, true])
-    expect(created[0].image_url).toBe("https://p.test/a")
-    expect(skipped).toEqual(like(/^3 A var/, /^4 A var/, /^8 A gr/, /^9 An ex/))
-    expect(warnings).toEqual(
-      like(/^2 .*shared/, /^5 .*negative/, /^7 .*out of/),
-    )
-  })
-
-  test.each([
-    ["", "", [1500]],
-    ["2027-01-06 0:00:00", "2027-01-06 23:59:59", [1500]],
-    ["", "2027-01-06", [1500]],
-    ["", "2027-01-05 23:59:59", [2000]],
-    ["2027-01-07 0:00:00", "", [2000]],
-    ["", "31/12/2569 23:59", [2000]],
-    ["2/1/2027", "", []],
-    ["", "soon", []],
-  ])("a sale from %j to %j costs %j", async (starts, ends, expected) => {
-    const { prices } = await read([
-      "Type,Name,Date sale price starts,Date sale price ends,Sale price,Regular price",
-      `simple,Cap,${starts},${ends},15,20`,
-    ])
-    expect(prices).toEqual(expected)
   })
 })

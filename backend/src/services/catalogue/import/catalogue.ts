@@ -1,94 +1,146 @@
 import { setImmediate } from "node:timers/promises"
-import { currencies, type Currency } from "@chat-orders/common/rules/money"
-import type { DateTime } from "luxon"
-import { folded, textOf } from "./cells"
-import { readCsv } from "./csv"
-import type { Header } from "./header"
-import { type Listing, type Reading, toListing } from "./listing"
-import { numberReader } from "./numbers"
-import { sheetReader } from "./plain-sheet"
+import { limits } from "@chat-orders/common/rules/limits"
+import { type Cell, folded, textOf } from "./cells"
+import type { Choices } from "./columns/choices"
+import { isNumeric, mapColumns, type Mapping } from "./columns/mapping"
+import { type Question, repeatsQuestion, variantQuestion } from "./questions"
 import { type Remark, skipReasons, warningReasons } from "./reasons"
-import { noRows, otherCurrency } from "./refusals"
-import { shopifyReader } from "./shopify"
-import type { Entry, Table } from "./table"
-import { wooReader } from "./woocommerce"
-import { isWorkbook, readWorkbook } from "./workbook"
+import { tooManyRows } from "./refusals"
+import { cellReader, eachVariant, readEntries } from "./rows/entries"
+import { inheritance } from "./rows/inheritance"
+import { type Listing, type ListingContext, toListing } from "./rows/listing"
+import { numberReader } from "./rows/numbers"
+import type { Column, Table } from "./table"
 
 /** Every filled row below the header is either a listing or skipped. */
 export type Catalogue = {
+  mapping: Mapping
   listings: Listing[]
   skipped: Remark[]
   warnings: Remark[]
+  questions: Question[]
 }
 
-/** `now` is in the shop's time zone, in which sales start and end. */
-export type ReadingContext = { currency: Currency; now: DateTime }
-
-const ROWS_BETWEEN_PAUSES = 5000
-
-function checkCurrency(header: Header, currency: Currency): void {
-  const [column = -1] = header.columns.get("price") ?? []
-  const title = textOf(header.cells[column])
-  const named = currencies.find((code) => title.includes(code))
-  if (named && named !== currency) {
-    throw otherCurrency(header.row, title, currency)
-  }
+export type ReadingOptions = Pick<ListingContext, "currency" | "now"> & {
+  choices: Choices
+  skip_repeats?: boolean
 }
 
-function readerFor(
-  { header, entries }: Table,
-  { currency, now }: ReadingContext,
-): (entry: Entry) => Reading {
-  const numbers = numberReader(entries, currency)
-  switch (header.source) {
-    case "shopify":
-      return shopifyReader(entries, numbers)
-    case "woocommerce":
-      return wooReader(entries, numbers, now)
-    case "sheet":
-      return sheetReader(numbers)
-  }
-}
+/** A row, and an earlier one that it looks like. */
+type Twins = [first: Listing, later: Listing]
 
-/** In a shop's own sheet, one SKU under two names is likely a slip. */
-function warnOfSharedSkus(listings: Listing[]): void {
-  const firsts = new Map<string, Listing>()
-  for (const listing of listings.filter(({ sku }) => sku)) {
-    const first = firsts.get(folded(listing.sku))
-    if (!first) firsts.set(folded(listing.sku), listing)
-    else if (first.name !== listing.name) {
-      listing.warnings.push(warningReasons.sharedSku(first.row))
-    }
-  }
-}
+const ROWS_BETWEEN_PAUSES = 2000
+const TWINS_COMPARED = 200
 
-/** Reads a product file, or throws a `Refusal`. */
-export async function readCatalogue(
-  bytes: Buffer,
-  context: ReadingContext,
-): Promise<Catalogue> {
-  const table = await (isWorkbook(bytes) ? readWorkbook : readCsv)(bytes)
-  if (!table.entries.length) throw noRows(table.header.row)
-  checkCurrency(table.header, context.currency)
-  const read = readerFor(table, context)
-  const byKey = new Map<string, Listing>()
+async function readRows(
+  table: Table,
+  mapping: Mapping,
+  { currency, now }: ReadingOptions,
+): Promise<Pick<Catalogue, "listings" | "skipped">> {
+  const { preset } = table.header
+  const cellOf = cellReader(mapping)
+  const entries = readEntries(table, mapping)
+  inheritance[preset.inherits](entries, cellOf)
+  const numbers = numberReader(entries, currency, preset)
+  const context = { preset, cellOf, numbers, currency, now }
+  const listings: Listing[] = []
   const skipped: Remark[] = []
-  for (const [index, entry] of table.entries.entries()) {
+  for (const [index, entry] of entries.entries()) {
     if (index % ROWS_BETWEEN_PAUSES === 0) await setImmediate()
-    const { row } = entry
-    const reading = table.overflows(entry)
-      ? { row, reason: skipReasons.overflows }
-      : read(entry)
-    const listing = "reason" in reading ? reading : toListing(reading)
-    if ("reason" in listing) {
-      skipped.push(listing)
-      continue
+    for (const variant of eachVariant(entry, mapping)) {
+      const reading = toListing(variant, context)
+      if (!("reason" in reading)) listings.push(reading)
+      else if (skipped.at(-1)?.row !== reading.row) skipped.push(reading)
     }
-    const first = byKey.get(listing.import_key)
-    if (first) skipped.push({ row, reason: skipReasons.repeats(first.row) })
-    else byKey.set(listing.import_key, listing)
+    if (listings.length > limits.importRows) throw tooManyRows()
   }
-  const listings = [...byKey.values()]
-  if (table.header.source === "sheet") warnOfSharedSkus(listings)
-  return { listings, skipped, warnings: table.warnings }
+  return { listings, skipped }
+}
+
+function twinsBy(
+  listings: Listing[],
+  keyOf: (listing: Listing) => string,
+): Twins[] {
+  const firsts = new Map<string, Listing>()
+  const twins: Twins[] = []
+  for (const listing of listings) {
+    const key = keyOf(listing)
+    const first = firsts.get(key)
+    if (first) twins.push([first, listing])
+    else if (key) firsts.set(key, listing)
+  }
+  return twins
+}
+
+/** Those of the columns in which twins differ. */
+function tellingApart(
+  twins: Twins[],
+  columns: Column[],
+  table: Table,
+): Column[] {
+  if (twins.length === 0) return []
+  const rows = new Map<number, Cell[]>(
+    table.rows.map(({ row, cells }) => [row, cells]),
+  )
+  return columns.filter(({ index }) =>
+    twins.slice(0, TWINS_COMPARED).some((pair) => {
+      const [a, b] = pair.map(({ row }) => textOf(rows.get(row)?.[index]))
+      return a !== b
+    }),
+  )
+}
+
+/** What a table says of products, before it is compared with the shop's. */
+export async function readCatalogue(
+  table: Table,
+  options: ReadingOptions,
+): Promise<Catalogue> {
+  const mapping = mapColumns(table, options.choices, options.currency)
+  const { listings: all, skipped } = await readRows(table, mapping, options)
+  const questions = [...mapping.questions]
+  const unknown = mapping.spare.filter(
+    ({ meaning }) => !meaning || meaning === "name",
+  )
+
+  const repeats = twinsBy(all, ({ import_key }) => import_key)
+  for (const [first, { row }] of repeats) {
+    skipped.push({ row, reason: skipReasons.repeats(first.row) })
+  }
+  const repeated = new Set(repeats.map(([, later]) => later))
+  const listings = all.filter((listing) => !repeated.has(listing))
+  const isOwn = table.header.preset.source === "sheet"
+
+  if (repeats[0] && !options.skip_repeats) {
+    const [first, later] = repeats[0]
+    const worded = mapping.spare.filter(
+      (column) => unknown.includes(column) || !isNumeric(column),
+    )
+    const columns = tellingApart(repeats, worded, table)
+    questions.push(repeatsQuestion(first, later.row, repeats.length, columns))
+  } else if (isOwn && unknown.length > 0) {
+    // Their SKUs keep them apart, but staff could not tell which is which.
+    const namesakes = twinsBy(
+      listings,
+      ({ name, variant }) => name && `${name}\n${variant}`,
+    )
+    const columns = tellingApart(namesakes, unknown, table)
+    if (namesakes[0] && columns.length > 0) {
+      questions.push(variantQuestion(namesakes[0][0], columns))
+    }
+  }
+
+  // In a shop's own sheet, one SKU under two names is likely a slip.
+  for (const [first, later] of isOwn
+    ? twinsBy(listings, ({ sku }) => folded(sku))
+    : []) {
+    if (first.name !== later.name)
+      later.warnings.push(warningReasons.sharedSku(first.row))
+  }
+  const warnings = table.sheets
+    .filter(({ name, products }) => products && name !== table.sheet)
+    .map(({ name }) => ({
+      row: table.header.row,
+      reason: warningReasons.otherSheet(table.sheet ?? "", name),
+    }))
+  return { mapping, listings, skipped, warnings, questions }
 }

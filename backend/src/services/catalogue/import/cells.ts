@@ -1,7 +1,11 @@
+import { limits } from "@chat-orders/common/rules/limits"
 import { stripInvisible } from "@chat-orders/common/rules/text"
 
 /** Only workbooks hold numbers, which need no guess about the decimal mark. */
 export type Cell = string | number
+
+/** Longer than any value that is stored, so a cut cell still fails its limit. */
+const KEPT_LENGTH = 2 * limits.urlLength
 
 export function isBlank(cell: Cell | undefined): boolean {
   return cell === undefined || (typeof cell === "string" && !cell.trim())
@@ -13,7 +17,7 @@ export function textOf(cell: Cell | undefined): string {
   // Spreadsheets keep 15 digits; the rest is binary noise, as in 19.989999….
   if (typeof cell === "number") return String(Number(cell.toPrecision(15)))
   return (
-    stripInvisible(cell)
+    stripInvisible(cell.slice(0, KEPT_LENGTH))
       .normalize("NFC")
       .replace(/\s+/g, " ")
       .trim()
@@ -35,4 +39,33 @@ export function saysNothing(text: string): boolean {
 /** Text as it is compared, so that case and width make no difference. */
 export function folded(text: string): string {
   return text.normalize("NFKC").toLowerCase()
+}
+
+/** A number, perhaps with a sign, a currency or a unit: "฿1,290", "5 กระปุก". */
+export function isFigure(cell: Cell): boolean {
+  return (
+    typeof cell === "number" ||
+    /^(THB|[^\p{L}\p{N}]){0,4}\p{N}[\p{N}\s.,']{0,20}[^\p{N}]{0,12}$/u.test(
+      cell,
+    )
+  )
+}
+
+export function isSoldOut(text: string): boolean {
+  return /^((สินค้า|ของ|ขาย)?หมด(แล้ว|ชั่วคราว|สต[็๊]อ[กค])?|out of stock|sold ?out)$/i.test(
+    text,
+  )
+}
+
+const YES =
+  /^(1|true|yes|y|✓|✔|active|live|published?|unlisted|enabled|on|in ?stock|available|ใช่|จริง|มี(ของ|สินค้า)?|ปกติ|เปิด(ขาย|ใช้งาน)?|(วาง|พร้อม)?ขาย(อยู่)?|พร้อมส่ง|ใช้งาน)$/
+/** WooCommerce writes 0, -1 and 2 for private, draft and pending. */
+const NO =
+  /^(0|-1|2|false|no|n|inactive|unpublished|draft|archived|private|hidden|disabled|(seller |platform )?deactivated|deleted|suspended|frozen|discontinued|off|เท็จ|ไม่(ใช่|มี|ขาย|ใช้งาน)?|ปิด(การ)?(ขาย|ใช้งาน)?(แล้ว)?|(เลิก|งด|หยุด|พัก)ขาย(แล้ว)?|เลิกผลิต|ยกเลิก|ซ่อน|(แบบ|ฉบับ)ร่าง|(ถูก)?ระงับ)$/
+
+export function flagOf(cell: Cell | undefined): boolean | undefined {
+  // Data tools write 1 as 1.0, and TikTok Shop adds a code: "Live(1)".
+  const text = folded(textOf(cell)).replace(/[.,]0+$| ?\(\d+\)$/, "")
+  if (YES.test(text)) return true
+  return NO.test(text) ? false : undefined
 }

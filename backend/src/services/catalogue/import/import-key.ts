@@ -1,6 +1,6 @@
 import { hash } from "node:crypto"
+import type { ImportSource } from "@chat-orders/common/schemas/product-import"
 import { folded } from "./cells"
-import type { Source } from "./header"
 
 function digest(text: string): string {
   return text && hash("sha256", folded(text), "base64url").slice(0, 16)
@@ -12,15 +12,15 @@ function digest(text: string): string {
  * Both parts are hashed, since Thai text can outgrow an index entry.
  */
 export function importKey(
-  source: Source,
+  source: ImportSource,
   family: string,
   member: (string | null | undefined)[],
 ): string {
   return `${source}:${digest(family)}:${digest(member.join("\n"))}`
 }
 
-export function sourceOf(key: string | null): Source | undefined {
-  return key?.slice(0, key.indexOf(":")) as Source | undefined
+export function sourceOf(key: string | null): ImportSource | undefined {
+  return key?.slice(0, key.indexOf(":")) as ImportSource | undefined
 }
 
 export function familyOf(key: string | null): string {

@@ -36,6 +36,24 @@ export function lostZeros(written: string, stored: string): boolean {
   return /^0\d+$/.test(stored) && written === stored.replace(/^0+/, "")
 }
 
+/** Letters and digits alone, and a variant's options in any order. */
+function essence(text: string): string {
+  return folded(text)
+    .split(/[/,]/)
+    .map((part) => part.replace(/[^\p{L}\p{M}\p{N}]/gu, ""))
+    .sort()
+    .join("")
+}
+
+/** Whether a row calls a product something else. A first variant only adds to it. */
+export function isRenamed(row: Identifiable, product: Identifiable): boolean {
+  const differs = (written: string, stored: string): boolean =>
+    written !== stored && essence(written) !== essence(stored)
+  if (row.name && differs(row.name, product.name)) return true
+  if (row.variant === undefined || !product.variant) return false
+  return differs(row.variant ?? "", product.variant)
+}
+
 const bySku: Required<Rule> = {
   key: ({ sku }) => joined(sku),
   // Shopify lets different products share a SKU.

@@ -3,6 +3,7 @@ import { DateTime } from "luxon"
 import { expect, test } from "vitest"
 import { readCatalogue } from "./catalogue"
 import { planImport } from "./plan"
+import { readTable } from "./table"
 
 const SHEET = "SKU,Name,Variant,Price"
 const SHOPIFY = "Handle,Title,Option1 Value,Variant SKU,Variant Price"
@@ -10,11 +11,13 @@ const WOO = "ID,Type,SKU,Name,Regular price"
 
 /** Imports into `shop`, an array that stands for the products table. */
 async function load(shop, ...lines) {
-  const context = { currency: "THB", now: DateTime.now() }
-  const catalogue = await readCatalogue(Buffer.from(lines.join("\n")), context)
-  const plan = planImport(catalogue, shop, 0)
-  for (const row of [...plan.updated, ...plan.rekeyed])
-    Object.assign(shop[row.id], row)
+  const table = await readTable(Buffer.from(lines.join("\n")))
+  const context = { currency: "THB", now: DateTime.now(), choices: new Map() }
+  const catalogue = await readCatalogue(table, context)
+  const plan = planImport(catalogue, shop, { rename: shop.rename ?? "true" })
+  for (const id of plan.unkeyed) shop[id].import_key = null
+  for (const { stored, changes } of [...plan.updated, ...plan.rekeyed])
+    Object.assign(stored, changes)
   for (const row of plan.created) shop.push({ ...row, id: shop.length })
   const { created, updated, unchanged, skipped } = plan
   return [created.length, updated.length, unchanged, skipped.length]
@@ -100,19 +103,25 @@ test("every row is counted, keys stay unique, and a repeat does nothing", async 
     fc.constantFrom(...Object.keys(formats)),
     fc.array(row, { minLength: 1, maxLength: 5 }),
   )
+  const answer = fc.constantFrom("true", "new", "keep", "false")
   await fc.assert(
-    fc.asyncProperty(fc.array(file, { maxLength: 4 }), async (files) => {
-      const shop = []
-      for (const [header, rows] of files) {
-        const lines = [header, ...rows.map((r) => formats[header](r).join())]
-        const counts = await load(shop, ...lines)
-        expect(counts.reduce((a, b) => a + b)).toBe(rows.length)
-        expect(new Set(shop.map((p) => p.import_key)).size).toBe(shop.length)
-        // A skipped row may become clear once the others are in.
-        if (counts[3]) continue
-        expect(await load(shop, ...lines)).toEqual([0, 0, rows.length, 0])
-      }
-    }),
+    fc.asyncProperty(
+      fc.array(file, { maxLength: 4 }),
+      answer,
+      async (files, rename) => {
+        const shop = Object.assign([], { rename })
+        for (const [header, rows] of files) {
+          const lines = [header, ...rows.map((r) => formats[header](r).join())]
+          const counts = await load(shop, ...lines)
+          expect(counts.reduce((a, b) => a + b)).toBe(rows.length)
+          const keys = shop.map((p) => p.import_key).filter(Boolean)
+          expect(new Set(keys).size).toBe(keys.length)
+          // A skipped row may become clear once the others are in.
+          if (counts[3]) continue
+          expect(await load(shop, ...lines)).toEqual([0, 0, rows.length, 0])
+        }
+      },
+    ),
     { seed: 4, numRuns: 400 },
   )
 })

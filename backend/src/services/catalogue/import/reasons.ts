@@ -6,7 +6,7 @@ import { amountProblemWords } from "@chat-orders/common/words/problems"
 /** Why a row is skipped, or comes in not quite as written. */
 export type Remark = { row: number; reason: Wording }
 
-function quoted(text: string): string {
+export function quoted(text: string): string {
   return `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`
 }
 
@@ -48,6 +48,22 @@ export const skipReasons = {
     en: "The SKU or name does not tell which of the shop's products this is. Give each product its own SKU, or the same name and variant as in the file",
     th: "รหัสหรือชื่อนี้บอกไม่ได้ว่าเป็นสินค้าตัวใดในร้าน โปรดตั้งรหัสไม่ให้ซ้ำกัน หรือแก้ชื่อและตัวเลือกให้ตรงกับในไฟล์",
   },
+  unknownSku: (sku: string): Wording => ({
+    en: `The row has no name, and no product has the SKU ${quoted(sku)}`,
+    th: `แถวนี้ไม่มีชื่อสินค้า และไม่พบรหัส ${quoted(sku)} ในร้าน`,
+  }),
+  otherName: (label: string): Wording => ({
+    en: `Its code belongs to ${label}, which stays as it is`,
+    th: `รหัสนี้เป็นของ ${label} ซึ่งจะคงไว้ตามเดิม`,
+  }),
+  formulaError: {
+    en: "A formula has no result. Open the file in a spreadsheet, correct any error, and save it again",
+    th: "สูตรในแถวนี้ไม่มีผลลัพธ์ โปรดเปิดไฟล์ในโปรแกรมตาราง แก้ข้อผิดพลาด แล้วบันทึกใหม่",
+  },
+  otherCurrency: (written: string, own: string): Wording => ({
+    en: `The price is in ${written}, and the shop's currency is ${own}`,
+    th: `ราคาเป็นสกุล ${written} แต่ร้านใช้ ${own}`,
+  }),
   repeats: (row: number): Wording => ({
     en: `The same product as row ${row}`,
     th: `เป็นสินค้าเดียวกับแถว ${row}`,
@@ -83,6 +99,31 @@ export const warningReasons = {
     en: "Marked as out of stock, so it starts at 0",
     th: "ระบุว่าสินค้าหมด จึงเริ่มที่ 0",
   },
+  free: { en: "The price is 0", th: "ราคาเป็น 0" },
+  withdrawn: {
+    en: "It was deactivated here, and stays so. Activate it in Products to sell it again",
+    th: "สินค้านี้ถูกปิดการขายไว้และจะยังปิดอยู่ หากต้องการขายอีกให้เปิดในหน้าสินค้า",
+  },
+  linked: {
+    en: "Its name, SKU, price and picture come from your website, and stay as they are",
+    th: "ชื่อ รหัส ราคา และรูปของสินค้านี้มาจากเว็บไซต์ของร้าน จึงไม่เปลี่ยนตามไฟล์",
+  },
+  follows: (row: number, name: string): Wording => ({
+    en: `It has no name of its own, so it is a variant of ${quoted(name)} in row ${row}`,
+    th: `ไม่มีชื่อสินค้า จึงถือเป็นตัวเลือกของ ${quoted(name)} ในแถว ${row}`,
+  }),
+  noReduction: (typed: string): Wording => ({
+    en: `The sale price ${quoted(typed)} is not a lower price, so the regular one is used`,
+    th: `ราคาลด ${quoted(typed)} ไม่ใช่ราคาที่ถูกกว่า จึงใช้ราคาปกติ`,
+  }),
+  bulkUnit: (typed: string, count: number): Wording => ({
+    en: `Stock ${quoted(typed)} is read as ${count} to sell`,
+    th: `จำนวนคงเหลือ ${quoted(typed)} นับเป็น ${count} หน่วยขาย`,
+  }),
+  dateAsVariant: (typed: string): Wording => ({
+    en: `The variant ${quoted(typed)} is a date. A spreadsheet may have made it from a size such as 3-4`,
+    th: `ตัวเลือก ${quoted(typed)} เป็นวันที่ โปรแกรมตารางอาจแปลงมาจากไซส์ เช่น 3-4`,
+  }),
   negativeCount: (typed: string): Wording => ({
     en: `Stock ${quoted(typed)} is negative, so it starts at 0`,
     th: `จำนวนคงเหลือ ${quoted(typed)} ติดลบ จึงเริ่มที่ 0`,
@@ -104,7 +145,7 @@ export const warningReasons = {
     th: `รหัสสินค้าซ้ำกับแถว ${row} จะนำเข้าเป็นสินค้าคนละรายการ`,
   }),
   otherSheet: (read: string, left: string): Wording => ({
-    en: `Only the sheet ${quoted(read)} is read. Save ${quoted(left)} as its own file to import it`,
-    th: `อ่านเฉพาะชีต ${quoted(read)} หากต้องการนำเข้า ${quoted(left)} โปรดบันทึกเป็นอีกไฟล์`,
+    en: `Only the sheet ${quoted(read)} is read. Import ${quoted(left)} separately`,
+    th: `อ่านเฉพาะชีต ${quoted(read)} โปรดนำเข้าชีต ${quoted(left)} แยกอีกครั้ง`,
   }),
 }

@@ -1,7 +1,7 @@
 // Why a whole file is turned away. Single rows have theirs in reasons.ts.
 import { limits } from "@chat-orders/common/rules/limits"
 import type { Wording } from "@chat-orders/common/words/language"
-import { Refusal } from "../../../lib/refusal"
+import { badField, Refusal } from "../../../lib/refusal"
 
 function unreadable(wording: Wording): Refusal {
   return new Refusal(400, "unreadable", wording, { field: "file" })
@@ -32,10 +32,38 @@ export function noRows(headerRow: number): Refusal {
   })
 }
 
-export function rivalColumns(row: number, a: string, b: string): Refusal {
+export function secondTable(row: number): Refusal {
   return unreadable({
-    en: `Row ${row}: the columns "${a}" and "${b}" mean the same. Rename or remove the one that should not be read`,
-    th: `แถว ${row}: คอลัมน์ "${a}" และ "${b}" มีความหมายซ้ำกัน โปรดเปลี่ยนชื่อหรือลบคอลัมน์ที่ไม่ใช้`,
+    en: `Row ${row} starts another table, with other columns. Move it to a sheet or file of its own`,
+    th: `แถว ${row} เป็นหัวของอีกตารางที่คอลัมน์ไม่เหมือนกัน โปรดย้ายไปไว้อีกชีตหรืออีกไฟล์`,
+  })
+}
+
+export function listsOrders(title: string): Refusal {
+  return unreadable({
+    en: `This file lists orders: it has the column "${title}". Export your products instead`,
+    th: `ไฟล์นี้เป็นรายการออเดอร์ (มีคอลัมน์ "${title}") โปรดส่งออกรายการสินค้าแทน`,
+  })
+}
+
+export function noSuchSheet(name: string): Refusal {
+  return badField("sheet", {
+    en: `This workbook has no table in a sheet named "${name}"`,
+    th: `ไม่พบตารางในชีตชื่อ "${name}"`,
+  })
+}
+
+export function noSuchColumn(title: string): Refusal {
+  return badField("columns", {
+    en: `This file has no column "${title}"`,
+    th: `ไฟล์นี้ไม่มีคอลัมน์ "${title}"`,
+  })
+}
+
+export function rivalColumns(a: string, b: string): Refusal {
+  return badField("columns", {
+    en: `The columns "${a}" and "${b}" cannot mean the same. Choose one`,
+    th: `คอลัมน์ "${a}" และ "${b}" มีความหมายซ้ำกัน โปรดเลือกเพียงคอลัมน์เดียว`,
   })
 }
 
@@ -69,6 +97,13 @@ export function tooManyRows(): Refusal {
   return tooLarge({
     en: `This file has more than ${most} rows. Split it into smaller files`,
     th: `ไฟล์นี้มีเกิน ${most} แถว โปรดแบ่งเป็นหลายไฟล์`,
+  })
+}
+
+export function tooManyCells(): Refusal {
+  return tooLarge({
+    en: "This file has too many cells. Remove the columns that are not needed",
+    th: "ไฟล์นี้มีช่องมากเกินไป โปรดลบคอลัมน์ที่ไม่ใช้",
   })
 }
 

@@ -1,55 +1,128 @@
 import { limits } from "@chat-orders/common/rules/limits"
-import { type Cell, isBlank } from "./cells"
-import { type Header, settleColumns, type SheetRow } from "./header"
-import type { Remark } from "./reasons"
-import { tooManyRows } from "./refusals"
+import { folded, isBlank, textOf } from "./cells"
+import {
+  findHeader,
+  type Header,
+  laterHeader,
+  MOST_COLUMNS,
+} from "./columns/header"
+import type { Meaning } from "./columns/preset"
+import { openCsv } from "./files/csv"
+import type { Sheet, SheetRow } from "./files/sheet"
+import { isWorkbook, openWorkbook } from "./files/workbook"
+import * as refusals from "./refusals"
 
-/** No spreadsheet has a row below this, not even an empty one. */
-export const LAST_SHEET_ROW = 1_048_576
-
-/** Longer than any value that is stored, so a cut cell still fails its limit. */
-const KEPT_LENGTH = 2 * limits.urlLength
-
-/** A row's cells by field. A field is absent when the file has no column. */
-export type Entry<Field extends string = string> = {
-  /** As a spreadsheet numbers it. */
-  row: number
-  cells: Partial<Record<Field, Cell>>
-  /** How many cells the row has; Infinity if one past the header is filled. */
-  width: number
+export type Column = {
+  index: number
+  /** Unique in its table: a missing or repeated one gains the column's letter. */
+  title: string
+  meaning?: Meaning
+  rank: number
+  /** Its first filled cells. */
+  values: string[]
 }
 
-/** The rows below a header, kept only as far as their columns are read. */
-export class Table {
-  readonly entries: Entry[] = []
-  readonly warnings: Remark[] = []
-  private readonly columns: [string, number][]
-  private narrowest = Number.MAX_VALUE
+export type Table = {
+  header: Header
+  columns: Column[]
+  /** The filled rows below the header. */
+  rows: SheetRow[]
+  /** Null for a CSV file. */
+  sheet: string | null
+  /** The workbook's sheets that hold a table, and those that surely list products. */
+  sheets: { name: string; products: boolean }[]
+}
 
-  constructor(readonly header: Header) {
-    this.columns = settleColumns(header)
-  }
+const VALUES_KEPT = 100
 
-  add({ row, cells }: SheetRow): void {
-    if (row <= this.header.row || cells.every(isBlank)) return
-    if (this.entries.length === limits.importRows) throw tooManyRows()
-    const picked: Entry["cells"] = {}
-    for (const [field, column] of this.columns) {
-      const cell = cells[column] ?? ""
-      picked[field] =
-        typeof cell === "string" ? cell.slice(0, KEPT_LENGTH) : cell
+type Headed = { sheet: Sheet; header: Header }
+
+function letterOf(index: number): string {
+  const letter = String.fromCharCode(65 + (index % 26))
+  return index < 26 ? letter : letterOf(Math.floor(index / 26) - 1) + letter
+}
+
+function columnsOf({ titles, recognised }: Header, rows: SheetRow[]): Column[] {
+  const values = titles.map((): string[] => [])
+  for (const { cells } of rows) {
+    for (let at = 0; at < Math.min(cells.length, MOST_COLUMNS); at++) {
+      const kept = (values[at] ??= [])
+      if (kept.length < VALUES_KEPT && !isBlank(cells[at]))
+        kept.push(textOf(cells[at]))
     }
-    const spills = !cells.slice(this.header.cells.length).every(isBlank)
-    const width = spills ? Infinity : cells.length
-    this.narrowest = Math.min(this.narrowest, width)
-    this.entries.push({ row, cells: picked, width })
   }
+  const keys = titles.map(folded)
+  return values.flatMap((values, index) => {
+    const [written, letter] = [titles[index], letterOf(index)]
+    if (!written && values.length === 0) return []
+    const unique = written && keys.indexOf(folded(written)) === index
+    const title = unique ? written : `${written ?? ""} (${letter})`.trim()
+    return { index, title, rank: 0, ...recognised[index], values }
+  })
+}
 
-  /**
-   * Whether an unquoted separator has pushed cells out of their columns. Some
-   * programs end every row but the header with a separator, which is harmless.
-   */
-  overflows({ width }: Entry): boolean {
-    return width > Math.max(this.header.cells.length, this.narrowest)
-  }
+/** A marketplace's products start at the first row with its own long number. */
+function withoutInstructions(
+  { preset, recognised }: Header,
+  rows: SheetRow[],
+): SheetRow[] {
+  if (!preset.instructions) return rows
+  const id = recognised.findIndex((found) => found?.meaning === "family")
+  const start = rows.findIndex(({ cells }) =>
+    /^\W*\d[\d.,E+ ]*\W*$/i.test(textOf(cells[id])),
+  )
+  return start < 0 ? [] : rows.slice(start)
+}
+
+function chooseSheet(
+  headed: Headed[],
+  name?: string | null,
+): Headed | undefined {
+  if (!name) return headed.find(({ header }) => header.score > 0) ?? headed[0]
+  const named = headed.find(({ sheet }) => sheet.name === name)
+  if (!named) throw refusals.noSuchSheet(name)
+  return named
+}
+
+function chooseSeparator(headed: Headed[]): Headed | undefined {
+  return headed.toSorted(
+    ({ header: a }, { header: b }) =>
+      b.score - a.score || b.titles.length - a.titles.length,
+  )[0]
+}
+
+/** Finds the table of products in a file, or throws a `Refusal`. */
+export async function readTable(
+  bytes: Buffer,
+  sheetName?: string | null,
+): Promise<Table> {
+  const workbook = isWorkbook(bytes)
+  const headed = (
+    workbook ? await openWorkbook(bytes) : openCsv(bytes)
+  ).flatMap((sheet) => {
+    const header = findHeader(sheet.top)
+    return header ? { sheet, header } : []
+  })
+  const chosen = workbook
+    ? chooseSheet(headed, sheetName)
+    : chooseSeparator(headed)
+  if (!chosen) throw refusals.noHeader()
+
+  const { sheet, header } = chosen
+  const below = (await sheet.rowsFrom(header.row)).filter((row) => {
+    if (row.row <= header.row) return false
+    const later = laterHeader(row, header)
+    if (later === "other") throw refusals.secondTable(row.row)
+    return !later
+  })
+  const rows = withoutInstructions(header, below)
+  if (rows.length === 0) throw refusals.noRows(header.row)
+  if (rows.length > limits.importRows) throw refusals.tooManyRows()
+  const columns = columnsOf(header, rows)
+  const orders = columns.find(({ meaning }) => meaning === "order_number")
+  if (orders) throw refusals.listsOrders(orders.title)
+  const sheets = headed.flatMap(({ sheet: { name }, header: { score } }) =>
+    name === null ? [] : { name, products: score > 0 },
+  )
+  return { header, columns, rows, sheet: sheet.name, sheets }
 }

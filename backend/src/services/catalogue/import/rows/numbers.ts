@@ -7,9 +7,10 @@ import {
 } from "@chat-orders/common/rules/money"
 import { toAsciiDigits } from "@chat-orders/common/rules/text"
 import type { Wording } from "@chat-orders/common/words/language"
-import { type Cell, codeOf, saysNothing } from "./cells"
-import { skipReasons, warningReasons } from "./reasons"
-import type { Entry } from "./table"
+import { type Cell, codeOf, isBlank, isSoldOut, saysNothing } from "../cells"
+import type { Preset } from "../columns/preset"
+import { skipReasons, warningReasons } from "../reasons"
+import type { Entry } from "./entries"
 
 export type Price = { minor: number } | { problem: Wording }
 
@@ -24,10 +25,17 @@ type Style = { marks: Set<DecimalMark>; threeDecimals: boolean }
 
 /** "1,290" or "1.290": on its own, either thousands or three decimals. */
 const UNCLEAR = /^[1-9]\d{0,2}([.,])\d{3}$/
-const COUNT_UNIT =
-  / ?(pcs?\.?|pieces?|units?|ea\.?|ชิ้น|ตัว|อัน|ใบ|คู่|ชุด|กล่อง|ขวด|ถุง|ซอง|ห่อ|แพ็[คก]|เล่ม|ผืน|เส้น|หน่วย)$/i
+/** Whatever goods are counted in: ชิ้น, กระปุก, pcs. */
+const UNIT = /(?<=\d) ?[\p{L}\p{M}]+\.?$/u
+/** These multiply the number, or show that it is no count. */
+const NOT_A_UNIT =
+  /โหล|กุรุส|ร้อย|พัน|หมื่น|แสน|ครึ่ง|กว่า|วัน|เดือน|บาท|doz|day|week|baht|\d ?[km]$/i
+/** These may hold several of what is sold. */
+const BULK_UNIT = /ลัง|กระสอบ|carton|case|crate/i
+/** "ตัวละ 120", "120 บาท/ชิ้น". */
+const PER_UNIT = /^[ก-๎]+ละ ?| ?(\/|ต่อ|per ) ?[\p{L}\p{M}]+\.?$| each$/u
+const NOT_A_PIECE = /โหล|ลัง|doz/i
 const NEGATIVE = /^[-−]\s*\d[\d., ]*$|^\(\d[\d., ]*\)$|^\d[\d., ]*-$/
-const SOLD_OUT = /^(หมด|สินค้าหมด|out of stock|sold out)$/i
 
 function numeralOf(cell: Cell | undefined): string {
   return toAsciiDigits(codeOf(cell).normalize("NFKC"))
@@ -82,7 +90,13 @@ function readPrice(
   if (saysNothing(text)) return undefined
   const mark = markFor(cell, text, style)
   const amount =
-    mark === "unclear" ? undefined : parseAmount(text, currency, mark)
+    mark === "unclear"
+      ? undefined
+      : parseAmount(
+          NOT_A_PIECE.test(text) ? text : text.replace(PER_UNIT, ""),
+          currency,
+          mark,
+        )
   if (amount && "minor" in amount) return amount
   return {
     problem:
@@ -95,8 +109,8 @@ function readPrice(
 function readStock(cell: Cell | undefined, style: Style): Stock {
   const typed = numeralOf(cell)
   if (saysNothing(typed)) return NO_COUNT
-  if (SOLD_OUT.test(typed)) return { count: 0 }
-  const text = typed.replace(COUNT_UNIT, "")
+  if (isSoldOut(typed)) return { count: 0 }
+  const text = NOT_A_UNIT.test(typed) ? typed : typed.replace(UNIT, "")
   if (NEGATIVE.test(text)) {
     return { count: 0, warning: warningReasons.negativeCount(typed) }
   }
@@ -106,21 +120,36 @@ function readStock(cell: Cell | undefined, style: Style): Stock {
     (UNCLEAR.exec(text)?.[1] === "." ? "unclear" : undefined)
   // A count reads like an amount in a currency that has no decimals.
   const amount = mark === "unclear" ? undefined : parseAmount(text, "JPY", mark)
-  return amount && "minor" in amount && amount.minor <= limits.stock
-    ? { count: amount.minor }
-    : { problem: skipReasons.badCount(typed) }
+  if (!amount || "problem" in amount || amount.minor > limits.stock) {
+    return { problem: skipReasons.badCount(typed) }
+  }
+  const count = amount.minor
+  return BULK_UNIT.test(typed)
+    ? { count, warning: warningReasons.bulkUnit(typed, count) }
+    : { count }
+}
+
+/** Where every count is like 12.000, that mark is the decimal one. */
+function threeDecimalStyle(cells: (Cell | undefined)[]): Style | undefined {
+  const counts = cells.filter((cell) => !isBlank(cell)).map(numeralOf)
+  const mark = ([".", ","] as const).find((mark) =>
+    counts.every((count) => count.at(-4) === mark),
+  )
+  return mark && { marks: new Set([mark]), threeDecimals: true }
 }
 
 /** Reads prices and counts the way that their columns write them. */
 export function numberReader(
   entries: Entry[],
   currency: Currency,
+  { countDecimals }: Preset,
 ): NumberReader {
   const prices = styleOf(
-    entries.flatMap(({ cells }) => [cells.price, cells.salePrice]),
+    entries.flatMap(({ price, sale_price }) => [price, sale_price]),
   )
   prices.threeDecimals ||= plainAmount(1, currency) === "0.001"
-  const own = styleOf(entries.map(({ cells }) => cells.stock))
+  const stocks = entries.map(({ stock }) => stock)
+  const own = (countDecimals && threeDecimalStyle(stocks)) ?? styleOf(stocks)
   const counts = own.marks.size ? own : { ...own, marks: prices.marks }
   return {
     price: (cell) => readPrice(cell, prices, currency),

@@ -1,0 +1,104 @@
+import { expect, test } from "vitest"
+import { like, read } from "../../../../../test/support/product-file"
+
+/** One product, with 10, 20, 30… under the titles. */
+function under(titles) {
+  const numbers = titles.split(",").map((_, at) => 10 * (at + 1))
+  return read([`ชื่อสินค้า,${titles}`, `หมวก,${numbers}`])
+}
+
+test.each([
+  ["ราคาส่ง,ราคาปลีก,จำนวน", 20, 30],
+  ["ราคาซื้อ,ราคาขาย,มูลค่าคงเหลือ,คงเหลือ", 20, 40],
+  ["ราคาป้าย,ราคาขาย,สต็อกขั้นต่ำ,สต็อก", 20, 40],
+  ["จำนวน,ราคา/หน่วย,ราคารวม", 20, 10],
+  ["ลดเหลือ,ราคาเต็ม,ยกมา,รับเข้า,ขายออก,คงเหลือ ณ 31/12", 10, 60],
+  ["Cost price,Sales price,Qty sold,Qty left", 20, 40],
+  ["ลำดับ,ราคา,น้ำหนัก (กรัม)", 20, 9],
+])("%s costs %i, with %i in stock", async (titles, price, stock) => {
+  const { products, asks } = await under(titles)
+  expect(asks).toEqual([])
+  expect(products).toEqual([["", "หมวก", null, price * 100, stock]])
+})
+
+test.each([
+  ["Price,price", "price: Price,price (C)"],
+  ["ราคาหน้าร้าน,ราคา Shopee", "price: ราคาหน้าร้าน,ราคา Shopee"],
+  ["ราคา,ราคาไลฟ์", "price: ราคา,ราคาไลฟ์"],
+  ["Cost", "price: Cost"],
+  ["ราคา,สต็อกหน้าร้าน,สต็อกโกดัง", "stock: สต็อกหน้าร้าน,สต็อกโกดัง"],
+  ["ราคา,On hand,Available", "stock: On hand,Available"],
+  ["ราคา,จำนวน,ขายแล้ว", "stock: จำนวน"],
+  ["ราคา,บ้าน", "stock: บ้าน"],
+])("%s asks for the %s", async (titles, question) => {
+  expect((await under(titles)).asks).toEqual([question])
+})
+
+test("a header in two rows is read as one", async () => {
+  const { products } = await read([
+    "ชื่อสินค้า,ราคา,,สต็อก,",
+    ",ส่ง,ปลีก,รับเข้า,คงเหลือ",
+    "หมวก,80,120,50,7",
+  ])
+  expect(products).toEqual([["", "หมวก", null, 12000, 7]])
+})
+
+test("counts under sizes are variants", async () => {
+  const { products } = await read([
+    "ชื่อสินค้า,สี,ราคา,S,M,ไซส์ L,จำนวนรวม",
+    "เสื้อ,ดำ,100,2,-,0,2",
+    ",ขาว,,,4,,4",
+  ])
+  expect(products).toEqual([
+    ["", "เสื้อ", "ดำ / S", 10000, 2],
+    ["", "เสื้อ", "ดำ / L", 10000, 0],
+    ["", "เสื้อ", "ขาว / M", 10000, 4],
+  ])
+})
+
+test("a name, colour and price written once hold for the rows below", async () => {
+  const { products, skipped } = await read([
+    "ชื่อสินค้า,สี,ไซส์,ราคา,คงเหลือ",
+    "เสื้อ,,,100,",
+    ",ดำ,S,,1",
+    ",,M,120,2",
+    "ชื่อสินค้า,สี,ไซส์,ราคา,คงเหลือ",
+    "หมวก,,,50,3",
+    ",,,270,6",
+  ])
+  expect(products).toEqual([
+    ["", "เสื้อ", "ดำ / S", 10000, 1],
+    ["", "เสื้อ", "ดำ / M", 12000, 2],
+    ["", "หมวก", null, 5000, 3],
+  ])
+  expect(skipped).toEqual(like(/^2 .*variations/, /^7 .*no name/))
+})
+
+test("a sheet with no header loses no row, and asks by column letter", async () => {
+  const file = ["หมวก,120,7", "ร่ม,199,2"]
+  expect((await read(file)).asks).toEqual([
+    "name: (A)",
+    "price: (B),(C)",
+    "stock: (B),(C)",
+  ])
+  const columns = { "(A)": "name", "(B)": "price", "(C)": "stock" }
+  expect((await read(file, "THB", columns)).prices).toEqual([12000, 19900])
+})
+
+test.each([
+  ["A", "B"],
+  ["", ""],
+])(
+  "a column that tells the SKUs %j and %j apart is asked about",
+  async (a, b) => {
+    const file = [
+      "SKU,Name,Roast,Price",
+      `${a},Coffee,Dark,5`,
+      `${b},Coffee,Light,5`,
+    ]
+    expect((await read(file)).asks).toEqual(["variant: Roast"])
+    const { created, asks } = await read(file, "THB", { Roast: "variant" })
+    expect(asks).toEqual([])
+    expect(created).toMatchObject([{ variant: "Dark" }, { variant: "Light" }])
+  },
+)

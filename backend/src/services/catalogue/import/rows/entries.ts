@@ -1,0 +1,129 @@
+import type { Wording } from "@chat-orders/common/words/language"
+import { type Cell, codeOf, isBlank, saysNothing, textOf } from "../cells"
+import type { Mapping } from "../columns/mapping"
+import type { Role } from "../columns/preset"
+import type { SheetRow } from "../files/sheet"
+import { skipReasons } from "../reasons"
+import type { Table } from "../table"
+
+/** A row by what its cells mean. What the file has no column for is undefined. */
+export type Entry = {
+  row: number
+  cells: Cell[]
+  family: string
+  sku: string
+  name: string
+  options: string[] | undefined
+  price: Cell | undefined
+  sale_price: Cell | undefined
+  stock: Cell | undefined
+  picture: string
+  statuses: string[]
+  /** Its count is one pool with other rows'. */
+  pooled: boolean
+  /** The row from which it took a name that it left blank. */
+  follows: number | undefined
+  /** Why it is no product. */
+  skip: Wording | undefined
+}
+
+/** A row's cell for a role that has one column. */
+export type CellOf = (row: { cells: Cell[] }, role: Role) => Cell | undefined
+
+export function cellReader({ columns }: Mapping): CellOf {
+  return ({ cells }, role) => {
+    const column = columns.get(role)?.[0]
+    return column && (cells[column.index] ?? "")
+  }
+}
+
+const TOTAL =
+  /^((grand |sub ?)?totals?|sum|(ยอด|ผล|สรุป)?รวม(ยอด|สินค้า|สุทธิ)?(ทั้งหมด|ทั้งสิ้น)?)( ?\(?\d+ ?(รายการ|items?)\)?)? ?:?$/i
+
+function isTotal({ family, sku, name, options = [] }: Entry): boolean {
+  const words = [family, sku, name, ...options].filter(Boolean)
+  return (
+    TOTAL.test(family || sku || name) &&
+    words.every((word) => TOTAL.test(word) || /^\d/.test(word))
+  )
+}
+
+/**
+ * Whether an unquoted separator has pushed a row's cells out of their columns.
+ * Some programs end every row but the header with a separator, which is harmless.
+ */
+function overflowTest({
+  header,
+  rows,
+  sheet,
+}: Table): (cells: Cell[]) => boolean {
+  if (sheet !== null) return () => false
+  const titled = header.titles.length
+  const narrowest = rows.reduce(
+    (least, { cells }) => Math.min(least, cells.length),
+    Infinity,
+  )
+  return (cells) =>
+    cells.length > titled &&
+    (cells.length > narrowest || !cells.slice(titled).every(isBlank))
+}
+
+export function readEntries(table: Table, mapping: Mapping): Entry[] {
+  const cellOf = cellReader(mapping)
+  const overflows = overflowTest(table)
+  const textsOf = ({ cells }: SheetRow, role: Role): string[] | undefined =>
+    mapping.columns.get(role)?.map(({ index }) => textOf(cells[index]))
+  const code = (row: SheetRow, role: Role): string => {
+    const text = codeOf(cellOf(row, role))
+    return saysNothing(text) ? "" : text
+  }
+  const [stockColumn] = mapping.columns.get("stock") ?? []
+
+  function toEntry(row: SheetRow): Entry {
+    const written = textsOf(row, "variant")
+    const options = table.header.preset.joinedOptions
+      ? written?.flatMap((option) => option.split(/ ?,(?!\d{3}\b) ?/))
+      : written
+    const entry: Entry = {
+      row: row.row,
+      cells: row.cells,
+      family: code(row, "family"),
+      sku:
+        code(row, "sku") ||
+        (options?.some(Boolean) ? "" : code(row, "family_sku")),
+      name: textOf(cellOf(row, "name")),
+      options,
+      price: cellOf(row, "price"),
+      sale_price: cellOf(row, "sale_price"),
+      stock: cellOf(row, "stock"),
+      picture: textsOf(row, "image")?.find(Boolean) ?? "",
+      statuses: textsOf(row, "active") ?? [],
+      pooled: Boolean(stockColumn && row.merged?.includes(stockColumn.index)),
+      follows: undefined,
+      skip: undefined,
+    }
+    if (overflows(row.cells)) entry.skip = skipReasons.overflows
+    else if (isTotal(entry)) entry.skip = skipReasons.total
+    return entry
+  }
+  return table.rows.map(toEntry)
+}
+
+/** A row with a count under each of S, M and L is one product for each. */
+export function eachVariant(entry: Entry, { columns }: Mapping): Entry[] {
+  const sizes = entry.skip ? [] : (columns.get("variant_stock") ?? [])
+  const variants = sizes
+    .filter(({ index }) => !saysNothing(textOf(entry.cells[index])))
+    .map(({ index, title }) => ({
+      ...entry,
+      options: [
+        ...(entry.options ?? []),
+        title.replace(
+          /^(ไซ[สซด]์|size|จำนวน|คงเหลือ|สต[็๊]อ[กค]|stock|qty|\(.*\)|\s)+(?=.)/i,
+          "",
+        ),
+      ],
+      stock: entry.cells[index],
+    }))
+  return variants.length > 0 ? variants : [entry]
+}

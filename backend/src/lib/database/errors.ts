@@ -38,7 +38,7 @@ export function violates(
 }
 
 export function isDiskFull(error: unknown): boolean {
-  return sqlState(error) === "53100"
+  return ["53100", "ENOSPC"].includes(sqlState(error) ?? "")
 }
 
 /** The database is down or out of reach, through no fault of a request. */

@@ -7,7 +7,7 @@ import manifest from "../../package.json"
 import { spareMemory } from "./cli/memory"
 import type { TaskCall } from "./cli/tasks"
 import { OperatorError } from "./lib/operator-error"
-import { configure, type Mode } from "./lib/settings"
+import { configure, dataPlace, type Mode } from "./lib/settings"
 
 type Target = { demo?: boolean }
 
@@ -19,13 +19,14 @@ Settings come from the environment or from .env:
 function prepare(mode: Mode): void {
   if (existsSync(".env")) process.loadEnvFile()
   configure(mode, process.env)
+  spareMemory()
 }
 
 async function serve(mode: Mode): Promise<void> {
   prepare(mode)
-  spareMemory()
   const { openDatabase } = await import("./lib/database/connection")
-  const opening = openDatabase()
+  const { backUpBeforeUpgrade } = await import("./backup/automatic")
+  const opening = openDatabase({ prepare: backUpBeforeUpgrade })
   const [server] = await Promise.all([import("./cli/serve"), opening])
   await server.serve(opening)
 }
@@ -38,7 +39,7 @@ async function operate(call: TaskCall, { demo }: Target): Promise<void> {
 async function restore(file: string, { demo }: Target): Promise<void> {
   prepare(demo ? "demo" : "shop")
   await (await import("./backup/restore")).restoreBackup(resolve(file))
-  console.log(`Restored ${file}`)
+  console.log(`Restored ${file} into ${dataPlace()}`)
 }
 
 const program = new Command(manifest.name)

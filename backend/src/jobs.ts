@@ -1,4 +1,4 @@
-import { keepDailyBackup } from "./backup/daily"
+import { keepDailyBackup } from "./backup/automatic"
 import { tidyEmbedded } from "./lib/database/upkeep"
 import { type Stop, startJob } from "./lib/schedule"
 import { settings } from "./lib/settings"

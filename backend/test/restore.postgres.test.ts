@@ -3,6 +3,10 @@ import { join } from "node:path"
 import { gunzipSync, gzipSync } from "node:zlib"
 import { expect, test } from "vitest"
 import { command } from "../../scripts/program"
+import { restoreBackup } from "../src/backup/restore"
+import { operate } from "../src/cli/operate"
+import { openDatabase } from "../src/lib/database/connection"
+import { format1Environment, SHOP_BACKUP, stored } from "./support/format-1"
 import { FIRST_FORMAT, inspect, restore, scratch } from "./support/program"
 
 async function everyTable(pool) {
@@ -59,4 +63,22 @@ test("a damaged, foreign or newer backup is refused, and nothing is restored", a
     })
   }
   expect((await restore(FIRST_FORMAT, env)).code).toBe(0)
+})
+
+test("an old backup goes into a database that a newer release has started on", async () => {
+  const env = await format1Environment(async () => (await openDatabase())())
+  const ask = async (text) =>
+    (await inspect(env, (pool) => pool.query(text))).rows
+  await ask("CREATE TABLE not_ours AS SELECT 1 AS kept")
+  await restoreBackup(SHOP_BACKUP)
+  expect(await ask("SELECT FROM orders")).toHaveLength(25)
+  expect(await ask("TABLE not_ours")).toEqual([{ kept: 1 }])
+})
+
+test("a backup leaves an older database as it is", async () => {
+  const env = await format1Environment(stored.postgres)
+  const before = await inspect(env, everyTable)
+  const argument = join(env.DATA_DIR, "old.backup")
+  expect(await operate({ task: "backup", argument })).toContain("Backed up")
+  expect(await inspect(env, everyTable)).toEqual(before)
 })

@@ -16,3 +16,15 @@ export const entrySchema = z.union([
   /** The footer, which shows that the file is whole. */
   z.object({ row_count: z.int() }),
 ])
+
+/** A slip or picture that lies beside the backup, for several to share. */
+const sharedFileSchema = z.object({
+  file: z.string().regex(/^files\/\w\w\/[\w-]+$/),
+  size: z.int(),
+})
+export type SharedFile = z.infer<typeof sharedFileSchema>
+
+/** Its bytes are in PostgreSQL's hex notation, unless they are shared. */
+export const fileRowSchema = z.looseObject({
+  bytes: z.union([z.string().startsWith("\\x"), sharedFileSchema]),
+})

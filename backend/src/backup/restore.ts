@@ -1,60 +1,116 @@
-import { createReadStream } from "node:fs"
-import { createInterface } from "node:readline"
-import { pipeline } from "node:stream"
-import { createGunzip } from "node:zlib"
-import type pg from "pg"
-import type Postgrator from "postgrator"
+import { dirname } from "node:path"
 import { openDatabase } from "../lib/database/connection"
-import { claim, requireKnownVersion } from "../lib/database/migrate"
+import { type Found, requireKnownVersion } from "../lib/database/migrate"
 import { OperatorError } from "../lib/operator-error"
-import { settings } from "../lib/settings"
-import { entrySchema, type Header, headerSchema } from "./format"
-import { listTables } from "./tables"
+import { dataPlace, settings } from "../lib/settings"
+import { entrySchema, fileRowSchema, headerSchema } from "./format"
+import { damaged, readEntries } from "./read"
+import { readSharedFile } from "./shared-files"
+import { holdsShop, listTables, type Queryable, type Table } from "./tables"
 
-function damaged(file: string): OperatorError {
-  return new OperatorError(
-    `${file} is not a whole chat-orders backup. Nothing was restored.`,
+/** The embedded database keeps its whole log until it is told to let go. */
+const ENTRIES_PER_CHECKPOINT = 200
+
+/** Drops what our migrations made, and nothing else that the database holds. */
+async function undoMigrations({
+  client,
+  schema,
+  version,
+}: Found): Promise<void> {
+  const made = (await schema.getMigrations())
+    .filter((migration) => migration.version <= version)
+    .flatMap((migration) => [
+      ...migration
+        .getSql()
+        .matchAll(
+          /^CREATE (?:UNLOGGED )?(TABLE|TYPE|FUNCTION|SEQUENCE) (\w+)/gm,
+        ),
+    ])
+  for (const [, kind, name] of made) {
+    await client.query(`DROP ${kind} IF EXISTS ${name} CASCADE`)
+  }
+  await client.query("DROP TABLE schema_versions")
+}
+
+/** Gives a database without a shop the schema that the backup was written in. */
+async function prepareSchema(found: Found, version: number): Promise<void> {
+  await requireKnownVersion(found.schema, version)
+  if (found.version > 0) {
+    if (await holdsShop(found.client)) {
+      throw new OperatorError(
+        `${dataPlace()} already holds data. Move its folder aside, or restore into a new DATA_DIR or an empty DATABASE_URL.`,
+      )
+    }
+    await undoMigrations(found)
+  }
+  await found.schema.migrate(String(version))
+}
+
+/** References are checked once, afterwards, so rows may come in any order. */
+async function withoutReferences(
+  database: Queryable,
+  load: () => Promise<void>,
+): Promise<void> {
+  const { rows } = await database.query<{ drop: string; add: string }>(`
+    SELECT format('ALTER TABLE %s DROP CONSTRAINT %I', conrelid::regclass, conname) AS drop,
+      format('ALTER TABLE %s ADD CONSTRAINT %I %s',
+        conrelid::regclass, conname, pg_get_constraintdef(oid)) AS add
+    FROM pg_constraint
+    WHERE connamespace = 'public'::regnamespace AND contype = 'f' ORDER BY oid`)
+  for (const { drop } of rows) await database.query(drop)
+  await load()
+  await database.query("SET LOCAL maintenance_work_mem = '8MB'; ANALYZE")
+  for (const { add } of rows) await database.query(add)
+}
+
+async function insert(
+  database: Queryable,
+  { name, columns }: Table,
+  rows: unknown[],
+  bytes?: Buffer,
+): Promise<void> {
+  await database.query(
+    `INSERT INTO ${name} (${columns.join()} ${bytes ? ", bytes" : ""})
+     OVERRIDING SYSTEM VALUE SELECT ${columns.join()} ${bytes ? ", $2" : ""}
+     FROM json_populate_recordset(NULL::${name}, $1)`,
+    [JSON.stringify(rows), ...(bytes ? [bytes] : [])],
   )
 }
 
-async function* readEntries(file: string): AsyncGenerator<unknown> {
-  const input = pipeline(createReadStream(file), createGunzip(), () => {})
-  try {
-    for await (const line of createInterface({ input })) yield JSON.parse(line)
-  } catch (error) {
-    const { syscall, code } = error as NodeJS.ErrnoException
-    throw syscall
-      ? new OperatorError(`Cannot read ${file} (${code}).`)
-      : damaged(file)
-  }
+async function insertFile(
+  database: Queryable,
+  table: Table,
+  stored: unknown,
+  backup: string,
+): Promise<void> {
+  const { bytes, ...row } = fileRowSchema.safeParse(stored).data ?? {}
+  if (!bytes) throw damaged(backup)
+  const content =
+    typeof bytes === "string"
+      ? Buffer.from(bytes.slice(2), "hex")
+      : await readSharedFile(dirname(backup), bytes)
+  await insert(database, table, [row], content)
 }
 
-/** Gives an empty database the schema that the backup was written in. */
-async function makeRoom(
-  client: pg.PoolClient,
-  schema: Postgrator,
-  header: Header,
+async function continueNumbering(
+  database: Queryable,
+  { name, identities }: Table,
 ): Promise<void> {
-  await requireKnownVersion(schema, header.schema_version)
-  const stored = await schema.getDatabaseVersion()
-  const inUse = stored > 0 && (await client.query("SELECT FROM shops")).rowCount
-  if (inUse || stored > header.schema_version) {
-    throw new OperatorError(
-      "This database already holds data. Move its folder aside, or restore into a new DATA_DIR or an empty DATABASE_URL.",
+  for (const column of identities) {
+    await database.query(
+      `SELECT setval(pg_get_serial_sequence($1, $2), max(${column})) FROM ${name}`,
+      [name, column.replaceAll('"', "")],
     )
   }
-  await schema.migrate(String(header.schema_version))
-  await claim(client, settings.mode)
-  await client.query("TRUNCATE installation, setup_links")
 }
 
-/** False where the footer is missing or disagrees. */
 async function loadRows(
-  client: pg.PoolClient,
+  database: Queryable,
   entries: AsyncIterable<unknown>,
-): Promise<boolean> {
-  const tables = await listTables(client)
-  let loaded = 0
+  file: string,
+): Promise<void> {
+  const tables = await listTables(database)
+  let [entryCount, rowCount] = [0, 0]
   let promised: number | undefined
   for await (const line of entries) {
     const entry = entrySchema.safeParse(line).data
@@ -63,24 +119,17 @@ async function loadRows(
       continue
     }
     const table = tables.find(({ name }) => name === entry?.table)
-    if (!entry || !table) return false
-    const columns = table.columns.join(", ")
-    await client.query(
-      `INSERT INTO ${table.name} (${columns})
-       SELECT ${columns} FROM json_populate_recordset(NULL::${table.name}, $1)`,
-      [JSON.stringify(entry.rows)],
-    )
-    loaded += entry.rows.length
-  }
-  for (const { name, identities } of tables) {
-    for (const column of identities) {
-      await client.query(
-        `SELECT setval(pg_get_serial_sequence($1, $2), max(${column})) FROM ${name}`,
-        [name, column.replaceAll('"', "")],
-      )
+    if (!entry || !table) throw damaged(file)
+    if (!table.file_key) await insert(database, table, entry.rows)
+    else
+      for (const row of entry.rows) await insertFile(database, table, row, file)
+    rowCount += entry.rows.length
+    if (!settings.databaseUrl && ++entryCount % ENTRIES_PER_CHECKPOINT === 0) {
+      await database.query("CHECKPOINT")
     }
   }
-  return loaded === promised
+  if (rowCount !== promised) throw damaged(file)
+  for (const table of tables) await continueNumbering(database, table)
 }
 
 /** All or nothing. The data is then migrated as on any start. */
@@ -95,9 +144,12 @@ export async function restoreBackup(file: string): Promise<void> {
         : "This is a backup of a real shop. Restore it without --demo.",
     )
   }
-  const close = await openDatabase(async (client, schema) => {
-    await makeRoom(client, schema, header)
-    if (!(await loadRows(client, entries))) throw damaged(file)
+  const close = await openDatabase({
+    async prepare(found) {
+      const { client } = found
+      await prepareSchema(found, header.schema_version)
+      await withoutReferences(client, () => loadRows(client, entries, file))
+    },
   })
   await close()
 }

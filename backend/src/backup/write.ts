@@ -1,93 +1,112 @@
 import { randomUUID } from "node:crypto"
 import { createWriteStream } from "node:fs"
 import { rename, rm } from "node:fs/promises"
+import { dirname } from "node:path"
 import { pipeline } from "node:stream/promises"
-import { createGzip } from "node:zlib"
-import type pg from "pg"
-import { pool } from "../lib/database/connection"
+import { promisify } from "node:util"
+import { constants, gzip } from "node:zlib"
 import { OperatorError } from "../lib/operator-error"
 import { settings } from "../lib/settings"
 import { FORMAT, type Header } from "./format"
-import { listTables, type Table } from "./tables"
+import { shareFile } from "./shared-files"
+import type { Snapshot } from "./snapshot"
+import { listTables, type Queryable, type Table } from "./tables"
 
-/** A table's name and some of its rows, each as JSON text. */
-type Batch = [table: string, rows: string[]]
-
-const BATCH_ROWS = 2000
-
-function asJson({ name, columns }: Table, where = ""): string {
-  return `SELECT to_json(row)::text AS json
-          FROM (SELECT ${columns.join(", ")} FROM ${name} ${where}) row`
+export type Writing = {
+  /** Keeps slips and pictures beside the backup, and not in it. */
+  shareFiles?: boolean
+  signal?: AbortSignal
 }
 
-async function* scan(
-  client: pg.PoolClient,
-  query: string,
-): AsyncGenerator<string[]> {
-  await client.query(`DECLARE backup NO SCROLL CURSOR FOR ${query}`)
-  for (;;) {
-    const { rows } = await client.query(`FETCH ${BATCH_ROWS} FROM backup`)
-    if (rows.length === 0) break
-    yield rows.map((row) => row.json)
-  }
-  await client.query("CLOSE backup")
-}
+type Line = { json: string; isFile?: boolean }
 
-/**
- * Every row, as of one moment. Files never change, so the snapshot lists only
- * their keys and they are read after it: on the embedded database's single
- * connection, orders wait for the snapshot alone.
- */
-async function* everyRow(): AsyncGenerator<Batch> {
-  const files: { table: Table; key: string }[] = []
-  const client = await pool.connect()
-  try {
-    await client.query("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
-    for (const table of await listTables(client)) {
-      const { name, has_files, primary_key } = table
-      const query = has_files
-        ? `SELECT ${primary_key[0]} AS json FROM ${name}`
-        : asJson(table)
-      for await (const rows of scan(client, query)) {
-        if (has_files) files.push(...rows.map((key) => ({ table, key })))
-        else yield [name, rows]
-      }
-    }
-  } finally {
-    await client.query("ROLLBACK").finally(() => client.release())
-  }
-  for (const { table, key } of files) {
-    const query = asJson(table, `WHERE ${table.primary_key[0]} = $1`)
-    const { rows } = await pool.query(query, [key])
-    yield [table.name, rows.map((row) => row.json)]
-  }
-}
-
-async function* lines(): AsyncGenerator<string> {
-  const { rows } = await pool.query(
+async function headerOf(database: Queryable): Promise<Header> {
+  const { rows } = await database.query(
     "SELECT max(version)::int AS version FROM schema_versions",
   )
-  const header: Header = {
+  return {
     format: FORMAT,
     schema_version: rows[0].version,
     kind: settings.mode,
     created_at: new Date().toISOString(),
   }
-  yield `${JSON.stringify(header)}\n`
-  let row_count = 0
-  for await (const [table, batch] of everyRow()) {
-    row_count += batch.length
-    yield `{"table":${JSON.stringify(table)},"rows":[${batch.join(",")}]}\n`
+}
+
+/** A file's row with its bytes, or with their place in the `sharing` folder. */
+async function withBytes(
+  database: Queryable,
+  { name, file_key }: Table,
+  json: string,
+  sharing?: string,
+): Promise<string> {
+  const { bytes: size, ...row } = JSON.parse(json)
+  if (typeof size !== "number") return json
+  const key: string = row[`${file_key}`]
+  const read = async <Bytes>(bytes: string): Promise<Bytes> => {
+    const query = `SELECT ${bytes} AS bytes FROM ${name} WHERE ${file_key} = $1`
+    return (await database.query(query, [key])).rows[0].bytes
   }
-  yield `${JSON.stringify({ row_count })}\n`
+  const bytes = sharing
+    ? JSON.stringify(
+        await shareFile(sharing, { key, size }, () => read("bytes")),
+      )
+    : `"\\${await read("bytes::text")}"`
+  return `{"bytes":${bytes},${JSON.stringify(row).slice(1)}`
+}
+
+async function* lines(
+  { database, read }: Snapshot,
+  sharing?: string,
+): AsyncGenerator<Line> {
+  yield { json: JSON.stringify(await headerOf(database)) }
+  let row_count = 0
+  for (const table of await listTables(database)) {
+    const entry = (rows: string): string =>
+      `{"table":${JSON.stringify(table.name)},"rows":[${rows}]}`
+    for await (const rows of read(table)) {
+      row_count += rows.length
+      if (!table.file_key) {
+        yield { json: entry(rows.join(",")) }
+        continue
+      }
+      for (const row of rows) {
+        const json = entry(await withBytes(database, table, row, sharing))
+        yield { json, isFile: !sharing }
+      }
+    }
+  }
+  yield { json: JSON.stringify({ row_count }) }
+}
+
+const compress = promisify(gzip)
+
+/**
+ * Each line is a gzip member of its own, packed while the next is read. A
+ * picture has no repeats, and looking for them would take most of the time.
+ */
+async function* packed(source: AsyncIterable<Line>): AsyncGenerator<Buffer> {
+  let previous = Promise.resolve(Buffer.alloc(0))
+  for await (const { json, isFile } of source) {
+    const strategy = isFile ? constants.Z_HUFFMAN_ONLY : undefined
+    const chunkSize = 1024 + (json.length >> 2)
+    const next = compress(`${json}\n`, { level: 1, strategy, chunkSize })
+    yield previous
+    previous = next
+  }
+  yield previous
 }
 
 /** Writes beside `file` and then renames, so that `file` is always whole. */
-export async function writeBackup(file: string): Promise<void> {
+export async function writeBackup(
+  snapshot: Snapshot,
+  file: string,
+  { shareFiles, signal }: Writing = {},
+): Promise<void> {
   const draft = `${file}.${randomUUID()}.part`
   try {
+    const source = lines(snapshot, shareFiles ? dirname(file) : undefined)
     const output = createWriteStream(draft, { mode: 0o600, flush: true })
-    await pipeline(lines, createGzip({ level: 1 }), output)
+    await pipeline(packed(source), output, { signal })
     await rename(draft, file)
   } catch (error) {
     await rm(draft, { force: true })

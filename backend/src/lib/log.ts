@@ -1,11 +1,14 @@
 import { pino } from "pino"
 import { sqlState } from "./database/errors"
+import { OperatorError } from "./operator-error"
 
 /**
  * An error's message can quote a row or a request, and so a customer's
- * details. Only its kind and its place in the code are logged.
+ * details. Only its kind and its place in the code are logged, unless it was
+ * written for the operator.
  */
 function withoutMessage(error: unknown): object {
+  if (error instanceof OperatorError) return { message: error.message }
   if (!(error instanceof Error)) return { type: typeof error }
   return {
     type: error.name,

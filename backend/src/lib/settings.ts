@@ -131,3 +131,11 @@ export function configure(mode: Mode, environment: NodeJS.ProcessEnv): void {
     takesOnlinePayment: demo || Boolean(provider),
   }
 }
+
+/** Where the data is, for messages: a folder, or an address without its secrets. */
+export function dataPlace(): string {
+  return (
+    settings.databaseUrl?.replace(/\/\/[^?]*@/, "//").replace(/\?.*/, "") ??
+    settings.dataDir
+  )
+}

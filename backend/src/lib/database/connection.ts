@@ -4,10 +4,11 @@ import type pg from "pg"
 import { type Prisma, PrismaClient } from "../../generated/prisma/client"
 import { log } from "../log"
 import { settings } from "../settings"
-import { type Engine, startEmbedded } from "./embedded"
-import { type Loader, migrate } from "./migrate"
-import { SESSION_OPTIONS } from "./options"
+import { startEmbedded } from "./embedded"
+import { migrate, type Opening } from "./migrate"
+import { DROP_SCRATCH } from "./options"
 import { SteadyPool } from "./pool"
+import { PATIENCE_MS, postgresEngine, withCure } from "./postgres"
 
 /** The database, or a transaction in it. Helpers take their caller's. */
 export type Tx = Prisma.TransactionClient
@@ -17,25 +18,9 @@ export let db: PrismaClient
 export let pool: pg.Pool
 export let sessionKey: KeyObject
 
-/** Long enough to wait out the largest import on a single connection. */
-const PATIENCE_MS = 120_000
-
-function postgresEngine(connectionString: string): Engine {
-  return {
-    poolConfig: {
-      connectionString,
-      options: SESSION_OPTIONS.join(" "),
-      max: 12,
-      keepAlive: true,
-      connectionTimeoutMillis: PATIENCE_MS,
-    },
-    stop: async () => {},
-  }
-}
-
 /** Opens and migrates the database. Returns the function that closes it. */
 export async function openDatabase(
-  load?: Loader,
+  opening: Opening = {},
 ): Promise<() => Promise<void>> {
   const engine = settings.databaseUrl
     ? postgresEngine(settings.databaseUrl)
@@ -52,13 +37,14 @@ export async function openDatabase(
     await engine.stop()
   }
   try {
+    if (!settings.databaseUrl) await pool.query(DROP_SCRATCH)
     sessionKey = createSecretKey(
-      await migrate(pool, settings.mode, load),
+      await migrate(pool, settings.mode, opening),
       "utf8",
     )
   } catch (error) {
     await close()
-    throw error
+    throw settings.databaseUrl ? withCure(error) : error
   }
   return close
 }

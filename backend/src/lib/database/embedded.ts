@@ -1,4 +1,4 @@
-import { closeSync, mkdirSync, openSync } from "node:fs"
+import { closeSync, existsSync, mkdirSync, openSync } from "node:fs"
 import { join } from "node:path"
 import { Duplex } from "node:stream"
 import { Worker } from "node:worker_threads"
@@ -11,6 +11,12 @@ import { paths } from "../paths"
 export type Engine = { poolConfig: PoolConfig; stop: () => Promise<void> }
 
 export class FolderInUseError extends OperatorError {}
+
+const DATABASE = "database"
+
+export function hasEmbedded(folder: string): boolean {
+  return existsSync(join(folder, DATABASE))
+}
 
 /** Two processes would corrupt the folder. The system unlocks it after a kill. */
 function lockFolder(folder: string): () => void {
@@ -74,7 +80,7 @@ const REST_MS = 2000
 
 function spawnWorker(folder: string, onExit: () => void): Promise<Worker> {
   const worker = new Worker(paths.databaseWorker, {
-    workerData: join(folder, "database"),
+    workerData: join(folder, DATABASE),
     execArgv: [],
   })
   return new Promise((resolve, reject) => {

@@ -5,11 +5,19 @@ import { paths } from "../paths"
 import { randomToken } from "../secrets"
 import type { Mode } from "../settings"
 
-/** Fills the database before it is migrated, as a restore does. */
-export type Loader = (
-  client: pg.PoolClient,
-  schema: Postgrator,
-) => Promise<void>
+/** A database as it was found. Version 0 is an empty one. */
+export type Found = {
+  client: pg.PoolClient
+  schema: Postgrator
+  version: number
+}
+
+export type Opening = {
+  /** Runs before the migrations, in their transaction. */
+  prepare?: (found: Found) => Promise<void> | void
+  /** Leaves the schema at the version that it has. */
+  asFound?: boolean
+}
 
 const MIGRATION_LOCK = 7_262_001
 
@@ -25,6 +33,14 @@ export async function requireKnownVersion(
   if (version <= (await schema.getMaxVersion())) return
   throw new OperatorError(
     "This data was written by a newer chat-orders. Upgrade to open it.",
+  )
+}
+
+async function requireUnicode(client: pg.PoolClient): Promise<void> {
+  const { rows } = await client.query("SHOW server_encoding")
+  if (rows[0].server_encoding === "UTF8") return
+  throw new OperatorError(
+    `This database keeps text as ${rows[0].server_encoding}. Make one with: CREATE DATABASE orders ENCODING 'UTF8' TEMPLATE template0;`,
   )
 }
 
@@ -50,14 +66,10 @@ export async function claim(
 export async function migrate(
   pool: pg.Pool,
   mode: Mode,
-  load?: Loader,
+  { prepare, asFound }: Opening = {},
 ): Promise<string> {
-  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(
-      `DATABASE_URL leads to no usable database: ${error.message || error.code}`,
-    )
-  })
-  const postgrator = new Postgrator({
+  const client = await pool.connect()
+  const schema = new Postgrator({
     driver: "pg",
     currentSchema: "public",
     schemaTable: "schema_versions",
@@ -68,9 +80,12 @@ export async function migrate(
   try {
     await client.query("BEGIN")
     await client.query("SELECT pg_advisory_xact_lock($1)", [MIGRATION_LOCK])
-    await requireKnownVersion(postgrator, await postgrator.getDatabaseVersion())
-    await load?.(client, postgrator)
-    await postgrator.migrate()
+    await requireUnicode(client)
+    const version = await schema.getDatabaseVersion()
+    await requireKnownVersion(schema, version)
+    if (version > 0) await claim(client, mode)
+    await prepare?.({ client, schema, version })
+    if (!asFound) await schema.migrate()
     const secret = await claim(client, mode)
     await client.query("COMMIT")
     return secret

@@ -10,7 +10,8 @@ import { chooseServer, restoreServerAddress } from "@/services/server-address"
 import { sessionApi } from "@/services/session"
 import {
   eraseSession,
-  loadSession,
+  loadProfile,
+  loadToken,
   storeSession,
 } from "@/services/session-storage"
 import { eraseStoredCache } from "./stored-cache"
@@ -44,11 +45,20 @@ async function leave(expiredEmail: string | null): Promise<void> {
   await Promise.all([eraseSession(), eraseStoredCache()])
 }
 
+async function resumeSession(): Promise<void> {
+  const token = await loadToken()
+  if (!token) return
+  const profile = await loadProfile()
+  if (profile) return enter({ ...profile, token })
+  // An upgrade that changes the profile's shape signs nobody out.
+  setBearer({ token, onExpired: () => void leave(null) })
+  await adoptSession({ ...(await sessionApi.profile()), token })
+}
+
 export async function restoreSession(): Promise<void> {
   await restoreServerAddress()
-  // A keychain restored from another phone's backup cannot be read.
-  const session = await loadSession().catch(() => null)
-  if (session) enter(session)
+  // Sign in shows where this fails, as with a keychain from another phone's backup.
+  await resumeSession().catch(() => undefined)
   useSession.setState({ restored: true })
 }
 

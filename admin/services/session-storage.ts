@@ -1,6 +1,7 @@
 import {
+  type Profile,
+  profileSchema,
   type Session,
-  sessionSchema,
 } from "@chat-orders/common/schemas/account"
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { tokenStorage } from "./token-storage"
@@ -8,10 +9,14 @@ import { tokenStorage } from "./token-storage"
 const TOKEN_KEY = "session-token"
 const PROFILE_KEY = "session-profile"
 
-export async function loadSession(): Promise<Session | null> {
-  const token = await tokenStorage.getItem(TOKEN_KEY)
+export function loadToken(): Promise<string | null> {
+  return tokenStorage.getItem(TOKEN_KEY)
+}
+
+/** Null also where an older release stored it in another shape. */
+export async function loadProfile(): Promise<Profile | null> {
   const profile = JSON.parse((await AsyncStorage.getItem(PROFILE_KEY)) ?? "{}")
-  return sessionSchema.safeParse({ ...profile, token }).data ?? null
+  return profileSchema.safeParse(profile).data ?? null
 }
 
 /** The profile is kept too, so that the app opens without a connection. */

@@ -131,6 +131,44 @@ test("a lost reply, and eight copies at once, make one order and one email", asy
   expect(await shop.stock(last)).toEqual([1, 1])
 })
 
+test("orders that arrive together each get their own contents, or their own refusal", async () => {
+  const [shirt, last] = [await shop.product(500), await shop.product(1)]
+  const kinds = [
+    (i) => [
+      [[shirt, i + 1]],
+      {
+        customer: {
+          name: `N${i}`,
+          phone: `08100000${10 + i}`,
+          email: `n${i}@example.com`,
+        },
+      },
+    ],
+    (i) => [
+      [[shirt, i + 1]],
+      { customer: { name: `N${i}` }, details_later: true, address: null },
+    ],
+    (i) => [
+      [[shirt, i + 1]],
+      { customer: { name: `N${i}`, phone: "0899999999" } },
+    ],
+    () => [[[shirt, 1]], { expected_total_minor: 1 }],
+    () => [[[last, 1]]],
+  ]
+  const asked = Array.from({ length: 25 }, (_, i) => kinds[i % 5](i))
+  const replies = await Promise.all(asked.map((request) => place(...request)))
+
+  expect(replies.filter(({ status }) => status === 409)).toHaveLength(9)
+  for (const [i, { body }] of replies.entries()) {
+    if (i % 5 > 2) continue
+    const { name, email = null, phone } = asked[i][1].customer
+    expect(body).toMatchObject({ item_count: i + 1, customer: { name, email } })
+    expect(body.emails).toHaveLength(email ? 1 : 0)
+    const [record] = phone ? await customers(`phone=${phone}`) : []
+    expect(body.customer_id).toBe(record?.id ?? null)
+  }
+})
+
 test("a key used with other contents is refused, naming its order", async () => {
   const shirt = await shop.product(9)
   const headers = { "idempotency-key": randomUUID() }

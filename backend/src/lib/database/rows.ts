@@ -17,3 +17,11 @@ export function assignments(table: string, row: object): Sql {
   const columns = columnsOf(row)
   return sql`(${columns}) = (SELECT ${columns} FROM ${asRowsOf(table, [row])})`
 }
+
+/** The first row names the columns. */
+export function insertRows(table: string, rows: object[]): Sql {
+  const columns = columnsOf(rows[0] ?? {})
+  return sql`
+    INSERT INTO ${raw(table)} (${columns})
+    SELECT ${columns} FROM ${asRowsOf(table, rows)}`
+}

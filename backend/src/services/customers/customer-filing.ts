@@ -1,7 +1,10 @@
 // Files an order's buyer and address in the shop's records.
-import type { Address } from "@chat-orders/common/schemas/customer"
+import {
+  type Address,
+  addressSchema,
+} from "@chat-orders/common/schemas/customer"
 import type { OrderContact } from "@chat-orders/common/schemas/order-request"
-import { asRowsOf, columnsOf } from "../../lib/database/rows"
+import { columnsOf } from "../../lib/database/rows"
 import { type Sql, sql } from "../../lib/database/sql"
 import { Refusal } from "../../lib/refusal"
 import { sha256 } from "../../lib/secrets"
@@ -33,54 +36,76 @@ export function phoneTaken(
   )
 }
 
-/** Saves an address, once, for the customer whose `id` the query selects. */
-export function insertAddress(customer: Sql, address: Address): Sql {
-  const row = { ...address, fingerprint: fingerprint(address) }
-  const columns = columnsOf(row)
+type Buyer = { customer: OrderContact; address?: Address | null }
+
+const ADDRESS_COLUMNS = columnsOf({ ...addressSchema.shape, fingerprint })
+
+/** Saves each address once. `owned` selects a `customer_id` and its `address`. */
+function insertAddresses(owned: Sql): Sql {
   return sql`
-    INSERT INTO addresses (customer_id, ${columns})
-    SELECT (${customer}), ${columns} FROM ${asRowsOf("addresses", [row])}
+    INSERT INTO addresses (customer_id, ${ADDRESS_COLUMNS})
+    SELECT DISTINCT ON (owned.customer_id, fingerprint) owned.customer_id, ${ADDRESS_COLUMNS}
+    FROM (${owned}) owned, json_populate_record(NULL::addresses, address)
     ON CONFLICT (customer_id, fingerprint) DO UPDATE SET last_used_at = now()`
 }
 
-function upsertCustomer(
-  shopId: string,
-  { name, phone, email, order_only = [] }: OrderContact,
-): Sql {
-  return sql`
-    INSERT INTO customers AS known (shop_id, name, phone, email)
-    VALUES (${shopId}::uuid, ${name}, ${phone}, ${email ?? null})
-    ON CONFLICT (shop_id, phone) DO UPDATE SET
-      name = CASE WHEN ${order_only.includes("name")} THEN known.name ELSE excluded.name END,
-      email = CASE WHEN ${order_only.includes("email")} THEN known.email
-        ELSE coalesce(excluded.email, known.email) END,
-      updated_at = now()
-    RETURNING id, email`
+function withFingerprint(address: Address): object {
+  return { ...address, fingerprint: fingerprint(address) }
+}
+
+export function insertAddress(customerId: string, address: Address): Sql {
+  const json = JSON.stringify(withFingerprint(address))
+  return insertAddresses(
+    sql`SELECT ${customerId}::uuid AS customer_id, ${json}::json AS address`,
+  )
+}
+
+function buyerRow({ customer, address }: Buyer, index: number): object {
+  const { name, phone, email, order_only = [] } = customer
+  return {
+    place: index + 1,
+    name,
+    phone,
+    email,
+    has_own_email: email !== undefined,
+    new_name: order_only.includes("name") ? null : name,
+    new_email: order_only.includes("email") ? null : email,
+    address: address && withFingerprint(address),
+  }
 }
 
 /**
- * WITH clauses that find or create the customer by phone and save the address.
- * `customer` is one row: the record's id, and the email that the order gets. A
- * missing email erases nothing. Without a phone there is no record.
+ * WITH clauses that find or create customers by phone and save their addresses.
+ * `filed` has a row for each buyer: their `place` in the list, from 1, and their
+ * order's `customer_id` and `customer_email`. A missing email erases nothing.
+ * Without a phone there is no record.
  */
-export function customerClauses(
-  shopId: string,
-  contact: OrderContact,
-  address?: Address | null,
-): Sql {
-  const { phone, email } = contact
-  const record = phone
-    ? upsertCustomer(shopId, contact)
-    : sql`SELECT NULL::uuid AS id, NULL::text AS email`
-  const saving =
-    phone && address
-      ? sql`${insertAddress(sql`SELECT id FROM record`, address)} RETURNING 1`
-      : sql`SELECT 1 FROM record`
+export function customerClauses(shopId: string, buyers: Buyer[]): Sql {
   return sql`
-    record AS (${record}),
-    customer AS (
-      SELECT id, CASE WHEN ${email === undefined} THEN email ELSE ${email ?? null} END AS email
-      FROM record
+    buyers AS (
+      SELECT * FROM json_to_recordset(${JSON.stringify(buyers.map(buyerRow))}::json) AS (
+        place int, name text, phone text, email text, has_own_email boolean,
+        new_name text, new_email text, address json)
     ),
-    address_saved AS (${saving})`
+    records AS (
+      -- Of one person's orders at the same instant, any may count as the last.
+      INSERT INTO customers AS known (shop_id, name, phone, email)
+      SELECT ${shopId}::uuid, max(name), phone, max(email)
+      FROM buyers WHERE phone IS NOT NULL GROUP BY phone ORDER BY phone
+      ON CONFLICT (shop_id, phone) DO UPDATE SET updated_at = now(), (name, email) = (
+        SELECT coalesce(max(new_name), known.name), coalesce(max(new_email), known.email)
+        FROM buyers WHERE buyers.phone = known.phone)
+      RETURNING id AS customer_id, phone, email AS known_email
+    ),
+    filed AS (
+      SELECT place, customer_id, address,
+        CASE WHEN has_own_email THEN email ELSE known_email END AS customer_email
+      FROM buyers LEFT JOIN records USING (phone)
+    ),
+    addresses_saved AS (
+      ${insertAddresses(sql`
+        SELECT customer_id, address FROM filed
+        WHERE customer_id IS NOT NULL AND address IS NOT NULL`)}
+      RETURNING 1
+    )`
 }

@@ -18,21 +18,17 @@ export type ClaimedEmail = Pick<EmailLog, "id" | "kind" | "attempts"> & {
 }
 
 /**
- * Queues an email if `recipient`, a query of one `email`, has one. Without a
- * mail server it fails at once, so that it does not go out weeks later.
+ * Queues an email for each of `orders` that has an address. Without a mail
+ * server it fails at once, so that it does not go out weeks later.
  */
-export function insertEmail(
-  orderId: string,
-  kind: EmailLog["kind"],
-  recipient: Sql,
-): Sql {
+export function insertEmails(kind: EmailLog["kind"], orders: Sql): Sql {
   const [state, error] = settings.sendsEmail
     ? ["queued", null]
     : ["failed", EMAIL_NOT_SET_UP]
   return sql`
     INSERT INTO email_logs (order_id, kind, state, last_error)
-    SELECT ${orderId}::uuid, ${kind}::email_kind, ${state}::email_state, ${error}::text
-    FROM (${recipient}) recipient WHERE email IS NOT NULL`
+    SELECT id, ${kind}::email_kind, ${state}::email_state, ${error}::text
+    FROM (${orders}) o WHERE customer_email IS NOT NULL`
 }
 
 /** Does nothing where the order has no email address. */
@@ -41,8 +37,8 @@ export async function queueEmail(
   orderId: string,
   kind: EmailLog["kind"],
 ): Promise<void> {
-  const recipient = sql`SELECT customer_email AS email FROM orders WHERE id = ${orderId}::uuid`
-  await prepared(tx, insertEmail(orderId, kind, recipient))
+  const order = sql`SELECT * FROM orders WHERE id = ${orderId}::uuid`
+  await prepared(tx, insertEmails(kind, order))
 }
 
 /** Leases the emails that are due. No two servers get the same one. */

@@ -8,7 +8,7 @@ import type { Customer } from "../../generated/prisma/client"
 import type { Tx } from "../../lib/database/connection"
 import { violates } from "../../lib/database/errors"
 import { prepared, sql } from "../../lib/database/sql"
-import { found, Refusal } from "../../lib/refusal"
+import { Refusal } from "../../lib/refusal"
 import { randomToken } from "../../lib/secrets"
 import {
   customerClauses,
@@ -30,13 +30,13 @@ async function fileByPhone(
   order: Order,
   { customer, address }: Party,
 ): Promise<OrderChanges> {
-  const [record] = await prepared<{ id: string | null; email: string | null }>(
+  const [filed] = await prepared<OrderChanges>(
     tx,
-    sql`WITH ${customerClauses(order.shop_id, customer, address)} TABLE customer`,
+    sql`WITH ${customerClauses(order.shop_id, [{ customer, address }])}
+        SELECT customer_id, customer_email FROM filed`,
   )
   return {
-    customer_id: found(record).id,
-    customer_email: found(record).email,
+    ...filed,
     customer_phone: customer.phone ?? null,
     customer_unverified: false,
   }
@@ -72,7 +72,7 @@ async function correctRecord(
       throw violates(error, "unique") ? phoneTaken("customer.phone") : error
     })
   if (address && !isDeepStrictEqual(address, order.address_snapshot)) {
-    await prepared(tx, insertAddress(sql`SELECT ${id}::uuid`, address))
+    await prepared(tx, insertAddress(id, address))
   }
 }
 

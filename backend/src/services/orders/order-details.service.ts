@@ -5,7 +5,7 @@ import type { Address } from "@chat-orders/common/schemas/customer"
 import type { Order } from "@chat-orders/common/schemas/order"
 import { announce } from "../../lib/changes"
 import type { Tx } from "../../lib/database/connection"
-import { prepared, sql } from "../../lib/database/sql"
+import { prepared } from "../../lib/database/sql"
 import { insertAddress } from "../customers/customer-filing"
 import { insertEvent } from "./order-events"
 import {
@@ -33,8 +33,7 @@ async function identify(
   const { id } = await tx.customer.findFirstOrThrow({
     where: { shop_id, phone },
   })
-  if (created && address)
-    await prepared(tx, insertAddress(sql`SELECT ${id}::uuid`, address))
+  if (created && address) await prepared(tx, insertAddress(id, address))
   return {
     customer_id: id,
     customer_name: name,

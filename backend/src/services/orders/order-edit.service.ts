@@ -13,12 +13,11 @@ import type {
 } from "@chat-orders/common/schemas/order-request"
 import { announce } from "../../lib/changes"
 import type { Tx } from "../../lib/database/connection"
-import { prepared } from "../../lib/database/sql"
 import { queueEmail } from "../email/email-log.service"
 import { difference, lockProducts, moveStock } from "../stock/stock.service"
 import { changeParty, type Party } from "./order-customer.service"
 import { readOrder } from "./order-query.service"
-import { buyerOf, insertLines, quoteOrder } from "./order-quote.service"
+import { buyerOf, quoteOrder, readOffer } from "./order-quote.service"
 import { notAllowed } from "./order-status.service"
 import { type MoveContext, type StaffMove, staffMove } from "./staff-move"
 
@@ -52,11 +51,14 @@ async function edit({
     (line) => line.product_id,
   )
   await lockProducts(tx, shop_id, products)
-  const { lines, terms } = await quoteOrder(tx, shop_id, request, order)
+  const offer = await readOffer(tx, shop_id, [request])
+  const { lines, terms } = quoteOrder(offer, request, order)
   const changes = difference(order.lines, lines)
   await moveStock(tx, changes, { order_id: id, member_id: caller.id })
   await tx.orderLine.deleteMany({ where: { order_id: id } })
-  await prepared(tx, insertLines(id, lines))
+  await tx.orderLine.createMany({
+    data: lines.map((line) => ({ ...line, order_id: id })),
+  })
 
   const { subtotal_minor, discount_minor, total_minor } = terms
   const asConfirmed = changes.length === 0 && total_minor === order.total_minor

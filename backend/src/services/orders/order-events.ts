@@ -1,6 +1,8 @@
 import type { OrderEvent } from "@chat-orders/common/schemas/order"
 import type { Shop } from "@chat-orders/common/schemas/shop"
-import { type Sql, sql } from "../../lib/database/sql"
+import type { Prisma } from "../../generated/prisma/client"
+import { insertRows } from "../../lib/database/rows"
+import type { Sql } from "../../lib/database/sql"
 
 /** A member, or someone without an account. */
 export type Actor = { id: string; shop: Shop } | "customer" | "system"
@@ -18,15 +20,22 @@ export function memberIdOf(actor: Actor): string | undefined {
   return typeof actor === "string" ? undefined : actor.id
 }
 
-export function insertEvent(
-  orderId: string,
+export function eventRow(
+  order_id: string,
   kind: OrderEvent["kind"],
   { actor, detail, amount_minor, request_hash }: Happening,
-): Sql {
-  const actorKind = typeof actor === "string" ? actor : "member"
-  return sql`
-    INSERT INTO order_events (order_id, kind, actor, member_id, detail, amount_minor, request_hash)
-    VALUES (${orderId}::uuid, ${kind}, ${actorKind}::actor_kind,
-      ${memberIdOf(actor) ?? null}::uuid, ${detail ?? null},
-      ${amount_minor ?? null}::int, ${request_hash ?? null})`
+): Prisma.OrderEventCreateManyInput {
+  return {
+    order_id,
+    kind,
+    actor: typeof actor === "string" ? actor : "member",
+    member_id: memberIdOf(actor),
+    detail,
+    amount_minor,
+    request_hash,
+  }
+}
+
+export function insertEvent(...event: Parameters<typeof eventRow>): Sql {
+  return insertRows("order_events", [eventRow(...event)])
 }

@@ -15,14 +15,7 @@ import { totalsProblemWords } from "@chat-orders/common/words/order"
 import { requiredWords } from "@chat-orders/common/words/problems"
 import type { OrderLine } from "../../generated/prisma/client"
 import type { Tx } from "../../lib/database/connection"
-import { asRowsOf, columnsOf } from "../../lib/database/rows"
-import {
-  jsonList,
-  jsonRow,
-  prepared,
-  type Sql,
-  sql,
-} from "../../lib/database/sql"
+import { jsonList, jsonRow, prepared, sql } from "../../lib/database/sql"
 import { badField, found, Refusal } from "../../lib/refusal"
 import { isOffered } from "../accounts/method.service"
 import {
@@ -56,35 +49,40 @@ type Agreed = Order
 type Delivery = { name: string; fee_minor: number; pickup: boolean }
 type Paying = { label: string; kind: PaymentKind }
 
-type Offer = {
+type Offered<Method> = Method & { id: string; active: boolean }
+
+/** What the shop sells now, as far as some requests need to know. */
+export type Offer = {
   products: StockedProduct[]
-  delivery: (Delivery & { active: boolean }) | null
-  payment: (Paying & { active: boolean }) | null
+  deliveries: Offered<Delivery>[]
+  payments: Offered<Paying>[]
 }
 
-async function readOffer(
+export async function readOffer(
   tx: Tx,
   shopId: string,
-  request: OrderRequest,
+  requests: OrderRequest[],
 ): Promise<Offer> {
-  const ids = request.lines.map((line) => line.product_id)
+  const ids = requests.flatMap(({ lines }) =>
+    lines.map((line) => line.product_id),
+  )
+  const deliveries = requests.map((request) => request.delivery_method_id)
+  const payments = requests.map((request) => request.payment_method_id)
   const [offer] = await prepared<Offer>(
     tx,
     sql`
       SELECT ${jsonList(stockedProducts(shopId, ids))} AS products,
-        ${jsonRow(sql`
-          SELECT name, fee_minor, pickup, active FROM delivery_methods
-          WHERE id = ${request.delivery_method_id}::uuid
-            AND shop_id = ${shopId}::uuid`)} AS delivery,
-        ${jsonRow(sql`
-          SELECT label, kind, active FROM payment_methods
-          WHERE id = ${request.payment_method_id}::uuid
-            AND shop_id = ${shopId}::uuid`)} AS payment`,
+        ${jsonList(sql`
+          SELECT id, name, fee_minor, pickup, active FROM delivery_methods
+          WHERE id = ANY(${deliveries}::uuid[]) AND shop_id = ${shopId}::uuid`)} AS deliveries,
+        ${jsonList(sql`
+          SELECT id, label, kind, active FROM payment_methods
+          WHERE id = ANY(${payments}::uuid[]) AND shop_id = ${shopId}::uuid`)} AS payments`,
   )
   return found(offer)
 }
 
-function unavailable(field: string, method: object | null): Refusal {
+function unavailable(field: string, method?: object): Refusal {
   return new Refusal(
     method ? 409 : 404,
     "method_unavailable",
@@ -97,7 +95,7 @@ function unavailable(field: string, method: object | null): Refusal {
 }
 
 function deliveryFor(
-  { delivery }: Offer,
+  { deliveries }: Offer,
   request: OrderRequest,
   agreed?: Agreed,
 ): Delivery {
@@ -108,18 +106,22 @@ function deliveryFor(
       pickup: agreed.pickup,
     }
   }
+  const delivery = deliveries.find(
+    ({ id }) => id === request.delivery_method_id,
+  )
   if (!delivery?.active) throw unavailable("delivery_method_id", delivery)
   return delivery
 }
 
 function paymentFor(
-  { payment }: Offer,
+  { payments }: Offer,
   request: OrderRequest,
   agreed?: Agreed,
 ): Paying {
   if (agreed?.payment_method_id === request.payment_method_id) {
     return { label: agreed.payment_method_label, kind: agreed.payment_kind }
   }
+  const payment = payments.find(({ id }) => id === request.payment_method_id)
   if (!payment || !isOffered(payment))
     throw unavailable("payment_method_id", payment)
   return payment
@@ -169,13 +171,11 @@ function checkTotals(totals: Totals, expected: number | undefined): void {
   )
 }
 
-export async function quoteOrder(
-  tx: Tx,
-  shopId: string,
+export function quoteOrder(
+  offer: Offer,
   request: OrderRequest,
   agreed?: Agreed,
-): Promise<Quote> {
-  const offer = await readOffer(tx, shopId, request)
+): Quote {
   const delivery = deliveryFor(offer, request, agreed)
   if (!(request.address || request.details_later || delivery.pickup)) {
     throw badField("address", requiredWords)
@@ -214,11 +214,4 @@ export function buyerOf({
 }: OrderRequest): OrderContact {
   if (!details_later) return customer
   return { ...customer, order_only: ["name", ...(customer.order_only ?? [])] }
-}
-
-export function insertLines(orderId: string, lines: QuotedLine[]): Sql {
-  const columns = columnsOf(found(lines[0]))
-  return sql`
-    INSERT INTO order_lines (order_id, ${columns})
-    SELECT ${orderId}::uuid, ${columns} FROM ${asRowsOf("order_lines", lines)}`
 }

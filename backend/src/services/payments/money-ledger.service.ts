@@ -9,8 +9,8 @@ import type { PaymentKind } from "@chat-orders/common/rules/order-status"
 import type { Order } from "@chat-orders/common/schemas/order"
 import type { Prisma } from "../../generated/prisma/client"
 import type { Tx } from "../../lib/database/connection"
-import { asRowsOf, columnsOf } from "../../lib/database/rows"
-import { prepared, sql } from "../../lib/database/sql"
+import { insertRows } from "../../lib/database/rows"
+import { prepared } from "../../lib/database/sql"
 import { Refusal } from "../../lib/refusal"
 
 /** Why money moved, as the ledger records it. */
@@ -92,11 +92,5 @@ export async function recordMoney(
       event_id,
       member_id,
     }))
-  if (!rows[0]) return
-  const columns = columnsOf(rows[0])
-  await prepared(
-    tx,
-    sql`INSERT INTO payments (${columns})
-        SELECT ${columns} FROM ${asRowsOf("payments", rows)}`,
-  )
+  if (rows.length > 0) await prepared(tx, insertRows("payments", rows))
 }

@@ -7,6 +7,7 @@ import {
 import type { ShortLine } from "@chat-orders/common/schemas/envelope"
 import type { Product } from "../../generated/prisma/client"
 import type { Tx } from "../../lib/database/connection"
+import { asRowsOf, columnsOf } from "../../lib/database/rows"
 import { prepared, select, type Sql, sql } from "../../lib/database/sql"
 import { Refusal } from "../../lib/refusal"
 
@@ -129,43 +130,46 @@ export function difference(
 
 /**
  * WITH clauses that lock the products, move their counters and write the
- * ledger; `stock_moved` has a row for each. One change per product. The
- * database refuses a result outside 0 ≤ reserved ≤ on-hand.
+ * ledger; `stock_recorded` has a row for each change. The database refuses a
+ * result outside 0 ≤ reserved ≤ on-hand.
  */
-export function stockClauses(changes: StockChange[], cause: StockCause): Sql {
+export function stockClauses(changes: (StockChange & StockCause)[]): Sql {
   const ids = changes.map((change) => change.product_id)
-  const kinds = changes.map((change) => change.kind)
-  const deltas = (counter: 0 | 1 | 2): number[] =>
-    changes.map(({ kind, qty }) => EFFECTS[kind][counter] * qty)
+  const movements = changes.map(({ qty, ...change }) => {
+    const [onHand, reserved, toShip] = EFFECTS[change.kind]
+    return {
+      ...change,
+      on_hand_delta: onHand * qty,
+      reserved_delta: reserved * qty,
+      to_ship_delta: toShip * qty,
+    }
+  })
+  const columns = columnsOf(movements[0] ?? {})
   return sql`
+    movements AS (SELECT ${columns} FROM ${asRowsOf("stock_movements", movements)}),
     stock_locked AS MATERIALIZED (
       SELECT FROM products WHERE id = ANY(${ids}::uuid[])
       ORDER BY id FOR NO KEY UPDATE
     ),
     stock_moved AS (
       UPDATE products SET
-        stock_on_hand = stock_on_hand + change.on_hand_delta,
-        stock_reserved = stock_reserved + change.reserved_delta,
-        stock_to_ship = stock_to_ship + change.to_ship_delta,
+        stock_on_hand = stock_on_hand + change.on_hand,
+        stock_reserved = stock_reserved + change.reserved,
+        stock_to_ship = stock_to_ship + change.to_ship,
         updated_at = now()
-      FROM unnest(
-        ${ids}::uuid[], ${kinds}::movement_kind[],
-        ${deltas(0)}::int[], ${deltas(1)}::int[], ${deltas(2)}::int[]
-      ) AS change (product_id, kind, on_hand_delta, reserved_delta, to_ship_delta)
+      FROM (
+        SELECT product_id, sum(on_hand_delta) AS on_hand,
+          sum(reserved_delta) AS reserved, sum(to_ship_delta) AS to_ship
+        FROM movements GROUP BY product_id
+      ) change
       -- Counting takes every lock before the first write.
-      WHERE id = change.product_id AND (SELECT count(*) FROM stock_locked) > 0
-      RETURNING change.*
+      WHERE id = ANY(${ids}::uuid[]) AND id = change.product_id
+        AND (SELECT count(*) FROM stock_locked) > 0
+      RETURNING 1
     ),
     stock_recorded AS (
-      INSERT INTO stock_movements (
-        product_id, kind, on_hand_delta, reserved_delta, to_ship_delta,
-        order_id, reservation_id, member_id, reason, idempotency_key
-      )
-      SELECT *,
-        ${cause.order_id ?? null}::uuid, ${cause.reservation_id ?? null}::uuid,
-        ${cause.member_id ?? null}::uuid, ${cause.reason ?? null}::text,
-        ${cause.idempotency_key ?? null}::text
-      FROM stock_moved
+      INSERT INTO stock_movements (${columns})
+      SELECT * FROM movements WHERE (SELECT count(*) FROM stock_moved) >= 0
       RETURNING 1
     )`
 }
@@ -177,7 +181,13 @@ export async function moveStock(
 ): Promise<void> {
   if (changes.length === 0) return
   const run = changes.length > FEW ? select : prepared
-  await run(tx, sql`WITH ${stockClauses(changes, cause)} SELECT 1`)
+  const caused = changes.map(({ kind, product_id, qty }) => ({
+    kind,
+    product_id,
+    qty,
+    ...cause,
+  }))
+  await run(tx, sql`WITH ${stockClauses(caused)} SELECT 1`)
 }
 
 /**

@@ -18,6 +18,11 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
+    // One prebuild writes the projects of both platforms.
+    testPathIgnorePatterns: [
+      "/node_modules/",
+      ...(platform === "ios" ? [] : ["native-projects"]),
+    ],
     setupFiles: ["<rootDir>/test/device.js"],
     cacheDirectory: "<rootDir>/.expo/jest-cache",
     moduleNameMapper: {

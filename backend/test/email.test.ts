@@ -4,6 +4,7 @@ import { changes } from "../src/lib/changes"
 import { db, pool } from "../src/lib/database/connection"
 import { ok } from "./support/client"
 import { mailServer } from "./support/mail-server"
+import { dealings, tradingShop } from "./support/sale"
 import { serve } from "./support/server"
 import { openShop } from "./support/shop"
 
@@ -17,7 +18,7 @@ const server = serve({ environment })
 
 let shop, shirt
 beforeAll(async () => {
-  shop = await openShop()
+  shop = await tradingShop()
   shirt = await shop.product(1000, { variant: "Black / M" })
 })
 afterEach(() => {
@@ -59,11 +60,11 @@ const skipWait = async (order) => {
   )
   return rows[0]?.seconds
 }
-/** An order whose email failed once, and now waits until `skipWait`. */
-const placeWaiting = async () => {
+/** The email that `queue` adds to its order fails once, then waits until `skipWait`. */
+const heldBack = async (queue, ...earlier) => {
   refuse(451)
-  const order = await place()
-  await expectLogs(order, { state: "queued", attempts: 1 })
+  const order = await queue()
+  await expectLogs(order, ...earlier, { state: "queued", attempts: 1 })
   await db.emailLog.updateMany({
     where: { order_id: order.id },
     data: { next_attempt_at: new Date("2100-01-01") },
@@ -71,6 +72,7 @@ const placeWaiting = async () => {
   smtp.receiving = async () => {}
   return order
 }
+const placeWaiting = () => heldBack(place)
 const restart = async (changed) => {
   await server.stop()
   await server.start({ ...environment, ...changed })
@@ -152,6 +154,73 @@ describe("what is sent", () => {
     expect(mail.html).not.toContain("<b>")
   })
 
+  test("after a part payment, it asks for the rest", async () => {
+    const sale = dealings(shop, await place())
+    await expectLogs(sale.order, sent)
+    await ok(sale.transfer(100))
+    await sale.make("accept-part-payment")
+    await sale.make("resend-email")
+    await expectLogs(sale.order, sent, sent)
+    const { text, html } = mailFor(sale.order)[1]
+    expect(text).toContain("Total: ฿340.00\nPaid: −฿100.00\nRemaining: ฿240.00")
+    expect(html).toContain("Please pay the remaining ฿240.00")
+  })
+
+  test("it suits cash on delivery, a pickup and missing details", async () => {
+    const textFor = async (changed) => {
+      const order = await place({ payment_method_id: shop.cash.id, ...changed })
+      await expectLogs(order, sent)
+      return mailFor(order)[0].text
+    }
+    const cash = await textFor({})
+    expect(cash).toMatch(
+      /pay ฿340\.00 when it is delivered.*View and confirm order/s,
+    )
+    expect(cash).not.toMatch(/and pay|pay from your invoice/)
+    const pickup = await textFor({
+      delivery_method_id: shop.pickup.id,
+      address: null,
+    })
+    expect(pickup).toMatch(/when you pick it up.*Pickup by:\nMalee/s)
+    const later = await textFor({ details_later: true, address: null })
+    expect(later).toContain("We still need your delivery address")
+    expect(pickup + later).not.toContain("Deliver to")
+  })
+
+  test("it links to the courier, and loads no picture over plain http", async () => {
+    const lines = []
+    for (const scheme of ["http", "https"]) {
+      const image_url = `${scheme}://cdn.example.com/a.png`
+      lines.push([await shop.product(1, { image_url }), 1])
+    }
+    const terms = { customer: buyer(), payment_method_id: shop.cash.id }
+    const sale = dealings(shop, await shop.place(lines, terms))
+    await expectLogs(sale.order, sent)
+    await sale.make("ship", { tracking_no: "EF123456785TH" })
+    await sale.make("resend-email")
+    await expectLogs(sale.order, sent, sent)
+    const { text, html } = mailFor(sale.order)[1]
+    for (const part of [text, html])
+      expect(part).toContain("?trackNumber=EF123456785TH")
+    expect(html).toContain('src="https://cdn.example.com/a.png"')
+    expect(html).not.toContain("http://cdn")
+  })
+
+  test("a sent email is outdated by an edit of the total, and its resend is not", async () => {
+    const customer = buyer()
+    const sale = dealings(shop, await place({ customer }))
+    const outdated = async () =>
+      (await sale.latest()).emails.map((email) => email.outdated)
+    await expectLogs(sale.order, sent)
+    await ok(sale.edit([[shirt, 2]], { customer, note: "Fragile" }))
+    expect(await outdated()).toEqual([false])
+    await ok(sale.edit([[shirt, 3]], { customer }))
+    await sale.make("resend-email")
+    await expectLogs(sale.order, sent, sent)
+    expect(await outdated()).toEqual([true, false])
+    expect(mailFor(sale.order)[1].text).toContain("Total: ฿490.00")
+  })
+
   test("a customer without an email gets none", async () => {
     const order = await place({ customer: { ...buyer(), email: null } })
     expect(order.emails).toEqual([])
@@ -226,6 +295,21 @@ describe("the queue", () => {
       last_error: "The order was cancelled first",
     })
     expect(mailFor(order)).toEqual([])
+  })
+
+  test("a receipt does not go out once its payment is undone", async () => {
+    const sale = dealings(shop, await place())
+    await expectLogs(sale.order, sent)
+    await ok(sale.transfer(340))
+    await heldBack(() => sale.make("confirm-payment"), sent)
+    await sale.make("undo-payment")
+    await skipWait(sale.order)
+    await expectLogs(sale.order, sent, {
+      kind: "payment_received",
+      state: "failed",
+      last_error: "The payment was undone or refunded first",
+    })
+    expect(mailFor(sale.order)).toHaveLength(1)
   })
 
   test("a corrected address gets the email, and a removed one none", async () => {

@@ -16,8 +16,12 @@ function asText({ link, order, shop, ...letter }: Letter): string {
         ({ label, each, amount }) => `- ${label}: ${each} = ${amount}`,
       ),
     ],
-    letter.totals.map(({ label, amount }) => `${label}: ${amount}`),
-    ...letter.details.map(({ label, lines }) => [`${label}:`, ...lines]),
+    letter.sums.flat().map(({ label, amount }) => `${label}: ${amount}`),
+    ...letter.details.map(({ label, lines, link }) => [
+      `${label}:`,
+      ...lines,
+      ...(link ? [link.url] : []),
+    ]),
     [letter.closing, shop.name, shop.contacts],
   ]
   return blocks.map((lines) => `${lines.join("\n")}\n`).join("\n")

@@ -54,6 +54,7 @@ const styles = {
     fontWeight: 600,
     textAlign: "center",
   },
+  link: { ...caption, color: palette.cocoa, textDecorationLine: "underline" },
   amount: { paddingLeft: 12, textAlign: "right", whiteSpace: "nowrap" },
   ruled: {
     marginTop: 12,
@@ -98,7 +99,7 @@ function Band({ name, logo }: Letter["shop"]): ReactNode {
   )
 }
 
-function Bill({ order, items, totals }: Letter): ReactNode {
+function Bill({ order, items, sums }: Letter): ReactNode {
   return (
     <Panel>
       <Heading as="h2" style={strong}>
@@ -117,19 +118,21 @@ function Bill({ order, items, totals }: Letter): ReactNode {
           </Column>
         </Row>
       ))}
-      {totals.map(({ label, amount }, index) => {
-        const last = index === totals.length - 1
-        const type = last ? strong : line
-        return (
-          <Row
-            key={label}
-            style={last || index === 0 ? styles.ruled : { marginTop: 4 }}
-          >
-            <Column style={type}>{label}</Column>
-            <Column style={{ ...type, ...styles.amount }}>{amount}</Column>
-          </Row>
-        )
-      })}
+      {sums.flatMap((rows) =>
+        rows.map(({ label, amount }, index) => {
+          const last = index === rows.length - 1
+          const type = last ? strong : line
+          return (
+            <Row
+              key={label}
+              style={last || index === 0 ? styles.ruled : { marginTop: 4 }}
+            >
+              <Column style={type}>{label}</Column>
+              <Column style={{ ...type, ...styles.amount }}>{amount}</Column>
+            </Row>
+          )
+        }),
+      )}
     </Panel>
   )
 }
@@ -137,7 +140,7 @@ function Bill({ order, items, totals }: Letter): ReactNode {
 function Details({ details }: Letter): ReactNode {
   return (
     <Panel>
-      {details.map(({ label, lines }, index) => (
+      {details.map(({ label, lines, link }, index) => (
         <Section key={label} style={index > 0 ? styles.ruled : undefined}>
           <Text style={caption}>{label}</Text>
           {lines.map((text, row) => (
@@ -145,6 +148,11 @@ function Details({ details }: Letter): ReactNode {
               {text}
             </Text>
           ))}
+          {link && (
+            <Link href={link.url} style={styles.link}>
+              {link.label}
+            </Link>
+          )}
         </Section>
       ))}
     </Panel>
@@ -179,14 +187,7 @@ export function OrderLetter(letter: Letter): ReactNode {
             <Details {...letter} />
             <Section style={{ marginTop: 20, textAlign: "center" }}>
               <Text style={caption}>{link.caption}</Text>
-              <Link
-                href={link.url}
-                style={{
-                  ...caption,
-                  color: palette.cocoa,
-                  textDecorationLine: "underline",
-                }}
-              >
+              <Link href={link.url} style={styles.link}>
                 {link.url}
               </Link>
               <Text style={{ ...caption, marginTop: 16 }}>

@@ -7,6 +7,14 @@ export const withdrawalWords = {
     en: "The order was cancelled first",
     th: "ออเดอร์ถูกยกเลิกก่อนส่งอีเมล",
   },
+  returned: {
+    en: "The order was returned first",
+    th: "ออเดอร์ถูกคืนสินค้าก่อนส่งอีเมล",
+  },
+  owes_again: {
+    en: "The payment was undone or refunded first",
+    th: "ยอดชำระถูกยกเลิกหรือคืนเงินก่อนส่งอีเมล",
+  },
   no_address: {
     en: "The customer's email was removed",
     th: "อีเมลของลูกค้าถูกลบแล้ว",
@@ -22,12 +30,25 @@ type Opening = {
 type EmailWords = Record<EmailLog["kind"], Opening> & {
   greeting: (name: string) => string
   order: (number: number) => string
-  /** Follows the lead while payment is due. */
+  received: (amount: string) => string
   pleasePay: string
+  payRest: (amount: string) => string
   payBy: (moment: string) => string
+  checking: string
+  atDoor: (amount: string) => string
+  atCounter: (amount: string) => string
+  pleaseConfirm: string
+  owedBack: (amount: string) => string
+  needAddress: string
+  needContact: string
   viewAndPay: string
+  viewAndConfirm: string
+  fillIn: string
   view: string
   deliverTo: string
+  pickupBy: string
+  handedOver: string
+  trackAt: (courier: string) => string
   delivery: string
   payment: string
   tracking: string
@@ -52,9 +73,26 @@ export const emailWords: Record<Language, EmailWords> = {
     order: (number) => `Order #${number}`,
     pleasePay: "Please check it, then pay from your invoice.",
     payBy: (moment) => `Pay by ${moment}, or the order is cancelled.`,
+    received: (amount) => `We have received ${amount} so far.`,
+    payRest: (amount) =>
+      `Please pay the remaining ${amount} from your invoice.`,
+    checking: "We are checking your transfer.",
+    atDoor: (amount) => `Please pay ${amount} when it is delivered.`,
+    atCounter: (amount) => `Please pay ${amount} when you pick it up.`,
+    pleaseConfirm: "Check it, then confirm it on your invoice.",
+    owedBack: (amount) => `We owe you ${amount}. Tell us where to send it.`,
+    needAddress:
+      "We still need your delivery address. You can give it on your invoice.",
+    needContact:
+      "We still need your name and phone. You can give them on your invoice.",
     viewAndPay: "View invoice and pay",
+    viewAndConfirm: "View and confirm order",
+    fillIn: "Fill in your details",
     view: "View invoice",
     deliverTo: "Deliver to",
+    pickupBy: "Pickup by",
+    handedOver: "Handed over",
+    trackAt: (courier) => `Track at ${courier}`,
     delivery: "Delivery",
     payment: "Payment",
     tracking: "Tracking number",
@@ -76,9 +114,23 @@ export const emailWords: Record<Language, EmailWords> = {
     order: (number) => `ออเดอร์ #${number}`,
     pleasePay: "โปรดตรวจสอบรายการ แล้วชำระเงินจากใบแจ้งหนี้",
     payBy: (moment) => `โปรดชำระภายใน ${moment} มิฉะนั้นออเดอร์จะถูกยกเลิก`,
+    received: (amount) => `ร้านได้รับชำระแล้ว ${amount}`,
+    payRest: (amount) => `โปรดชำระยอดคงเหลือ ${amount} จากใบแจ้งหนี้`,
+    checking: "ร้านกำลังตรวจสอบยอดโอนของคุณ",
+    atDoor: (amount) => `โปรดชำระ ${amount} เมื่อได้รับพัสดุ`,
+    atCounter: (amount) => `โปรดชำระ ${amount} เมื่อมารับสินค้า`,
+    pleaseConfirm: "โปรดตรวจสอบรายการ แล้วยืนยันออเดอร์ในใบแจ้งหนี้",
+    owedBack: (amount) => `ร้านต้องคืนเงินให้คุณ ${amount} โปรดแจ้งช่องทางรับเงินคืน`,
+    needAddress: "ร้านยังไม่มีที่อยู่จัดส่งของคุณ กรอกได้ในใบแจ้งหนี้",
+    needContact: "ร้านยังไม่มีชื่อและเบอร์โทรของคุณ กรอกได้ในใบแจ้งหนี้",
     viewAndPay: "ดูใบแจ้งหนี้และชำระเงิน",
+    viewAndConfirm: "ดูและยืนยันออเดอร์",
+    fillIn: "กรอกข้อมูลผู้รับ",
     view: "ดูใบแจ้งหนี้",
     deliverTo: "ที่อยู่จัดส่ง",
+    pickupBy: "ผู้มารับสินค้า",
+    handedOver: "รับสินค้าแล้ว",
+    trackAt: (courier) => `ติดตามพัสดุกับ ${courier}`,
     delivery: "การจัดส่ง",
     payment: "การชำระเงิน",
     tracking: "เลขพัสดุ",

@@ -1,6 +1,7 @@
 import { fontFaces } from "../../src/pages/fonts"
 import { ok } from "../support/client"
 import { customerOf } from "../support/invoice"
+import { ADDRESS } from "../support/shop"
 
 const link = (order) => ({ token: order.invoice_token })
 const visit = (shop) => ({ params: link(shop.someOrder) })
@@ -31,6 +32,21 @@ export default {
   "POST /invoice/:token/pay": async (shop) => ({
     params: link(await payableOnline(shop)),
     body: { revision: "1" },
+  }),
+  "GET /invoice/:token/details": visit,
+  "POST /invoice/:token/details": async (shop) => ({
+    params: link(
+      await shop.newOrder({
+        details_later: true,
+        customer: { name: shop.mark },
+        address: null,
+      }),
+    ),
+    body: { name: shop.mark, phone: "0812345678", ...ADDRESS },
+  }),
+  "GET /invoice/:token/places": (shop) => ({
+    ...visit(shop),
+    query: { postcode: "10110" },
   }),
   "GET /invoice/:token/payments/:id": async (shop) => ({
     params: await atCheckout(shop),

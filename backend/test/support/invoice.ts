@@ -15,18 +15,20 @@ export function textOf(html) {
 }
 
 /** A customer with the order's link, and no account. */
-export function customerOf(order) {
+export function customerOf(order, query = "") {
   const web = client()
+  const post = (to, body) => web.post(invoicePath(order, to + query), body)
   return {
-    open: (below?) => web.get(invoicePath(order, below)),
+    open: (below?, headers?) => web.get(invoicePath(order, below), headers),
     read: async () => textOf((await web.get(invoicePath(order))).body),
     report: (fields = {}) =>
-      web.post(
-        invoicePath(order, "/transfer-notice"),
+      post(
+        "/transfer-notice",
         form({ amount: "340", paid_at: "2025-01-06T10:00", ...fields }),
       ),
-    pay: (revision = order.revision) =>
-      web.post(invoicePath(order, "/pay"), new URLSearchParams({ revision })),
+    pay: (revision = order.revision, details = {}) =>
+      post("/pay", new URLSearchParams({ revision, ...details })),
+    give: (details) => post("/details", new URLSearchParams(details)),
   }
 }
 
@@ -44,7 +46,7 @@ export async function invoiced({
       )
     : await ok(
         shop.owner.patch(`/payment-methods/${shop.payment.id}`, {
-          promptpay_id: "0000000000",
+          promptpay_id: "0812223333",
         }),
       )
   const terms = { payment_method_id: method.id, ...changed }

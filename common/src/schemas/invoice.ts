@@ -1,4 +1,5 @@
-// What a customer may know of an order.
+// What a customer may know of an order, and may say of it.
+import { z } from "zod"
 import type { Standing } from "../rules/order-status"
 import type { Totals } from "../rules/totals"
 import type { PaymentMethod } from "./method"
@@ -19,12 +20,10 @@ type OrderColumn =
   | "tracking_no"
   | "expires_at"
   | "confirmed_at"
-  | "has_stray_payment"
   | "created_at"
 
 type AccountColumn =
   "bank_name" | "account_name" | "account_number" | "promptpay_id"
-type NoticeColumn = "amount_minor" | "paid_at" | "state" | "reject_reason"
 
 export type Invoice = Totals &
   Standing &
@@ -39,8 +38,28 @@ export type Invoice = Totals &
     lines: Omit<OrderLine, "product_id" | "sku_snapshot">[]
     /** As it is now, so that a correction reaches the customer. Null once retired. */
     account: Pick<PaymentMethod, AccountColumn> | null
-    /** Those sent since the order has had this link, the oldest first. */
-    notices: Pick<TransferNotice, NoticeColumn>[]
-    /** The latest, likewise. */
+    /** Notices in review that were sent through this link, the oldest first. */
+    waiting: Pick<TransferNotice, "amount_minor" | "paid_at">[]
+    /** Those that no later notice, payment, shipping or cancelling has answered. */
+    rejections: { amount_minor: number | null; reason: string | null }[]
+    refunded_minor: number
+    /** An online payment came in another currency, so the balance leaves it out. */
+    has_uncounted_payment: boolean
+    /** The latest that was opened through this link. */
     attempt: { state: PaymentAttempt["state"]; outdated: boolean } | null
   }
+
+/** Never fails, so that a fault in one part of a form cannot lose the others. */
+export const asTyped = z.string().catch("").optional()
+
+/** What the page's forms also take while the order lacks its details. */
+export const typedDetailsSchema = z.object({
+  name: asTyped,
+  phone: asTyped,
+  line1: asTyped,
+  subdistrict: asTyped,
+  district: asTyped,
+  province: asTyped,
+  postcode: asTyped,
+})
+export type TypedDetails = z.output<typeof typedDetailsSchema>

@@ -1,147 +1,112 @@
 import type { ReactNode } from "react"
+import { keptLines } from "@chat-orders/common/rules/balance"
 import { plainAmount } from "@chat-orders/common/rules/money"
-import type { QrOutline } from "../../lib/qr"
-import { Button, LinkButton, Notice } from "../parts"
-import { CopyButton, Facts } from "./facts"
-import { Icon } from "./icon"
-import { linkTo, type PartProps } from "./view"
+import { paysOnDelivery } from "@chat-orders/common/rules/order-status"
+import type { Invoice } from "@chat-orders/common/schemas/invoice"
+import { Button, Notice } from "../parts"
+import { Account, PromptPay } from "./bank-transfer"
+import { DetailsFields } from "./details-form"
+import { CopyButton } from "./facts"
+import { Form } from "./form-parts"
+import { MoneyNews } from "./money-news"
+import { type PartProps, payingForm, type Phrase } from "./view"
 
-/**
- * The outline comes with the page, so it can be scanned at once. The picture
- * then covers it, since a long press saves only a picture.
- */
-function PromptPay(props: PartProps & { qr: QrOutline }): ReactNode {
-  const { invoice, qr, say, money } = props
-  const picture = `/invoice/${invoice.invoice_token}/promptpay.png`
-  return (
-    <>
-      <figure className="qr">
-        <figcaption>{say("promptPay")}</figcaption>
-        <div>
-          <svg viewBox={`0 0 ${qr.size} ${qr.size}`} aria-hidden>
-            <path d={qr.path} />
-          </svg>
-          <img
-            src={picture}
-            alt={`${say("qr")} ${money(invoice.balance_minor)}`}
-          />
-        </div>
-      </figure>
-      <p className="caption centred on-screen">{say("samePhone")}</p>
-      <div className="pair on-screen">
-        <LinkButton href={picture} download={`promptpay-${invoice.number}.png`}>
-          <Icon name="save" />
-          {say("saveQr")}
-        </LinkButton>
-        <LinkButton href="#transfer" quiet>
-          {say("alreadyPaid")}
-        </LinkButton>
-      </div>
-    </>
-  )
+function owedAs(invoice: Invoice): Phrase {
+  if (paysOnDelivery(invoice)) return invoice.pickup ? "atCounter" : "atDoor"
+  return invoice.paid_minor > 0 ? "leftToPay" : "amountDue"
 }
 
-function BankTransfer(props: PartProps): ReactNode {
-  const { qr, say } = props
-  if (!props.invoice.account) return null
-  const { bank_name, account_name, account_number, promptpay_id } =
-    props.invoice.account
+export function Owed(props: PartProps): ReactNode {
+  const { invoice, say, money } = props
+  const { balance_minor, paid_minor, shop } = invoice
+  const label = say(owedAs(invoice))
   return (
-    <>
-      {qr && <PromptPay {...props} qr={qr} />}
-      <div className="account">
-        <h3>{say(qr ? "orTransferTo" : "transferTo")}</h3>
-        <Facts
+    <div className="due">
+      <h2>{label}</h2>
+      <p>{money(balance_minor)}</p>
+      {payingForm(props) === "transfer" && (
+        <CopyButton
           say={say}
-          facts={[
-            { label: say("bank"), value: bank_name },
-            { label: say("accountName"), value: account_name },
-            {
-              label: say("accountNumber"),
-              value: account_number,
-              // Banks' apps cut a pasted number short at its dashes.
-              copy: account_number?.replace(/[\s-]/g, ""),
-            },
-            {
-              label: say("promptPay"),
-              value: promptpay_id,
-              copy: promptpay_id,
-            },
-          ]}
+          label={label}
+          text={plainAmount(balance_minor, shop.currency)}
         />
-      </div>
-    </>
+      )}
+      {paid_minor > 0 && <small>{say("paidSoFar", money(paid_minor))}</small>}
+    </div>
   )
 }
 
-function PayNow(props: PartProps): ReactNode {
-  const { invoice, providerOrigins, refused, say } = props
-  const { attempt, revision } = invoice
-  if (!providerOrigins) return <Notice>{say("onlineOff")}</Notice>
+type AgreeProps = PartProps & { button: Phrase; caption: Phrase }
+
+function Agree(props: AgreeProps): ReactNode {
+  const { invoice, button, caption, say } = props
   return (
-    <form
-      method="post"
-      action={linkTo(props, "/pay")}
-      className="stack on-screen"
-    >
-      {attempt?.state === "failed" && !refused && (
-        <Notice tone="danger">
-          {say(attempt.outdated ? "outdated" : "declined")}
-        </Notice>
-      )}
-      <input type="hidden" name="revision" value={revision} />
-      <Button>{say("payNow")}</Button>
-      <p className="caption centred">{say("payElsewhere")}</p>
-    </form>
+    <Form view={props} to="pay">
+      <input type="hidden" name="revision" value={invoice.revision} />
+      <DetailsFields {...props} />
+      <Button>{say(button)}</Button>
+      <p className="caption centred">{say(caption)}</p>
+    </Form>
   )
+}
+
+function WayToPay(props: PartProps): ReactNode {
+  const { invoice, refused, demo, say } = props
+  const { attempt, lacks_details, payment_method_retired } = invoice
+  switch (payingForm(props)) {
+    case "transfer":
+      return (
+        <>
+          {demo && <Notice>{say("demo")}</Notice>}
+          <PromptPay {...props} />
+          {lacks_details && <Notice>{say("detailsAfter")}</Notice>}
+          <Account {...props} />
+        </>
+      )
+    case "online":
+      return (
+        <>
+          {attempt?.state === "failed" && !refused && (
+            <Notice tone="danger">
+              {say(attempt.outdated ? "outdated" : "declined")}
+            </Notice>
+          )}
+          <Agree {...props} button="payNow" caption="payElsewhere" />
+        </>
+      )
+    case "confirm":
+      return <Agree {...props} button="confirmOrder" caption="payLater" />
+    default:
+      return (
+        <Notice>{say(payment_method_retired ? "retired" : "onlineOff")}</Notice>
+      )
+  }
 }
 
 export function AmountDue(props: PartProps): ReactNode {
-  const { invoice, say, money, moment } = props
-  const { balance_minor, expires_at, shop } = invoice
-  const notice = invoice.notices.at(-1)
-  const byTransfer = invoice.payment_kind === "bank_transfer"
+  const { invoice, say, moment } = props
+  const { status, lines, expires_at } = invoice
   return (
     <>
-      {notice?.state === "rejected" && (
-        <Notice tone="danger">
-          <strong>{say("rejected")}</strong>
-          {notice.reject_reason && <p>“{notice.reject_reason}”</p>}
-          {byTransfer && (
-            <p className="next">
-              {say("rejectedNext")} <a href="#transfer">{say("sendAgain")}</a>
-            </p>
-          )}
-        </Notice>
-      )}
-      <div className="due">
-        <h2>{say("amountDue")}</h2>
-        <p>{money(balance_minor)}</p>
-        {byTransfer && (
-          <CopyButton
-            say={say}
-            label={say("amountDue")}
-            text={plainAmount(balance_minor, shop.currency)}
-          />
-        )}
-      </div>
+      <MoneyNews {...props} />
+      <Owed {...props} />
       <a className="glance on-screen" href="#items">
         <span>
-          {invoice.lines
+          {keptLines(lines)
             .map((line) => line.name_snapshot)
             .slice(0, 3)
             .join(", ")}
         </span>
         <span>{say("seeItems")}</span>
       </a>
+      {status === "shipped" && <Notice>{say("shippedOwing")}</Notice>}
       {expires_at && (
         <Notice>
           <strong>{`${say("payBy")} ${moment(expires_at)}`}</strong>
           <p>{say("orCancelled")}</p>
         </Notice>
       )}
-      {byTransfer && props.demo && <Notice>{say("demo")}</Notice>}
-      {byTransfer ? <BankTransfer {...props} /> : <PayNow {...props} />}
+      <WayToPay {...props} />
     </>
   )
 }

@@ -30,8 +30,8 @@ export function Facts({ say, facts }: FactsProps): ReactNode {
     <dl className="facts">
       {facts
         .filter(({ value }) => value)
-        .map(({ label, value, copy }) => (
-          <div key={label} className={copy ? "copyable" : undefined}>
+        .map(({ label, value, copy }, index) => (
+          <div key={index} className={copy ? "copyable" : undefined}>
             <dt>{label}</dt>
             <dd>{value}</dd>
             {copy && (

@@ -1,19 +1,26 @@
 import { readFileSync } from "node:fs"
 import { join } from "node:path"
 import type { ReactNode } from "react"
+import { paysOnDelivery } from "@chat-orders/common/rules/order-status"
 import { statusWords } from "@chat-orders/common/words/order"
 import { paths } from "../../lib/paths"
 import { Card, Notice } from "../parts"
+import { safePicture } from "../safe-picture"
 import type { HtmlPage } from "../shell"
 import { AmountDue } from "./amount-due"
+import { DetailsForm } from "./details-form"
+import { Problem } from "./form-parts"
 import { Contact, Delivery, Items } from "./order-cards"
 import { Outcome } from "./outcome"
+import { Picture } from "./picture"
 import { invoiceStyles } from "./styles"
-import { TransferForm } from "./transfer-form"
+import { TransferCard } from "./transfer-form"
 import {
   type InvoiceView,
+  isDue,
   linkTo,
   type PartProps,
+  payingForm,
   toPartProps,
   versionOf,
 } from "./view"
@@ -23,11 +30,10 @@ let script: string | undefined
 
 function Band({ invoice, language }: InvoiceView): ReactNode {
   const other = language === "th" ? "en" : "th"
+  const logo = safePicture(invoice.shop.logo_url)
   return (
     <>
-      {invoice.shop.logo_url && (
-        <img className="logo" src={invoice.shop.logo_url} alt="" />
-      )}
+      {logo && <Picture className="thumb logo" url={logo} />}
       <h1 className="grow">{invoice.shop.name}</h1>
       <a
         className="chip on-screen"
@@ -40,13 +46,35 @@ function Band({ invoice, language }: InvoiceView): ReactNode {
   )
 }
 
+function Pill({ invoice, language, say }: PartProps): ReactNode {
+  const owesAgain = invoice.status === "paid" && invoice.balance_minor > 0
+  const status = owesAgain ? "awaiting_payment" : invoice.status
+  const particular =
+    (status === "shipped" && invoice.pickup && say("handedOver")) ||
+    (status === "awaiting_payment" &&
+      paysOnDelivery(invoice) &&
+      !invoice.pickup &&
+      say("cashOnDelivery"))
+  return (
+    <span className={`pill ${status}`}>
+      {particular || statusWords[status][language]}
+    </span>
+  )
+}
+
 function Body(props: PartProps): ReactNode {
-  const { invoice, language, refused, say, moment } = props
-  const { status, confirming } = invoice
-  const due = status === "awaiting_payment" && !confirming
-  const hasForm = due && invoice.payment_kind === "bank_transfer"
-  // Pay now was pressed on a page that has since become one with a form.
-  const aboutForm = hasForm && !refused?.wasPayNow
+  const { invoice, refused, say, moment } = props
+  const { status, balance_minor, waiting_notices } = invoice
+  const detailsAlone = invoice.lacks_details && !payingForm(props)
+  const refusedBelow =
+    refused?.form === "transfer-notice" ||
+    (refused?.form === "details" && detailsAlone)
+  // Few have a slip to send for an order that is paid for, so its form comes last.
+  const paidFor = balance_minor <= 0 && status !== "cancelled"
+  const over =
+    ["shipped", "cancelled"].includes(status) &&
+    !balance_minor &&
+    !waiting_notices
   return (
     <>
       <div id="changed" role="status" hidden>
@@ -59,7 +87,7 @@ function Body(props: PartProps): ReactNode {
         className="whole"
         data-page={linkTo(props)}
         data-version={versionOf(invoice)}
-        data-status={status}
+        data-over={over || undefined}
       >
         <div className="spread heading">
           <p>
@@ -68,21 +96,16 @@ function Body(props: PartProps): ReactNode {
               {moment(invoice.created_at)}
             </time>
           </p>
-          <span className={`pill ${status}`}>
-            {statusWords[status][language]}
-          </span>
+          <Pill {...props} />
         </div>
-        {refused && !aboutForm && (
-          <Notice tone="danger">{refused.message}</Notice>
-        )}
-        {invoice.has_stray_payment && <Notice>{say("stray")}</Notice>}
-        {due ? <AmountDue {...props} /> : <Outcome {...props} />}
+        {!refusedBelow && <Problem {...props} />}
+        {isDue(invoice) ? <AmountDue {...props} /> : <Outcome {...props} />}
       </Card>
-      {hasForm && (
-        <TransferForm {...props} refused={aboutForm ? refused : undefined} />
-      )}
+      {detailsAlone && <DetailsForm {...props} />}
+      {!paidFor && <TransferCard {...props} />}
       <Items {...props} />
       <Delivery {...props} />
+      {paidFor && <TransferCard {...props} />}
       <Contact {...props} />
     </>
   )
@@ -101,7 +124,7 @@ export function invoicePage(view: InvoiceView): HtmlPage {
     script: (script ??= readFileSync(join(paths.pages, "invoice.js"), "utf8")),
     allow: {
       "connect-src": ["'self'"],
-      "img-src": ["'self'", "data:", "blob:"],
+      "img-src": ["'self'", "data:", "blob:", "https:"],
       // Browsers hold the redirect that follows Pay now to this too.
       "form-action": ["'self'", ...providerOrigins],
     },

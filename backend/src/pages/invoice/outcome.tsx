@@ -1,8 +1,15 @@
 import type { ReactNode } from "react"
-import type { OrderStatus } from "@chat-orders/common/rules/order-status"
-import { Facts } from "./facts"
+import {
+  cashToCollect,
+  isWhollyReturned,
+  type OrderStatus,
+} from "@chat-orders/common/rules/order-status"
+import type { Invoice } from "@chat-orders/common/schemas/invoice"
+import { Owed } from "./amount-due"
 import { Icon, type IconName } from "./icon"
-import type { PartProps } from "./view"
+import { MoneyNews } from "./money-news"
+import { Parcel } from "./order-cards"
+import type { PartProps, Phrase } from "./view"
 
 type VerdictProps = {
   /** Whose colours the icon takes. */
@@ -24,49 +31,66 @@ export function Verdict({ tone, icon, title, text }: VerdictProps): ReactNode {
   )
 }
 
-// An order that awaits payment comes here only while one is being captured.
-const OUTCOMES = {
-  awaiting_payment: { icon: "clock", words: "confirming" },
-  payment_review: { icon: "clock", words: "review" },
-  paid: { icon: "tick", words: "paid" },
-  shipped: { icon: "parcel", words: "shipped" },
-  cancelled: { icon: "cross", words: "cancelled" },
-} as const satisfies Record<OrderStatus, { icon: IconName; words: string }>
+type Outlook = {
+  tone: OrderStatus
+  icon: IconName
+  title: Phrase
+  text: Phrase
+}
 
-/** Where an order stands once there is nothing for the customer to pay. */
-export function Outcome({ invoice, say, money, moment }: PartProps): ReactNode {
-  const { status, tracking_no } = invoice
-  const notice = invoice.notices.at(-1)
-  const { icon, words } = OUTCOMES[status]
+function outlookOf(invoice: Invoice): Outlook {
+  const { status: tone, pickup } = invoice
+  if (tone === "cancelled") {
+    const text = invoice.expired ? "expiredText" : "nothingToPayText"
+    return { tone, icon: "cross", title: "cancelledTitle", text }
+  }
+  if (isWhollyReturned(invoice))
+    return {
+      tone,
+      icon: "back",
+      title: "returnedTitle",
+      text: "nothingToPayText",
+    }
+  if (invoice.confirming)
+    return {
+      tone,
+      icon: "clock",
+      title: "confirmingTitle",
+      text: "confirmingText",
+    }
+  if (tone === "shipped") {
+    const title = pickup ? "handedOver" : "shippedTitle"
+    return { tone, icon: "parcel", title, text: "shippedText" }
+  }
+  if (invoice.waiting_notices > 0 && invoice.balance_minor > 0)
+    return {
+      tone: "payment_review",
+      icon: "clock",
+      title: "reviewTitle",
+      text: "reviewText",
+    }
+  return {
+    tone: "paid",
+    icon: "tick",
+    title: invoice.balance_minor > 0 ? "confirmedTitle" : "paidTitle",
+    text: pickup ? "pickupText" : "packingText",
+  }
+}
+
+/** Where an order stands while the page asks the customer for no money. */
+export function Outcome(props: PartProps): ReactNode {
+  const { invoice, say } = props
+  const { title, text, ...look } = outlookOf(invoice)
   return (
     <>
       <Verdict
-        tone={status}
-        icon={icon}
-        title={say(`${words}Title`)}
-        text={say(invoice.expired ? "expiredText" : `${words}Text`)}
+        {...look}
+        title={say(title)}
+        text={say(invoice.lacks_details ? "needDetailsText" : text)}
       />
-      {status === "payment_review" && notice && (
-        <Facts
-          say={say}
-          facts={[
-            { label: say("amount"), value: money(notice.amount_minor) },
-            { label: say("paidAt"), value: moment(notice.paid_at) },
-          ]}
-        />
-      )}
-      {tracking_no && (
-        <Facts
-          say={say}
-          facts={[
-            {
-              label: say("deliveryMethod"),
-              value: invoice.delivery_method_name,
-            },
-            { label: say("tracking"), value: tracking_no, copy: tracking_no },
-          ]}
-        />
-      )}
+      <MoneyNews {...props} />
+      {cashToCollect(invoice) > 0 && <Owed {...props} />}
+      <Parcel {...props} />
     </>
   )
 }

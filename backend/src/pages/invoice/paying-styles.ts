@@ -1,7 +1,7 @@
 import { palette } from "@chat-orders/common/look/palette"
 import { css } from "../styles"
 
-/** The amount due, the QR, the bank account and the transfer form. */
+/** The amount due, the QR, the bank account and the forms. */
 export const payingStyles = css`
   .next {
     margin-top: 4px;
@@ -26,6 +26,11 @@ export const payingStyles = css`
     line-height: 1.3;
     letter-spacing: -0.02em;
   }
+  .due small {
+    width: 100%;
+    font-size: 0.875rem;
+    color: ${palette.success};
+  }
   .glance {
     display: flex;
     align-items: center;
@@ -45,8 +50,35 @@ export const payingStyles = css`
   .glance span:last-child {
     text-decoration: underline;
   }
+  #qr:not(:target) .enlarged {
+    display: none;
+  }
+  #qr:target {
+    position: fixed;
+    z-index: 1;
+    top: 0;
+    left: 0;
+    display: grid;
+    grid-template-columns: minmax(0, 340px);
+    align-content: start;
+    justify-content: center;
+    gap: 16px;
+    width: 100%;
+    height: 100%;
+    padding: 5vh 24px;
+    overflow: auto;
+    background: ${palette.card};
+    text-align: center;
+  }
+  #qr:target .qr {
+    width: 50vh;
+  }
+  .enlarged strong {
+    display: block;
+    font-size: 2rem;
+  }
   .qr {
-    justify-self: center;
+    margin: 0 auto;
     width: 224px;
     max-width: 100%;
     overflow: hidden;
@@ -94,6 +126,24 @@ export const payingStyles = css`
   }
   .account .facts > :first-child {
     border: 0;
+  }
+  .fold {
+    display: block;
+    padding: 0 16px;
+  }
+  summary {
+    padding: 12px 0;
+    color: ${palette.cocoa};
+    font-weight: 600;
+    cursor: pointer;
+  }
+  .fold > div {
+    padding-bottom: 16px;
+  }
+  #standing #details,
+  .field + #details {
+    padding-top: 16px;
+    border-top: 1px solid ${palette.inset};
   }
   [type="file"] {
     padding: 8px;

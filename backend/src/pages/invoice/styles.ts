@@ -1,6 +1,8 @@
 import { palette, statusColours } from "@chat-orders/common/look/palette"
 import { css } from "../styles"
+import { STROKES } from "./icon"
 import { payingStyles } from "./paying-styles"
+import { printStyles } from "./print-styles"
 
 const statusStyles = Object.entries(statusColours)
   .map(
@@ -9,14 +11,12 @@ const statusStyles = Object.entries(statusColours)
   )
   .join("")
 
+/** Browsers draw an image's ::after only once it has failed to load. */
+const PLACEHOLDER =
+  "data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'>" +
+  `<path d='${STROKES.parcel}' fill='none' stroke='${encodeURIComponent(palette.caramel)}' stroke-width='1.4'/></svg>`
+
 const screenStyles = css`
-  .logo {
-    width: 44px;
-    height: 44px;
-    border-radius: 12px;
-    object-fit: contain;
-    background: ${palette.card};
-  }
   .band > div {
     padding-top: 12px;
     padding-bottom: 12px;
@@ -48,7 +48,10 @@ const screenStyles = css`
     justify-content: space-between;
     gap: 0 12px;
   }
-  .card {
+  .card,
+  form,
+  #details,
+  #problem {
     scroll-margin: 16px;
   }
   .chip {
@@ -92,7 +95,7 @@ const screenStyles = css`
   #changed {
     position: sticky;
     top: 8px;
-    z-index: 1;
+    z-index: 2;
   }
   .facts > div {
     display: flex;
@@ -173,20 +176,33 @@ const screenStyles = css`
     padding-top: 0;
   }
   .thumb {
-    display: grid;
+    position: relative;
     flex: none;
-    place-items: center;
     width: 64px;
     height: 64px;
+    overflow: hidden;
     border-radius: 8px;
     object-fit: cover;
     background: ${palette.cream};
-    color: ${palette.caramel};
   }
-  .thumb .icon {
-    width: 28px;
-    height: 28px;
-    stroke-width: 1.4;
+  span.thumb,
+  img.thumb::after {
+    background: ${palette.cream} url("${PLACEHOLDER}") center / 28px no-repeat;
+  }
+  img.thumb::after {
+    content: "";
+    position: absolute;
+    top: 0;
+    left: 0;
+    width: 100%;
+    height: 100%;
+  }
+  .logo {
+    width: 44px;
+    height: 44px;
+    border-radius: 12px;
+    object-fit: contain;
+    background: ${palette.card};
   }
   .totals {
     display: grid;
@@ -208,58 +224,6 @@ const screenStyles = css`
   .contact a {
     display: inline-block;
     padding: 12px 8px;
-  }
-`
-
-const printStyles = css`
-  @media print {
-    .on-screen,
-    .chip,
-    #changed {
-      display: none !important;
-    }
-    body,
-    .band {
-      background: none;
-      font-size: 10pt;
-      line-height: 1.35;
-    }
-    .band > div,
-    main {
-      max-width: none;
-      padding: 8px 0;
-    }
-    main,
-    .card {
-      display: block;
-    }
-    .card {
-      margin-bottom: 12px;
-      border: 1px solid ${palette.outline};
-      box-shadow: none;
-    }
-    .card > * + * {
-      margin-top: 8px;
-    }
-    .whole,
-    .totals {
-      break-inside: avoid;
-    }
-    .facts > div,
-    .facts > .copyable {
-      display: flex;
-      padding: 2px 0;
-    }
-    .copyable dd + dd {
-      display: none;
-    }
-    .qr {
-      width: 140px;
-    }
-    .thumb {
-      width: 40px;
-      height: 40px;
-    }
   }
 `
 

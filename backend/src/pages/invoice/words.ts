@@ -1,6 +1,11 @@
 import type { Wording } from "@chat-orders/common/words/language"
+import { formWords } from "./form-words"
+import { outcomeWords } from "./outcome-words"
 
 export const invoiceWords = {
+  ...formWords,
+  ...outcomeWords,
+
   invoice: { en: "Invoice", th: "ใบแจ้งหนี้" },
   order: { en: "Order", th: "ออเดอร์" },
   preview: {
@@ -18,6 +23,12 @@ export const invoiceWords = {
   },
 
   amountDue: { en: "Amount due", th: "ยอดที่ต้องชำระ" },
+  leftToPay: { en: "Left to pay", th: "ยอดคงเหลือที่ต้องชำระ" },
+  paidSoFar: { en: "The shop has received {}", th: "ร้านได้รับแล้ว {}" },
+  shippedOwing: {
+    en: "Your order has left the shop, and this is still to be paid.",
+    th: "ร้านส่งมอบสินค้าแล้ว และยังมียอดนี้ค้างชำระ",
+  },
   seeItems: { en: "Check your order", th: "ดูรายการสินค้า" },
   payBy: { en: "Pay by", th: "ชำระภายใน" },
   orCancelled: {
@@ -31,12 +42,36 @@ export const invoiceWords = {
     en: "On this phone? Save or screenshot the QR, then pick it from Scan in your bank's app.",
     th: "จ่ายด้วยเครื่องนี้: บันทึกหรือแคปหน้าจอ QR แล้วเลือกรูปจากเมนูสแกนในแอปธนาคาร",
   },
+  showLarge: { en: "Show it large", th: "ขยาย QR" },
+  screenshot: { en: "Take a screenshot now", th: "แคปหน้าจอนี้ได้เลย" },
+  thenScan: {
+    en: "Or press and hold the QR to save it. Then pick that picture from Scan in your bank's app.",
+    th: "หรือกดค้างที่ QR เพื่อบันทึก แล้วเลือกรูปจากเมนูสแกนในแอปธนาคาร",
+  },
+  done: { en: "Done", th: "เรียบร้อย" },
   transferTo: { en: "Transfer to", th: "โอนเข้าบัญชี" },
   orTransferTo: { en: "Or transfer to", th: "หรือโอนเข้าบัญชี" },
   bank: { en: "Bank", th: "ธนาคาร" },
   accountName: { en: "Account name", th: "ชื่อบัญชี" },
   accountNumber: { en: "Account number", th: "เลขที่บัญชี" },
   alreadyPaid: { en: "I have paid", th: "แจ้งโอนเงิน" },
+  detailsAfter: {
+    en: "Once you have paid, send your slip and your details below.",
+    th: "โอนแล้ว แนบสลิปและกรอกข้อมูลผู้รับด้านล่างได้เลย",
+  },
+  retired: {
+    en: "The shop no longer takes payment this way. Ask it for another way to pay.",
+    th: "ร้านปิดช่องทางชำระเงินนี้แล้ว โปรดสอบถามช่องทางอื่นกับร้าน",
+  },
+
+  cashOnDelivery: { en: "Cash on delivery", th: "เก็บเงินปลายทาง" },
+  atDoor: { en: "To pay on delivery", th: "ยอดชำระเมื่อได้รับพัสดุ" },
+  atCounter: { en: "To pay at pickup", th: "ยอดชำระเมื่อมารับสินค้า" },
+  confirmOrder: { en: "Confirm order", th: "ยืนยันออเดอร์" },
+  payLater: {
+    en: "There is nothing to pay until you get your order.",
+    th: "ยังไม่ต้องโอน ชำระเมื่อได้รับสินค้า",
+  },
 
   payNow: { en: "Pay now", th: "ชำระเงิน" },
   payElsewhere: {
@@ -52,76 +87,20 @@ export const invoiceWords = {
     th: "การชำระเงินครั้งล่าสุดไม่สำเร็จ ลองใหม่ได้อีกครั้ง",
   },
   outdated: {
-    en: "Your last payment was not taken, and the shop has changed this order. Check it before you pay.",
-    th: "ยังไม่มีการตัดเงิน และร้านได้แก้ไขออเดอร์นี้ โปรดตรวจสอบก่อนชำระ",
+    en: "Your last payment was not taken, and this order has changed. Check it before you pay.",
+    th: "ยังไม่มีการตัดเงิน และออเดอร์นี้มีการเปลี่ยนแปลง โปรดตรวจสอบก่อนชำระ",
   },
-  stray: {
-    en: "An online payment arrived that this order could not take. Contact the shop about it before you pay anything more.",
-    th: "มียอดชำระออนไลน์ที่ใช้กับออเดอร์นี้ไม่ได้ โปรดติดต่อร้านก่อนชำระเพิ่ม",
-  },
-
-  formTitle: { en: "Tell us you have paid", th: "แจ้งโอนเงิน" },
-  rejected: {
-    en: "The shop could not confirm your transfer",
-    th: "ร้านยังยืนยันการโอนของคุณไม่ได้",
-  },
-  rejectedNext: {
-    en: "If you have paid, there is no need to pay again.",
-    th: "หากโอนแล้วไม่ต้องโอนซ้ำ",
-  },
-  sendAgain: { en: "Send the details again", th: "แจ้งโอนอีกครั้ง" },
-  slip: { en: "Slip (optional)", th: "สลิป (ไม่บังคับ)" },
-  slipHint: {
-    en: "JPEG or PNG, up to 5 MB",
-    th: "ไฟล์ JPEG หรือ PNG ไม่เกิน 5 MB",
-  },
-  slipAgain: { en: "Please choose your slip again", th: "โปรดเลือกสลิปอีกครั้ง" },
-  slipPreview: { en: "Your slip", th: "สลิปของคุณ" },
-  removeSlip: { en: "Remove", th: "นำออก" },
-  amount: { en: "Amount transferred", th: "ยอดที่โอน" },
-  paidAt: { en: "Date and time of transfer", th: "วันและเวลาที่โอน" },
-  note: { en: "Note to the shop (optional)", th: "ข้อความถึงร้าน (ไม่บังคับ)" },
-  send: { en: "Send to the shop", th: "ส่งให้ร้านตรวจสอบ" },
-  sending: { en: "Sending…", th: "กำลังส่ง…" },
-  checkForm: {
-    en: "Not sent yet. Check the marked field.",
-    th: "ยังไม่ได้ส่ง โปรดแก้ไขช่องที่มีข้อความสีแดง",
-  },
-  unsent: {
-    en: "It could not be sent. Check your connection and try again.",
-    th: "ส่งไม่สำเร็จ โปรดตรวจสอบอินเทอร์เน็ตแล้วลองอีกครั้ง",
-  },
-
-  reviewTitle: { en: "Thank you", th: "ขอบคุณ แจ้งโอนเรียบร้อย" },
-  reviewText: {
-    en: "The shop is checking your transfer. Open this link at any time to follow your order.",
-    th: "ร้านกำลังตรวจสอบยอดโอนของคุณ เปิดลิงก์นี้เพื่อดูสถานะได้ทุกเมื่อ",
-  },
-  confirmingTitle: { en: "Confirming your payment", th: "กำลังยืนยันการชำระเงิน" },
-  confirmingText: {
-    en: "This takes a moment. There is no need to pay again.",
-    th: "โปรดรอสักครู่ ไม่ต้องชำระซ้ำ",
-  },
-  paidTitle: { en: "Thank you, payment received", th: "ขอบคุณ ได้รับเงินแล้ว" },
-  paidText: {
-    en: "The shop is getting your order ready.",
-    th: "ร้านกำลังเตรียมจัดส่งสินค้าของคุณ",
-  },
-  shippedTitle: { en: "Your order is on its way", th: "สินค้ากำลังเดินทางไปหาคุณ" },
-  shippedText: { en: "Thank you for your order.", th: "ขอบคุณที่อุดหนุนร้านของเรา" },
-  tracking: { en: "Tracking number", th: "เลขพัสดุ" },
-  cancelledTitle: { en: "This order was cancelled", th: "ออเดอร์นี้ถูกยกเลิกแล้ว" },
-  cancelledText: {
-    en: "There is nothing to pay. If you have paid already, contact the shop.",
-    th: "ไม่ต้องชำระเงิน หากโอนไปแล้วโปรดติดต่อร้าน",
-  },
-  expiredText: {
-    en: "The time to pay has passed. If you have paid already, or still want it, contact the shop.",
-    th: "เลยกำหนดชำระเงินแล้ว หากโอนไปแล้วหรือยังต้องการสินค้า โปรดติดต่อร้าน",
+  uncounted: {
+    en: "An online payment arrived in another currency. Contact the shop before you pay more.",
+    th: "มียอดชำระออนไลน์เข้ามาเป็นสกุลเงินอื่น โปรดติดต่อร้านก่อนชำระเพิ่ม",
   },
 
   items: { en: "Your order", th: "รายการสินค้า" },
+  returnedQty: { en: "{} returned", th: "คืนแล้ว {} ชิ้น" },
   deliverTo: { en: "Deliver to", th: "ที่อยู่จัดส่ง" },
+  pickupBy: { en: "Pickup by", th: "ผู้มารับสินค้า" },
+  notGiven: { en: "Not given yet.", th: "ยังไม่ได้ระบุ" },
+  fillIn: { en: "Fill it in", th: "กรอกข้อมูล" },
   deliveryMethod: { en: "Delivery by", th: "วิธีจัดส่ง" },
   paymentMethod: { en: "Payment by", th: "วิธีชำระเงิน" },
   questions: {

@@ -1,4 +1,5 @@
 import { emailKindFor } from "@chat-orders/common/rules/order-status"
+import type { Order } from "@chat-orders/common/schemas/order"
 import { log } from "../../lib/log"
 import {
   type ClaimedEmail,
@@ -17,17 +18,28 @@ import { sendBySmtp } from "./smtp"
 
 const LONGEST_REASON = 300
 
+/** An order's own email still fits once it is paid, since it then asks for nothing. */
+function misfitOf(
+  { kind }: ClaimedEmail,
+  order: Order,
+): keyof typeof withdrawalWords | undefined {
+  const fitting = emailKindFor(order)
+  if (!fitting) return order.status === "cancelled" ? "cancelled" : "returned"
+  return kind === "payment_received" && fitting !== kind
+    ? "owes_again"
+    : undefined
+}
+
 async function send(email: ClaimedEmail, carrier: Carrier): Promise<void> {
   const { id, kind, shop_id, order_id } = email
   // Read now: the address, the link and the items may have changed meanwhile.
   const order = await readOrder({ shop_id, id: order_id })
   const shop = await readShop(shop_id)
   const { name, email: address } = order.customer
-  if (!emailKindFor(order)) {
-    return withdrawEmail(email, withdrawalWords.cancelled[shop.language])
-  }
-  if (!address) {
-    return withdrawEmail(email, withdrawalWords.no_address[shop.language])
+  const misfit = misfitOf(email, order)
+  if (misfit || !address) {
+    const reason = withdrawalWords[misfit ?? "no_address"]
+    return withdrawEmail(email, reason[shop.language])
   }
   try {
     await carrier({

@@ -24,6 +24,21 @@ type Destination = Pick<Order, "address_snapshot"> & {
 
 type Row = Omit<Invoice, "recipient"> & { destination: Destination }
 
+/** An earlier customer's notices are from before the order had this link. */
+const OWN_NOTICES = sql`
+  transfer_notices WHERE order_id = o.id AND order_revision >= o.link_revision`
+
+const REJECTIONS = sql`
+  SELECT amount_minor, detail AS reason FROM order_events e
+  WHERE order_id = o.id AND kind = 'payment_rejected'
+    AND EXISTS (SELECT FROM ${OWN_NOTICES} AND state = 'rejected'
+      AND reject_reason IS NOT DISTINCT FROM e.detail)
+    AND NOT EXISTS (
+      SELECT FROM order_events WHERE order_id = o.id AND id > e.id AND kind IN (
+        'transfer_reported', 'payment_confirmed', 'paid_online', 'collected',
+        'settled', 'shipped', 'cancelled', 'expired'))
+  ORDER BY e.id`
+
 const INVOICE = sql`
   ${HEADLINE}, ${PARTICULARS}, o.status,
   coalesce(o.expires_at <= now(), false) OR EXISTS (
@@ -50,9 +65,15 @@ const INVOICE = sql`
     SELECT bank_name, account_name, account_number, promptpay_id
     WHERE method.active AND method.kind = 'bank_transfer'`)} AS account,
   ${jsonList(sql`
-    SELECT amount_minor, iso(paid_at) AS paid_at, state, reject_reason
-    FROM transfer_notices WHERE order_id = o.id AND order_revision >= o.link_revision
-    ORDER BY order_revision, created_at`)} AS notices,
+    SELECT amount_minor, iso(paid_at) AS paid_at FROM ${OWN_NOTICES} AND state = 'pending'
+    ORDER BY order_revision, created_at`)} AS waiting,
+  ${jsonList(REJECTIONS)} AS rejections,
+  (SELECT coalesce(-sum(amount_minor), 0) FROM payments
+    WHERE order_id = o.id AND kind = 'given_back') AS refunded_minor,
+  EXISTS (
+    SELECT FROM order_events e WHERE order_id = o.id AND kind = 'stray_payment'
+      AND NOT EXISTS (SELECT FROM payments WHERE order_id = o.id AND event_id = e.id)
+  ) AS has_uncounted_payment,
   ${jsonRow(sql`
     SELECT state, order_revision <> o.revision AS outdated
     FROM payment_attempts WHERE order_id = o.id AND order_revision >= o.link_revision
@@ -102,6 +123,10 @@ export async function readInvoice(token: string): Promise<Invoice> {
     recipient: recipientOf(destination, stored.shop),
   }
   return invoice.expired ? asExpired(invoice) : invoice
+}
+
+export function paysOnline(invoice: Invoice): boolean {
+  return invoice.payment_kind === "online" && !invoice.payment_method_retired
 }
 
 /** What the PromptPay QR says, while the order can be paid by one. */

@@ -1,11 +1,17 @@
 import { randomUUID } from "node:crypto"
-import { displayMoney } from "@chat-orders/common/rules/money"
 import { canMove } from "@chat-orders/common/rules/order-moves"
-import type { Language } from "@chat-orders/common/words/language"
+import type { Invoice } from "@chat-orders/common/schemas/invoice"
 import { db } from "../../lib/database/connection"
 import { log } from "../../lib/log"
 import { Refusal } from "../../lib/refusal"
 import { settings } from "../../lib/settings"
+import { paysOnline } from "../orders/invoice.service"
+import {
+  type Agreement,
+  agreeToOrder,
+  nothingToPay,
+  orderChanged,
+} from "../orders/order-details.service"
 import {
   type Checkout,
   inTime,
@@ -13,36 +19,13 @@ import {
   type PaymentProvider,
   provider,
 } from "./provider"
-import type { Invoice } from "@chat-orders/common/schemas/invoice"
 import { FIRST_CHECK_SECONDS } from "./settlement.service"
 
-type Visit = {
-  /** The revision that the customer's page showed. */
-  revision: number
-  language: Language
-  returnPath: (attemptId: string) => string
-}
-
 function requirePayable(invoice: Invoice, revision: number): PaymentProvider {
-  if (!canMove(invoice, "paid_online") || invoice.confirming) {
-    throw new Refusal(409, "move_not_allowed", {
-      en: "There is nothing to pay on this order now",
-      th: "ตอนนี้ออเดอร์นี้ไม่มียอดที่ต้องชำระ",
-    })
-  }
-  if (revision !== invoice.revision) {
-    const total = displayMoney(invoice.total_minor, invoice.shop.currency)
-    throw new Refusal(409, "stale_revision", {
-      en: `The shop changed this order, and its total is now ${total}. You were not charged. Check it before you pay`,
-      th: `ร้านแก้ไขออเดอร์นี้ ยอดรวมตอนนี้คือ ${total} ยังไม่มีการตัดเงิน โปรดตรวจสอบก่อนชำระ`,
-    })
-  }
-  if (
-    provider &&
-    invoice.payment_kind === "online" &&
-    !invoice.payment_method_retired
-  )
-    return provider
+  if (!canMove(invoice, "paid_online") || invoice.confirming)
+    throw nothingToPay()
+  if (provider && paysOnline(invoice)) return provider
+  if (revision !== invoice.revision) throw orderChanged(invoice, invoice.shop)
   throw new Refusal(409, "method_unavailable", {
     en: "This order cannot be paid online",
     th: "ออเดอร์นี้ชำระออนไลน์ไม่ได้",
@@ -71,9 +54,11 @@ async function openPayment(
 /** Opens an online payment, and returns where the customer goes to make it. */
 export async function beginCheckout(
   invoice: Invoice,
-  { revision, language, returnPath }: Visit,
+  agreement: Agreement,
+  returnPath: (attemptId: string) => string,
 ): Promise<string> {
-  const company = requirePayable(invoice, revision)
+  const company = requirePayable(invoice, agreement.revision)
+  const revision = await agreeToOrder(invoice, agreement)
   const id = randomUUID()
   const { reference, redirect_url } = await openPayment(company, {
     attempt_id: id,
@@ -81,7 +66,7 @@ export async function beginCheckout(
     order_number: invoice.number,
     amount_minor: invoice.balance_minor,
     currency: invoice.shop.currency,
-    language,
+    language: agreement.language,
     return_url: settings.publicUrl + returnPath(id),
     callback_url: `${settings.publicUrl}/payments/callback`,
   })

@@ -31,6 +31,11 @@ export function standing(): DOMStringMap {
   return one("#standing")?.dataset ?? {}
 }
 
+/** An address under the invoice's own. */
+export function below(path: string): string {
+  return (standing().page ?? "").split("?")[0] + path
+}
+
 export function reopen(): void {
   history.scrollRestoration = "manual"
   history.replaceState(null, "", standing().page)

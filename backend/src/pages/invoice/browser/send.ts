@@ -6,7 +6,10 @@ function showRefusal(html: string): void {
   const page = new DOMParser().parseFromString(html, "text/html")
   const main = one("main", page)
   if (!main || !one("#standing", main)) throw new Error("not an invoice")
-  const slip = one("#slip:not([aria-invalid])", main)?.parentElement
+  const slip = one(
+    "#problem ~ * #slip:not([aria-invalid])",
+    main,
+  )?.parentElement
   const kept = one("#slip")
   if (slip && kept?.parentElement) {
     one("#slip-error")?.remove()
@@ -15,18 +18,23 @@ function showRefusal(html: string): void {
   }
   one("main")?.replaceWith(main)
   reveal("[data-copy]")
-  const fault = one("[aria-invalid]") ?? one(".danger")
+  const fault = one("[aria-invalid]") ?? one("#problem")
   fault?.scrollIntoView({ block: "center" })
   fault?.focus()
 }
 
-async function send(form: HTMLFormElement): Promise<void> {
-  const body = new FormData(form)
+async function bodyOf(form: HTMLFormElement): Promise<BodyInit> {
+  const fields = new FormData(form)
+  if (!one("#slip", form)) return new URLSearchParams([...fields] as string[][])
   const shrunk = await shrunkSlip()
-  if (shrunk) body.set("slip", shrunk, "slip.jpg")
+  if (shrunk) fields.set("slip", shrunk, "slip.jpg")
+  return fields
+}
+
+async function send(form: HTMLFormElement): Promise<void> {
   const answer = await fetch(form.action, {
     method: "POST",
-    body,
+    body: await bodyOf(form),
     redirect: "manual",
   })
   if (answer.type === "opaqueredirect") reopen()
@@ -35,16 +43,17 @@ async function send(form: HTMLFormElement): Promise<void> {
 
 /** Sent from here, a lost signal costs neither the page nor the chosen slip. */
 export function startSending(): void {
-  on<HTMLFormElement>("submit", "#transfer form", (form, event) => {
-    const button = one<HTMLButtonElement>("#send")
-    if (!button) return
+  on<HTMLFormElement>("submit", "form", (form, event) => {
+    const button = one<HTMLButtonElement>("[data-busy]", form)
+    const unsent = one(".unsent", form)
+    if (!button || !unsent) return
     event.preventDefault()
     const idle = button.textContent
     button.disabled = true
     button.textContent = button.dataset.busy ?? idle
-    reveal("#unsent", false)
+    unsent.hidden = true
     send(form).catch(() => {
-      reveal("#unsent")
+      unsent.hidden = false
       button.disabled = false
       button.textContent = idle
     })

@@ -1,16 +1,16 @@
-import { on, one, reopen, reveal, standing } from "./dom"
+import { below, on, one, reopen, reveal, standing } from "./dom"
 
 const EVERY_MS = 10_000
 
 const edited = new Set<string>()
 
 async function check(returning: boolean): Promise<void> {
-  const { page = "", version, status } = standing()
-  if (document.hidden || status === "shipped" || status === "cancelled") return
-  const answer = await fetch(`${page.split("?")[0]}/status`)
+  const { version, over } = standing()
+  if (document.hidden || (over && !returning)) return
+  const answer = await fetch(below("/status"))
   if (!answer.ok && answer.status !== 404) return
   const latest = (await answer.json()) as { version?: string; now?: string }
-  if (one("#send:disabled")) return
+  if (one("[data-busy]:disabled")) return
   if (latest.version !== version) {
     // Never under someone's hands.
     return edited.size > 0 ? reveal("#changed") : reopen()
@@ -26,7 +26,7 @@ export function startWatching(): void {
   // With no signal, the next check will do.
   const tryCheck = (returning: boolean): unknown =>
     check(returning).catch(() => {})
-  on("input", "#transfer input", (field) => edited.add(field.id))
+  on("input", "input", (field) => edited.add(field.id))
   setInterval(() => tryCheck(false), EVERY_MS)
   document.addEventListener("visibilitychange", () => tryCheck(true))
 }

@@ -1,7 +1,16 @@
+// Pictures are decoded in another process, which ends when they stop coming.
+// The decoders never give memory back, and would keep orders waiting.
+import { fork } from "node:child_process"
 import { limits } from "@chat-orders/common/rules/limits"
+import type { Decoded, ImageOutcome, ImageTask } from "./image-worker"
+import { paths } from "./paths"
 import { badField } from "./refusal"
+import { takingTurns } from "./turns"
 
 export type StoredImage = { content_type: string; bytes: Buffer<ArrayBuffer> }
+
+/** A picture's bytes, or the path of the file that holds them. */
+export type ImageUpload = ImageTask["upload"]
 
 type Cleaning = {
   /** The form field that a refusal names. */
@@ -9,67 +18,80 @@ type Cleaning = {
   longestSide: number
 }
 
-type Sharp = typeof import("sharp").default
+const IDLE_MS = 5000
 
-let loading: Promise<Sharp> | undefined
+type Worker = (task: ImageTask) => Promise<ImageOutcome>
 
-async function loadSharp(): Promise<Sharp> {
-  const { default: sharp } = await import("sharp")
-  sharp.cache(false)
-  // Judged by content: no other decoder ever sees an upload.
-  sharp.block({ operation: ["VipsForeignLoad"] })
-  sharp.unblock({
-    operation: ["VipsForeignLoadJpegBuffer", "VipsForeignLoadPngBuffer"],
+let worker: Worker | undefined
+
+function startWorker(): Worker {
+  const child = fork(paths.imageWorker, {
+    serialization: "advanced",
+    stdio: ["ignore", "ignore", "inherit", "ipc"],
+    execArgv: ["--expose-gc", "--max-semi-space-size=1"],
+    // Has glibc return each decoded picture's memory as soon as it is freed.
+    env: { ...process.env, MALLOC_MMAP_THRESHOLD_: "131072" },
   })
-  return sharp
+  let settle: ((outcome?: ImageOutcome) => void) | undefined
+  let idle: NodeJS.Timeout | undefined
+
+  function dismiss(): void {
+    if (worker === ask) worker = undefined
+    if (child.connected) child.disconnect()
+    settle?.()
+  }
+  async function ask(task: ImageTask): Promise<ImageOutcome> {
+    clearTimeout(idle)
+    const outcome = await new Promise<ImageOutcome | undefined>((resolve) => {
+      settle = resolve
+      child.once("message", resolve).send(task)
+    })
+    if (!outcome) throw new Error("The image worker ended.")
+    idle = setTimeout(dismiss, IDLE_MS)
+    return outcome
+  }
+  child.on("error", dismiss).on("exit", dismiss)
+  return ask
 }
 
-async function convert(
-  upload: Buffer,
+const inTurn = takingTurns()
+
+async function decode(
+  upload: ImageUpload,
   { field, longestSide }: Cleaning,
-): Promise<StoredImage> {
-  const sharp = await (loading ??= loadSharp())
-  const unreadable = (): never => {
+  scan: boolean,
+): Promise<Decoded> {
+  const task = { upload, longestSide, scan }
+  const outcome = await inTurn(() => (worker ??= startWorker())(task))
+  if (outcome === "unreadable") {
     throw badField(field, {
       en: "Choose a JPEG or PNG picture",
       th: "เลือกรูปภาพชนิด JPEG หรือ PNG",
     })
   }
-  if (upload.length === 0) unreadable()
-  const image = sharp(upload, { limitInputPixels: false, failOn: "error" })
-  const { width, height, format } = await image.metadata().catch(unreadable)
-  if (width * height > limits.imagePixels) {
+  if (outcome === "too_many_pixels") {
     const millions = limits.imagePixels / 1e6
     throw badField(field, {
       en: `This picture has over ${millions} million pixels. Send a smaller one`,
       th: `รูปมีขนาดเกิน ${millions} ล้านพิกเซล โปรดส่งรูปที่เล็กลง`,
     })
   }
-  const bytes = await image
-    .autoOrient()
-    .resize(longestSide, longestSide, {
-      fit: "inside",
-      withoutEnlargement: true,
-    })
-    .toBuffer()
-    .catch(unreadable)
-  return { content_type: `image/${format}`, bytes: Buffer.from(bytes) }
+  return outcome
 }
 
-let previous: Promise<unknown> = Promise.resolve()
-
-/**
- * An uploaded JPEG or PNG, upright, scaled down and without its metadata.
- * Uploads take turns, since a decoded picture can be 200 MB.
- */
-export function cleanImage(
-  upload: Buffer,
+/** An uploaded JPEG or PNG, upright, scaled down and without its metadata. */
+export async function cleanImage(
+  upload: ImageUpload,
   cleaning: Cleaning,
 ): Promise<StoredImage> {
-  const image = previous.then(() => convert(upload, cleaning))
-  previous = image.then(
-    () => {},
-    () => {},
-  )
-  return image
+  const { content_type, bytes } = await decode(upload, cleaning, false)
+  return { content_type, bytes }
+}
+
+/** The same, with a hash of the upload and the text of each QR code in it. */
+export function scanImage(
+  upload: ImageUpload,
+  cleaning: Cleaning,
+): Promise<Decoded> {
+  return decode(upload, cleaning, true)
 }

@@ -1,4 +1,10 @@
-import type { RequestHandler } from "express"
+import { randomUUID } from "node:crypto"
+import { createWriteStream, readFileSync, rm } from "node:fs"
+import { tmpdir } from "node:os"
+import { join } from "node:path"
+import { finished } from "node:stream"
+import { pipeline } from "node:stream/promises"
+import type { RequestHandler, Response } from "express"
 import multer from "multer"
 import { limits } from "@chat-orders/common/rules/limits"
 import { Refusal } from "../lib/refusal"
@@ -11,23 +17,42 @@ export type Upload = { field: string; maxBytes: number }
  */
 const MOST_BYTES_READ = limits.importBytes + 64 * 1024
 
+/** A form whose sender has hung up is still dealt with, in this time at most. */
+const ABANDONED_MS = 300_000
+
+function discardAfter(res: Response, path: string): void {
+  finished(res, () => {
+    const wait = res.writableEnded ? 0 : ABANDONED_MS
+    setTimeout(() => rm(path, { force: true }, () => {}), wait).unref()
+  })
+}
+
+/** Files wait on disk, so that many at once take no memory. */
 function keepingAtMost(maxBytes: number): multer.StorageEngine {
   return {
-    _handleFile(_req, file, done) {
-      const chunks: Buffer[] = []
+    _handleFile(req, file, done) {
+      const path = join(tmpdir(), `chat-orders-upload-${randomUUID()}`)
+      discardAfter(req.res as Response, path)
       let size = 0
-      file.stream
-        .on("data", (chunk: Buffer) => {
+      async function* kept(
+        chunks: AsyncIterable<Buffer>,
+      ): AsyncGenerator<Buffer> {
+        for await (const chunk of chunks) {
           size += chunk.length
-          if (size <= maxBytes) chunks.push(chunk)
-        })
-        .on("end", () => done(null, { size, buffer: Buffer.concat(chunks) }))
+          if (size <= maxBytes) yield chunk
+        }
+      }
+      const output = createWriteStream(path, { flags: "wx", mode: 0o600 })
+      pipeline(file.stream, kept, output).then(
+        () => done(null, { size, path }),
+        (error) => rm(path, { force: true }, () => done(error)),
+      )
     },
     _removeFile: (_req, _file, done) => done(null),
   }
 }
 
-/** Reads a multipart form with at most one file, into `req.file`. */
+/** Reads a multipart form with at most one file, which lies at `req.file.path`. */
 export function readUpload({ field, maxBytes }: Upload): RequestHandler {
   const read = multer({
     storage: keepingAtMost(maxBytes),
@@ -55,7 +80,14 @@ export function readUpload({ field, maxBytes }: Upload): RequestHandler {
     read(req, res, (error?: unknown) => {
       const cutOff = (error as multer.MulterError)?.code === "LIMIT_FILE_SIZE"
       if (cutOff || (req.file?.size ?? 0) > maxBytes) return next(tooLarge())
-      next(error ? unreadable() : undefined)
+      const { file } = req
+      if (file)
+        Object.defineProperty(file, "buffer", {
+          get: () => readFileSync(file.path),
+        })
+      // A file that could not be written is our fault, and not the form's.
+      const ours = (error as NodeJS.ErrnoException)?.syscall
+      next(error && !ours ? unreadable() : error)
     })
   }
 }

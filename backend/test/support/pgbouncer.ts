@@ -1,22 +1,11 @@
 import { spawn } from "node:child_process"
 import { once } from "node:events"
-import {
-  chmodSync,
-  existsSync,
-  mkdtempSync,
-  rmSync,
-  writeFileSync,
-} from "node:fs"
+import { chmodSync, mkdtempSync, rmSync, writeFileSync } from "node:fs"
 import { tmpdir } from "node:os"
-import { delimiter, join } from "node:path"
+import { join } from "node:path"
 import { createInterface } from "node:readline"
+import { findProgram } from "../../../scripts/find-program"
 import { freePort } from "../../../scripts/free-port"
-
-export function pgbouncerProgram() {
-  return [...(process.env.PATH ?? "").split(delimiter), "/usr/sbin"]
-    .map((folder) => join(folder, "pgbouncer"))
-    .find((path) => existsSync(path))
-}
 
 /** A real PgBouncer in session mode, before every database of a cluster. */
 export async function startPgbouncer(clusterUrl) {
@@ -43,9 +32,13 @@ export async function startPgbouncer(clusterUrl) {
   )
   // It refuses to run as root.
   const user = process.getuid?.() === 0 ? ["--user", "nobody"] : []
-  const child = spawn(pgbouncerProgram(), [...user, "pgbouncer.ini"], {
-    cwd: folder,
-  })
+  const child = spawn(
+    findProgram(["pgbouncer"], ["/usr/sbin"]),
+    [...user, "pgbouncer.ini"],
+    {
+      cwd: folder,
+    },
+  )
   const exited = once(child, "exit")
   await new Promise((resolve, reject) => {
     let last = ""

@@ -1,39 +1,36 @@
-import { readFile } from "node:fs/promises"
-import { slipVerify } from "promptparse/validate"
+import { slipVerify, trueMoneySlipVerify } from "promptparse/validate"
+import { SLIP_LONGEST_SIDE } from "@chat-orders/common/schemas/transfer-notice"
+import { type ImageUpload, scanImage, type StoredImage } from "../../lib/images"
 
-type Reader = typeof import("zxing-wasm/reader")
-
-let reader: Promise<Reader> | undefined
-
-async function loadReader(): Promise<Reader> {
-  const zxing = await import("zxing-wasm/reader")
-  // Left alone, the library would fetch its binary from a CDN.
-  const file = import.meta.resolve("zxing-wasm/reader/zxing_reader.wasm")
-  const wasmBinary = new Uint8Array(await readFile(new URL(file))).buffer
-  zxing.prepareZXingModule({ overrides: { wasmBinary } })
-  return zxing
-}
-
-/** The text of every QR code in a JPEG or PNG. */
-export async function readQrCodes(image: Uint8Array): Promise<string[]> {
-  const { readBarcodes } = await (reader ??= loadReader())
-  const codes = await readBarcodes(image, {
-    formats: ["QRCode"],
-    maxNumberOfSymbols: 4,
-  })
-  return codes.map((code) => code.text)
+export type Slip = StoredImage & {
+  upload_hash: string
+  /** Names one transfer. It shows a slip's reuse, never that money arrived. */
+  bank_reference: string | null
 }
 
 /** "014:00111222233344ABCD12" from the text of a slip's QR, or else null. */
 export function bankReferenceIn(payload: string): string | null {
   // promptparse never returns from a field whose length has a minus sign.
-  const slip = /^\w+$/.test(payload) && slipVerify(payload)
-  return slip ? `${slip.sendingBank}:${slip.transRef}` : null
+  if (!/^\w+$/.test(payload)) return null
+  const bank = slipVerify(payload)
+  if (bank) return `${bank.sendingBank}:${bank.transRef}`
+  const wallet = trueMoneySlipVerify(payload)?.transactionId
+  return wallet ? `truemoney:${wallet}` : null
 }
 
-/** Names one transfer. It shows a slip's reuse, never that money arrived. */
-export async function readSlipReference(
-  image: Uint8Array,
-): Promise<string | null> {
-  return (await readQrCodes(image)).map(bankReferenceIn).find(Boolean) ?? null
+export async function readSlip(upload: ImageUpload): Promise<Slip> {
+  const { codes, ...slip } = await scanImage(upload, {
+    field: "slip",
+    longestSide: SLIP_LONGEST_SIDE,
+  })
+  const bank_reference = codes.map(bankReferenceIn).find(Boolean) ?? null
+  return { ...slip, bank_reference }
+}
+
+export async function readSlipReference(image: Buffer): Promise<string | null> {
+  return (await readSlip(image)).bank_reference
+}
+
+export async function readQrCodes(image: Uint8Array): Promise<string[]> {
+  return (await import("../../lib/qr-reader")).readQrCodes(image)
 }

@@ -3,10 +3,9 @@ import { lightestChromium } from "./scripts/chromium"
 
 export default defineConfig({
   testDir: "e2e",
-  // tsx loads these: see e2e/support/server.ts.
-  build: {
-    external: ["**/{backend,common}/{src,test}/**", "**/server-source.ts"],
-  },
+  // Playwright's loader resolves packages and JSX in a way of its own.
+  build: { external: ["**/{backend,common}/{src,test}/**"] },
+  globalSetup: "./e2e/support/database.ts",
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

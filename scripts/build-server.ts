@@ -1,6 +1,6 @@
 import { rmSync } from "node:fs"
 import { build, type BuildOptions } from "esbuild"
-import manifest from "../package.json"
+import manifest from "../package.json" with { type: "json" }
 
 /**
  * The root package's dependencies ship binaries, so they are installed. All
@@ -19,6 +19,18 @@ const forNode: BuildOptions = {
 const COMMONJS = `import { createRequire as __createRequire } from "node:module";
 const require = __createRequire(import.meta.url);`
 
+export const forServer: BuildOptions = {
+  ...forNode,
+  // Six packages each bring a copy of this table.
+  alias: { "mime-db": "mime-db" },
+  banner: { js: COMMONJS },
+  define: {
+    "process.env.NODE_ENV": '"production"',
+    __dirname: "import.meta.dirname",
+    __filename: "import.meta.filename",
+  },
+}
+
 export async function buildWorker(): Promise<void> {
   await build({
     ...forNode,
@@ -31,7 +43,7 @@ export async function buildWorker(): Promise<void> {
 export async function buildServer(): Promise<void> {
   rmSync("backend/dist/server", { recursive: true, force: true })
   await build({
-    ...forNode,
+    ...forServer,
     entryPoints: ["backend/src/cli.ts"],
     outdir: "backend/dist/server",
     splitting: true,
@@ -39,13 +51,5 @@ export async function buildServer(): Promise<void> {
     minifyWhitespace: true,
     minifySyntax: true,
     lineLimit: 200,
-    // Six packages each bring a copy of this table.
-    alias: { "mime-db": "mime-db" },
-    banner: { js: COMMONJS },
-    define: {
-      "process.env.NODE_ENV": '"production"',
-      __dirname: "import.meta.dirname",
-      __filename: "import.meta.filename",
-    },
   })
 }

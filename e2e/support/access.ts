@@ -1,5 +1,10 @@
+import { readFileSync } from "node:fs"
 import { expect } from "@playwright/test"
-import axe from "axe-core"
+
+const AXE = readFileSync(
+  new URL(import.meta.resolve("axe-core/axe.min.js")),
+  "utf8",
+)
 
 const CONTROLS =
   "button, input, textarea, select, [role=button], [role=radio], [role=switch], [role=tab]"
@@ -7,9 +12,13 @@ const CONTROLS =
 /** axe-core finds nothing on the page, and every control is at least 44 pt. */
 export async function expectAccessible(page) {
   // Evaluated, since the page's security policy refuses a script tag.
-  await page.evaluate(axe.source)
+  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(AXE)
   await expect(async () => {
-    const { violations } = await page.evaluate(() => window.axe.run())
+    // Describing all that passed would take longer than the checks do.
+    const violations = await page.evaluate(
+      async () =>
+        (await window.axe.run({ resultTypes: ["violations"] })).violations,
+    )
     const problems = violations.flatMap(({ id, nodes }) =>
       nodes.map((node) => `${id}: ${node.html.slice(0, 300)}`),
     )

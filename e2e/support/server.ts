@@ -1,9 +1,21 @@
-import { tsImport } from "tsx/esm/api"
+import { join } from "node:path"
+import { pathToFileURL } from "node:url"
+import { build } from "esbuild"
+import { forServer } from "../../scripts/build-server"
+
+// Two folders below backend/, which is where the server expects to be.
+const outfile = join(import.meta.dirname, "../../backend/test/dist/server.js")
+
+// The runner loads the specs before it starts any worker.
+if (!process.env.TEST_WORKER_INDEX) {
+  const entryPoints = [join(import.meta.dirname, "server-source.ts")]
+  await build({ ...forServer, entryPoints, outfile })
+}
 
 /**
- * The server and its tests' helpers, loaded by tsx as everywhere else, since
- * Playwright's own loader resolves packages and JSX differently. Specs import
- * them from here, to get the copy that is running.
+ * The server and its tests' helpers, bundled as the release is, since each
+ * worker would take many seconds to load the source. Specs import them from
+ * here, to get the copy that is running.
  */
 export const {
   ADDRESS,
@@ -16,7 +28,4 @@ export const {
   openShop,
   signIn,
   startServer,
-}: typeof import("./server-source") = await tsImport(
-  "./server-source.ts",
-  import.meta.url,
-)
+}: typeof import("./server-source") = await import(pathToFileURL(outfile).href)

@@ -3,6 +3,7 @@ import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { test as base, expect } from "@playwright/test"
 import { freePort } from "../../scripts/free-port"
+import { blankDatabase } from "./database"
 import { configure, openShop, startServer } from "./server"
 
 export { expect }
@@ -13,7 +14,7 @@ export const test = base.extend({
     async ({}, use) => {
       const DATA_DIR = mkdtempSync(join(tmpdir(), "chat-orders-e2e-"))
       const PORT = String(await freePort())
-      configure("demo", { DATA_DIR, PORT })
+      configure("demo", { DATA_DIR, PORT, ...(await blankDatabase()) })
       const stop = await startServer()
       await use(`http://localhost:${PORT}`)
       await stop()

@@ -51,8 +51,26 @@ export default defineConfig(
       ],
     },
   },
-  // tsc resolves the source's imports, and the test runners their own.
-  { files: ["admin/**"], rules: { "import/no-unresolved": "off" } },
+  {
+    files: ["admin/**"],
+    // Parsing the libraries would take most of lint's time.
+    settings: { "import/ignore": ["node_modules"] },
+    // tsc resolves the source's imports, and the test runners their own.
+    rules: { "import/no-unresolved": "off", "import/namespace": "off" },
+  },
+  {
+    files: ["{backend,common}/**"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...["mock", "doMock"].map((property) => ({
+          object: "vi",
+          property,
+          message: "Test files share a process. Use vi.spyOn.",
+        })),
+      ],
+    },
+  },
 
   forbid("common", layers("backend"), "node:*", "react*"),
   forbid("backend/src"),

@@ -21,7 +21,10 @@ type Check = Place & { commands: string[] }
 // The longest come first, so that the lanes end together. Compilers get one
 // process each, since every further one has to warm up again.
 const checks: Record<string, Check> = {
-  browser: { commands: ["tsx scripts/build.ts web", "playwright test"] },
+  browser: {
+    commands: ["tsx scripts/build.ts web", "playwright test"],
+    env: { ON_EMBEDDED: all ? "1" : "" },
+  },
   server: {
     commands: ["vitest run --reporter=dot --silent=passed-only --maxWorkers 2"],
     env: { SKIP_REPEATS: all ? "" : "1" },
@@ -41,6 +44,7 @@ const checks: Record<string, Check> = {
     commands: [
       "eslint --max-warnings 0",
       "prettier --check .",
+      "tsx scripts/lint-circles.ts",
       "tsx scripts/lint-php.ts",
     ],
   },

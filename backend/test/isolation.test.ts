@@ -65,6 +65,7 @@ test("only these routes are open to all", () => {
     "/images",
     "/invoice",
     "/payments/callback",
+    "/plugins/chat-orders-woocommerce.zip",
     "/setup",
   ])
 })

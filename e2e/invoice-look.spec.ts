@@ -1,6 +1,8 @@
+import { freePort } from "../scripts/free-port"
 import { invoiceFor } from "./invoice-support"
 import { expectAccessible } from "./support/access"
 import { ADDRESS, database, ok } from "./support/server"
+import { slipPicture } from "./support/slip"
 import { expect, test } from "./support/test"
 
 test.use({ viewport: { width: 320, height: 568 } })
@@ -21,7 +23,7 @@ async function expectFits(page) {
 }
 
 for (const language of ["th", "en"]) {
-  test(`every state is accessible and fits 320 px, in ${language}`, async ({
+  test(`the main states are accessible and fit 320 px, in ${language}`, async ({
     page,
     shop,
   }) => {
@@ -52,7 +54,9 @@ for (const language of ["th", "en"]) {
     await staff("confirm-payment")
     await check(".disc.paid", link)
     await staff("ship", { tracking_no: UNBROKEN })
-    await check(".disc.shipped", link)
+    await page.goto(link)
+    await page.locator("summary").click()
+    await check(".disc.shipped")
 
     const online = await invoiceFor(shop, "online")
     await check("form", online.link)
@@ -68,7 +72,7 @@ for (const language of ["th", "en"]) {
     await check(".disc.awaiting_payment", online.link)
     await database().paymentAttempt.updateMany({
       where: attempts,
-      data: { state: "captured", stray: true },
+      data: { state: "failed" },
     })
     await online.staff("cancel")
     await check(".disc.cancelled", online.link)
@@ -106,4 +110,37 @@ test("100 lines with long names and large sums fit 320 px, and print without con
   await page.emulateMedia({ media: "print" })
   await expect(page.getByRole("button")).toHaveCount(0)
   await expect(page.getByText(bank.account_number)).toBeVisible()
+})
+
+test.describe("in LINE's browser", () => {
+  test.use({
+    userAgent: "Mozilla/5.0 (iPhone) Safari Line/14.9.0",
+    javaScriptEnabled: false,
+  })
+
+  test("Save QR shows the whole code for a screenshot", async ({
+    page,
+    shop,
+  }) => {
+    await page.goto((await invoiceFor(shop)).link)
+    await page.getByRole("link", { name: "Save QR" }).click()
+    await expect(page.getByText("Take a screenshot now")).toBeInViewport()
+    await expect(page.getByAltText("PromptPay QR")).toBeInViewport({ ratio: 1 })
+    await page.getByRole("link", { name: "Done" }).click()
+    await expect(page.getByText("Take a screenshot now")).toBeHidden()
+  })
+
+  test("a picture loads from its own https address, which is not told the link", async ({
+    page,
+    shop,
+  }) => {
+    const logo_url = `https://localhost:${await freePort()}/logo.png`
+    const body = await slipPicture("teal")
+    await ok(shop.owner.patch("/shop", { logo_url }))
+    await page.route(logo_url, (route) => route.fulfill({ body }))
+    const asked = page.waitForRequest(logo_url)
+    await page.goto((await invoiceFor(shop)).link)
+    expect((await asked).headers().referer).toBeFalsy()
+    await expect(page.locator(".logo")).not.toHaveJSProperty("naturalWidth", 0)
+  })
 })

@@ -3,6 +3,7 @@ import { tsImport } from "tsx/esm/api"
 import { freePort } from "../scripts/free-port"
 import { heading, invoiceFor } from "./invoice-support"
 import { button } from "./support/app"
+import { blankDatabase } from "./support/database"
 import { configure, startServer } from "./support/server"
 import { test as demoTest, expect } from "./support/test"
 
@@ -18,7 +19,12 @@ const test = demoTest.extend({
       const company = await startPaymentCompany()
       const PORT = String(await freePort())
       const DATA_DIR = dirname(company.path)
-      configure("shop", { PORT, DATA_DIR, PAYMENT_PROVIDER: company.path })
+      configure("shop", {
+        PORT,
+        DATA_DIR,
+        PAYMENT_PROVIDER: company.path,
+        ...(await blankDatabase()),
+      })
       const stop = await startServer()
       await use(`http://localhost:${PORT}`)
       await stop()

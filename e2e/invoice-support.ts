@@ -1,7 +1,7 @@
 import { ok } from "./support/server"
 
-/** An order of 340.00, paid by transfer with PromptPay or else online. */
-export async function invoiceFor(shop, kind = "bank_transfer") {
+/** An order of 340.00, by default paid by transfer with PromptPay. */
+export async function invoiceFor(shop, kind = "bank_transfer", changed = {}) {
   const product = await shop.product(5, { variant: "Black / M" })
   const method = await ok(
     shop.owner.post("/payment-methods", {
@@ -11,11 +11,11 @@ export async function invoiceFor(shop, kind = "bank_transfer") {
         bank_name: "Test Bank",
         account_name: "Test Shop Ltd",
         account_number: "123-4-56789-0",
-        promptpay_id: "0000000000",
+        promptpay_id: "0812223333",
       }),
     }),
   )
-  const terms = { payment_method_id: method.id }
+  const terms = { payment_method_id: method.id, ...changed }
   const order = await shop.place([[product, 2]], terms)
   const path = `/orders/${order.id}`
   return {

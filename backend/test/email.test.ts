@@ -315,10 +315,8 @@ describe("the queue", () => {
   test("a corrected address gets the email, and a removed one none", async () => {
     const [corrected, removed] = [await placeWaiting(), await placeWaiting()]
     const email = "corrected@example.com"
-    await ok(shop.owner.patch(`/customers/${corrected.customer_id}`, { email }))
-    await ok(
-      shop.owner.patch(`/customers/${removed.customer_id}`, { email: null }),
-    )
+    await ok(dealings(shop, corrected).correct({ customer: { email } }))
+    await ok(dealings(shop, removed).correct({ customer: { email: null } }))
     await Promise.all([corrected, removed].map(skipWait))
     await expectLogs(corrected, sent)
     await expectLogs(removed, { state: "failed" })

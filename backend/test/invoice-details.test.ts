@@ -96,7 +96,7 @@ describe("with a transfer notice", () => {
   test("a faulty amount does not lose good details", async () => {
     const { customer, latest } = await hold()
     const refused = await customer.report({ ...PLOY, amount: "34o" })
-    expect(textOf(refused.body)).toMatch(/Your details are saved.*Not sent yet/)
+    expect(textOf(refused.body)).toMatch(/Your details are saved.*not sent yet/)
     expectKept(refused, { amount: "34o" })
     expect(await latest()).toMatchObject({
       address_snapshot: HOME,

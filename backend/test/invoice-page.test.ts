@@ -1,7 +1,7 @@
 import { parse } from "promptparse"
 import { describe, expect, test, vi } from "vitest"
 import { db } from "../src/lib/database/connection"
-import { readQrCodes } from "../src/services/payments/slip-reference"
+import { readQrCodes } from "../src/lib/qr-reader"
 import * as invoices from "../src/services/orders/invoice.service"
 import { expectBooksBalance } from "./support/books"
 import { client, form, ok } from "./support/client"

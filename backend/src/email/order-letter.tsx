@@ -55,6 +55,13 @@ const styles = {
     textAlign: "center",
   },
   link: { ...caption, color: palette.cocoa, textDecorationLine: "underline" },
+  thumbnail: {
+    width: 48,
+    height: 48,
+    borderRadius: 8,
+    backgroundColor: palette.cream,
+    objectFit: "cover",
+  },
   amount: { paddingLeft: 12, textAlign: "right", whiteSpace: "nowrap" },
   ruled: {
     marginTop: 12,
@@ -72,16 +79,13 @@ function Panel({ children }: { children: ReactNode }): ReactNode {
 }
 
 function Thumbnail({ src }: { src?: string }): ReactNode {
-  if (!src) return null
   return (
     <Column style={{ width: 60 }}>
-      <Img
-        src={src}
-        alt=""
-        width={48}
-        height={48}
-        style={{ borderRadius: 8, objectFit: "cover" }}
-      />
+      {src ? (
+        <Img src={src} alt="" width={48} height={48} style={styles.thumbnail} />
+      ) : (
+        <div style={styles.thumbnail} />
+      )}
     </Column>
   )
 }
@@ -90,7 +94,7 @@ function Band({ name, logo }: Letter["shop"]): ReactNode {
   return (
     <Section style={{ padding: 16, backgroundColor: palette.peach }}>
       <Row style={styles.column}>
-        <Thumbnail src={logo} />
+        {logo && <Thumbnail src={logo} />}
         <Column style={{ ...strong, fontSize: 20, color: palette.cocoa }}>
           {name}
         </Column>
@@ -100,6 +104,7 @@ function Band({ name, logo }: Letter["shop"]): ReactNode {
 }
 
 function Bill({ order, items, sums }: Letter): ReactNode {
+  const pictured = items.some((item) => item.picture)
   return (
     <Panel>
       <Heading as="h2" style={strong}>
@@ -108,7 +113,7 @@ function Bill({ order, items, sums }: Letter): ReactNode {
       <Text style={caption}>{order.date}</Text>
       {items.map(({ label, picture, each, amount }, index) => (
         <Row key={index} style={{ marginTop: 12 }}>
-          <Thumbnail src={picture} />
+          {pictured && <Thumbnail src={picture} />}
           <Column>
             <Text style={line}>{label}</Text>
             <Text style={caption}>{each}</Text>

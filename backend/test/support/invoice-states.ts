@@ -54,7 +54,7 @@ export const STATES = {
   "cash, its deposit in review": { kind: cash, steps: [transfer(100)], shows: /will check it.*฿100\.00.*Confirm order/, offers: "pay folded" },
   "cash, confirmed": { kind: cash, steps: [({ confirm }) => confirm()], shows: /order confirmed.*To pay on delivery ฿340\.00/, offers: "" },
   "cash, shipped after a deposit": { kind: cash, steps: [...deposit, ship], shows: /on its way.*To pay on delivery ฿240\.00/, offers: "" },
-  "cash, collected": { kind: cash, steps: [ship, move("collect")], shows: /Thank you for your order\. Tracking/, offers: "" },
+  "cash, collected": { kind: cash, steps: [ship, move("collect")], shows: /payment received Thank you for your order\. Tracking/, offers: "" },
   "cash, come back": { kind: cash, steps: [ship, sendBack(10)], shows: /was returned There is nothing to pay\. Your order/, offers: "" },
   "pickup, for cash": { kind: cash, pickup: true, shows: /To pay at pickup ฿340\.00.*Pickup by Malee/, offers: "pay" },
   "pickup, paid": { pickup: true, steps: paid, shows: /to pick it up/, offers: "folded" },

@@ -18,8 +18,8 @@ export const formWords = {
   send: { en: "Send to the shop", th: "ส่งให้ร้านตรวจสอบ" },
   sending: { en: "Sending…", th: "กำลังส่ง…" },
   checkForm: {
-    en: "Not sent yet. Check the marked field.",
-    th: "ยังไม่ได้ส่ง โปรดแก้ไขช่องที่มีข้อความสีแดง",
+    en: "Your notice is not sent yet. Check the marked field.",
+    th: "ยังไม่ได้แจ้งโอน โปรดแก้ไขช่องที่มีข้อความสีแดง",
   },
   unsent: {
     en: "It could not be sent. Check your connection and try again.",

@@ -1,7 +1,11 @@
 import { readFileSync } from "node:fs"
 import { join } from "node:path"
 import type { ReactNode } from "react"
-import { paysOnDelivery } from "@chat-orders/common/rules/order-status"
+import {
+  isWhollyReturned,
+  paysOnDelivery,
+} from "@chat-orders/common/rules/order-status"
+import type { Invoice } from "@chat-orders/common/schemas/invoice"
 import { statusWords } from "@chat-orders/common/words/order"
 import { paths } from "../../lib/paths"
 import { Card, Notice } from "../parts"
@@ -21,6 +25,7 @@ import {
   linkTo,
   type PartProps,
   payingForm,
+  type Phrase,
   toPartProps,
   versionOf,
 } from "./view"
@@ -46,18 +51,22 @@ function Band({ invoice, language }: InvoiceView): ReactNode {
   )
 }
 
+/** Where the status's own name would mislead the customer. */
+function statusPhrase(invoice: Invoice): Phrase | undefined {
+  const { status, pickup } = invoice
+  if (isWhollyReturned(invoice)) return "returned"
+  if (pickup) return status === "shipped" ? "handedOver" : undefined
+  const cash = status === "awaiting_payment" && paysOnDelivery(invoice)
+  return cash ? "cashOnDelivery" : undefined
+}
+
 function Pill({ invoice, language, say }: PartProps): ReactNode {
   const owesAgain = invoice.status === "paid" && invoice.balance_minor > 0
   const status = owesAgain ? "awaiting_payment" : invoice.status
-  const particular =
-    (status === "shipped" && invoice.pickup && say("handedOver")) ||
-    (status === "awaiting_payment" &&
-      paysOnDelivery(invoice) &&
-      !invoice.pickup &&
-      say("cashOnDelivery"))
+  const phrase = statusPhrase({ ...invoice, status })
   return (
     <span className={`pill ${status}`}>
-      {particular || statusWords[status][language]}
+      {phrase ? say(phrase) : statusWords[status][language]}
     </span>
   )
 }

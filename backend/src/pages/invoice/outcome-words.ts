@@ -33,6 +33,7 @@ export const outcomeWords = {
   shippedText: { en: "Thank you for your order.", th: "ขอบคุณที่อุดหนุนร้านของเรา" },
   tracking: { en: "Tracking number", th: "เลขพัสดุ" },
   trackAt: { en: "Track at {}", th: "ติดตามพัสดุกับ {}" },
+  returned: { en: "Returned", th: "คืนสินค้าแล้ว" },
   returnedTitle: { en: "This order was returned", th: "ออเดอร์นี้คืนสินค้าแล้ว" },
   cancelledTitle: { en: "This order was cancelled", th: "ออเดอร์นี้ถูกยกเลิกแล้ว" },
   nothingToPayText: { en: "There is nothing to pay.", th: "ไม่มียอดที่ต้องชำระ" },
@@ -59,7 +60,7 @@ export const outcomeWords = {
   sendAgain: { en: "Send the details again", th: "แจ้งโอนอีกครั้ง" },
   owedBack: { en: "The shop owes you {}", th: "ร้านต้องคืนเงินให้คุณ {}" },
   owedBackNext: {
-    en: "Tell it in the chat where to send the money.",
+    en: "Say in the chat where to send it.",
     th: "แจ้งช่องทางรับเงินคืนกับร้านทางแชตได้เลย",
   },
   refunded: { en: "The shop has refunded {}", th: "ร้านคืนเงินแล้ว {}" },

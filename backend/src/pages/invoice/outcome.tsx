@@ -59,7 +59,9 @@ function outlookOf(invoice: Invoice): Outlook {
       text: "confirmingText",
     }
   if (tone === "shipped") {
-    const title = pickup ? "handedOver" : "shippedTitle"
+    const collected = paysOnDelivery(invoice) && !cashToCollect(invoice)
+    const byCourier = collected ? "paidTitle" : "shippedTitle"
+    const title = pickup ? "handedOver" : byCourier
     return { tone, icon: "parcel", title, text: "shippedText" }
   }
   if (invoice.waiting_notices > 0 && invoice.balance_minor > 0)

@@ -101,6 +101,7 @@ export const payingStyles = css`
   .qr img {
     position: absolute;
     top: 0;
+    left: 0;
     width: 100%;
     height: 100%;
     stroke: black;
@@ -144,6 +145,10 @@ export const payingStyles = css`
   .field + #details {
     padding-top: 16px;
     border-top: 1px solid ${palette.inset};
+  }
+  #places {
+    margin-top: 4px;
+    background: ${palette.cream};
   }
   [type="file"] {
     padding: 8px;

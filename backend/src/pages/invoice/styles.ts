@@ -110,7 +110,7 @@ const screenStyles = css`
   }
   .facts dt {
     flex: none;
-    max-width: 55%;
+    max-width: 65%;
     font-size: 0.875rem;
     color: ${palette["muted-strong"]};
   }

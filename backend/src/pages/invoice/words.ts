@@ -42,7 +42,7 @@ export const invoiceWords = {
     en: "On this phone? Save or screenshot the QR, then pick it from Scan in your bank's app.",
     th: "จ่ายด้วยเครื่องนี้: บันทึกหรือแคปหน้าจอ QR แล้วเลือกรูปจากเมนูสแกนในแอปธนาคาร",
   },
-  showLarge: { en: "Show it large", th: "ขยาย QR" },
+  showLarge: { en: "Enlarge", th: "ขยาย QR" },
   screenshot: { en: "Take a screenshot now", th: "แคปหน้าจอนี้ได้เลย" },
   thenScan: {
     en: "Or press and hold the QR to save it. Then pick that picture from Scan in your bank's app.",
@@ -60,7 +60,7 @@ export const invoiceWords = {
     th: "โอนแล้ว แนบสลิปและกรอกข้อมูลผู้รับด้านล่างได้เลย",
   },
   retired: {
-    en: "The shop no longer takes payment this way. Ask it for another way to pay.",
+    en: "The shop no longer takes payment this way. Ask in the chat how to pay.",
     th: "ร้านปิดช่องทางชำระเงินนี้แล้ว โปรดสอบถามช่องทางอื่นกับร้าน",
   },
 

@@ -208,7 +208,8 @@ export async function agreeToOrder(
   const agreed = await withLockedOrder({ invoice_token }, async (tx, order) => {
     const repeat = await wasJustGiven(tx, order, posted.details)
     const seen = repeat ? [shown, shown + 1] : [shown]
-    if (!seen.includes(order.revision)) throw orderChanged(order, shop)
+    if (!seen.includes(order.revision) || order.balance_minor <= 0)
+      throw orderChanged(order, shop)
     const gives = !repeat && (order.lacks_details || hasDetails(posted.details))
     if (gives) await takeDetails(tx, order, shop, posted)
     if (awaitsConfirmation(order)) await confirm(tx, order)

@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
-import { customersApi } from "@/services/customers"
 import { ordersApi } from "@/services/orders"
 import { productsApi } from "@/services/products"
 import type { EditableOrder } from "@/store/checkout"
@@ -11,11 +10,8 @@ export function useEditableOrder(id: string): UseQueryResult<EditableOrder> {
     queryKey: ["orders", "editable", id],
     queryFn: async () => {
       const order = await ordersApi.one(id)
-      const [customer, { items }] = await Promise.all([
-        customersApi.one(order.customer_id),
-        productsApi.byIds(order.lines.map((line) => line.product_id)),
-      ])
-      return { order, customer, products: items }
+      const ids = order.lines.map((line) => line.product_id)
+      return { order, products: (await productsApi.byIds(ids)).items }
     },
     ...transient,
     gcTime: 0,

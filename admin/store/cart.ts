@@ -1,6 +1,8 @@
 // The goods of a draft: what it may have, at what price, and how many.
 import { limits } from "@chat-orders/common/rules/limits"
 import { obtainable } from "@chat-orders/common/rules/stock"
+import { countItems } from "@chat-orders/common/rules/totals"
+import type { Passage } from "@chat-orders/common/schemas/chat"
 import type { ShortLine } from "@chat-orders/common/schemas/envelope"
 import type { Product } from "@chat-orders/common/schemas/product"
 import { itemLabel } from "@chat-orders/common/words/order"
@@ -9,8 +11,8 @@ import {
   type Draft,
   type Line,
   type Offer,
-  type Question,
   withNews,
+  without,
 } from "./draft"
 
 /** A line of the order being edited keeps its name, its price and its units. */
@@ -47,20 +49,48 @@ export function hasRoomFor(draft: Draft, offer: Offer): boolean {
   )
 }
 
+export function offerFor(draft: Draft, id: string): Offer | undefined {
+  return (
+    lineFor(draft, id) ?? draft.offers.find((offer) => offer.product_id === id)
+  )
+}
+
+/** Stays the same in later readings, for as long as the passage is in question. */
+export function keyOf({ paste, start }: Passage, kind = "goods"): string {
+  return `${paste}:${start}:${kind}`
+}
+
+/** What the chat asks of a product, with the passages that staff resolved to it. */
+export function wishFor(
+  { heard, agreed, answers }: Draft,
+  id: string,
+): { qty: number; words: string } {
+  const isIt = (line: { product_id: string }): boolean => line.product_id === id
+  if (!heard) return { qty: agreed?.lines.find(isIt)?.qty ?? 0, words: "" }
+  const wishes = [
+    ...heard.goods.filter(isIt),
+    ...[...heard.choices, ...heard.unread]
+      .filter((passage) => answers[keyOf(passage)] === id)
+      .map(({ qty, text }) => ({ qty, quotes: [text] })),
+  ]
+  return {
+    qty: countItems(wishes),
+    words: wishes
+      .flatMap(({ quotes }) => quotes)
+      .join(" → ")
+      .replace(/\s+/g, " "),
+  }
+}
+
 /** Capped at what is available. Zero takes the line out. */
-export function setQuantity(
-  draft: Draft,
-  offer: Offer,
-  wanted: number,
-  set_by: Line["set_by"] = "staff",
-): Draft {
+function putLine(draft: Draft, offer: Offer, wanted: number): Draft {
   const qty = Math.min(wanted, mostOf(offer))
   const present = lineFor(draft, offer.product_id)
   if (qty <= 0) {
     return { ...draft, lines: draft.lines.filter((line) => line !== present) }
   }
   if (!hasRoomFor(draft, offer)) return draft
-  const next = { ...offer, qty, set_by }
+  const next = { ...offer, qty }
   return {
     ...draft,
     lines: present
@@ -69,32 +99,29 @@ export function setQuantity(
   }
 }
 
-/** Sets a quantity that a message asked for, and says if it could not be met. */
-export function takeFromChat(
-  draft: Draft,
-  offer: Offer,
-  wanted: number,
-): Draft {
-  const about = { id: offer.product_id, label: labelOf(offer), from: wanted }
-  if (!hasRoomFor(draft, offer)) {
-    return withNews(draft, { ...about, kind: "full", to: 0 })
+/** A count by staff, which no later paste changes. */
+export function setQuantity(draft: Draft, offer: Offer, wanted: number): Draft {
+  const id = offer.product_id
+  return {
+    ...putLine(draft, offer, wanted),
+    counted: { ...draft.counted, [id]: wishFor(draft, id).qty },
   }
-  const taken = setQuantity(draft, offer, wanted, "chat")
-  return wanted > mostOf(offer)
-    ? withNews(taken, { ...about, kind: "capped", to: mostOf(offer) })
-    : taken
 }
 
-/** Settles an open variant. With no `option`, those goods are left out. */
-export function answerQuestion(
-  draft: Draft,
-  question: Question,
-  option?: Offer,
-): Draft {
-  const questions = draft.questions.filter(({ text }) => text !== question.text)
-  if (!option) return { ...draft, questions }
-  const had = lineFor(draft, option.product_id)?.qty ?? 0
-  return takeFromChat({ ...draft, questions }, option, had + question.qty)
+/** Gives every product that staff have not counted the chat's count. */
+export function followChat(draft: Draft): Draft {
+  const wished = draft.heard?.goods ?? draft.agreed?.lines ?? []
+  return [...draft.lines, ...wished].reduce((rest, { product_id: id }) => {
+    const offer = offerFor(draft, id)
+    return offer && !(id in draft.counted)
+      ? putLine(rest, offer, wishFor(draft, id).qty)
+      : rest
+  }, draft)
+}
+
+/** Hands these products back to the chat. */
+export function uncount(draft: Draft, ids: string[]): Draft {
+  return followChat({ ...draft, counted: without(draft.counted, ids) })
 }
 
 export function isShort(line: Line): boolean {
@@ -116,18 +143,27 @@ export function markShort(draft: Draft, short: ShortLine[]): Draft {
   return { ...draft, lines }
 }
 
-export function productIdsOf({ lines, questions }: Draft): string[] {
-  const offers = [...lines, ...questions.flatMap(({ options }) => options)]
-  return [...new Set(offers.map((offer) => offer.product_id))]
+/** As many as one read of products takes, the cart's first. */
+export function productIdsOf({ lines, offers }: Draft): string[] {
+  const ids = [...lines, ...offers].map((offer) => offer.product_id)
+  return [...new Set(ids)].slice(0, limits.pageSize)
 }
 
-/** Takes in today's prices and stock. A quantity is for staff to lower. */
-export function refreshProducts(draft: Draft, products: Product[]): Draft {
+/**
+ * Takes in today's prices and stock. A product that was `sought` and not found
+ * has been deleted, and none of it can be had. A quantity is for staff to lower.
+ */
+export function refreshProducts(
+  draft: Draft,
+  products: Product[],
+  sought: string[] = [],
+): Draft {
   const offers = new Map(
     products.map((product) => [product.id, offerOf(product, draft.agreed)]),
   )
   const renew = <Old extends Offer>(old: Old): Old => ({
     ...old,
+    ...(sought.includes(old.product_id) && { available: 0, held_by_others: 0 }),
     ...offers.get(old.product_id),
   })
   return draft.lines.reduce(
@@ -142,10 +178,7 @@ export function refreshProducts(draft: Draft, products: Product[]): Draft {
     {
       ...draft,
       lines: draft.lines.map(renew),
-      questions: draft.questions.map((question) => ({
-        ...question,
-        options: question.options.map(renew),
-      })),
+      offers: draft.offers.map(renew),
     },
   )
 }

@@ -4,29 +4,23 @@ import {
   parseAmount,
   plainAmount,
 } from "@chat-orders/common/rules/money"
+import { paysOnDelivery } from "@chat-orders/common/rules/order-status"
 import {
   orderTotals,
   type Totals,
   totalsProblem,
 } from "@chat-orders/common/rules/totals"
-import type { Customer } from "@chat-orders/common/schemas/customer"
-import { schemaPer } from "@chat-orders/common/schemas/fields"
 import type { Order } from "@chat-orders/common/schemas/order"
-import {
-  type OrderRequestBody,
-  orderRequestSchema,
-} from "@chat-orders/common/schemas/order-request"
+import type { OrderRequestBody } from "@chat-orders/common/schemas/order-request"
 import type { Product } from "@chat-orders/common/schemas/product"
 import type { Wording } from "@chat-orders/common/words/language"
 import { totalsProblemWords } from "@chat-orders/common/words/order"
 import { amountProblemWords } from "@chat-orders/common/words/problems"
-import { isShort, offerOf } from "./cart"
-import { contactForm, detailsOf, pickCustomer } from "./details"
-import { type Agreed, type Draft, type Step, steps } from "./draft"
-
-export const customerStepSchema = schemaPer((country: Draft["country"]) =>
-  orderRequestSchema(country).pick({ customer: true, address: true }),
-)
+import { asSameCustomer } from "@/lib/same-customer"
+import { followChat, offerOf } from "./cart"
+import { hasNewPhone } from "./details"
+import type { Agreed, Draft } from "./draft"
+import { contactForm } from "./progress"
 
 export type Bill = { totals: Totals; problem: Wording | null }
 
@@ -44,57 +38,51 @@ export function billOf(draft: Draft, currency: Currency): Bill {
   return { totals, problem: problem && totalsProblemWords[problem] }
 }
 
-export function isCartReady({ lines }: Draft): boolean {
-  return lines.length > 0 && !lines.some(isShort)
-}
+type Request = OrderRequestBody & { same_person?: true }
 
-/** The first step that still needs something, or Review. */
-export function firstOpenStep(draft: Draft): Step {
-  if (!isCartReady(draft)) return "products"
-  const form = contactForm(detailsOf(draft))
-  const { success } = customerStepSchema(draft.country).safeParse(form)
-  if (!success || !draft.source) return "customer"
-  return draft.delivery && draft.payment ? "review" : "methods"
-}
-
-/** Where staff left off, unless an earlier step needs them first. */
-export function resumeStep(draft: Draft): Step {
-  const open = firstOpenStep(draft)
-  return steps.indexOf(open) < steps.indexOf(draft.step) ? open : draft.step
+/** An empty email is sent as such, so that no mail goes where staff did not see. */
+export function partyOf(
+  draft: Draft,
+): Pick<Request, "customer" | "address" | "same_person"> {
+  const { customer, address } = contactForm(draft)
+  const own = draft.same_customer !== false && draft.agreed?.customer.id
+  const holder = hasNewPhone(draft) ? draft.customer : null
+  const { id, same_person } = own ? asSameCustomer(own, holder) : {}
+  const order_only = (["name", "email"] as const).filter(
+    (detail) => same_person ?? !draft.reworked.includes(detail),
+  )
+  return { customer: { ...customer, id, order_only }, address, same_person }
 }
 
 /** Null while a choice is missing. */
-export function requestOf(
-  draft: Draft,
-  totals: Totals,
-): OrderRequestBody | null {
+export function requestOf(draft: Draft, totals: Totals): Request | null {
   const { source, delivery, payment } = draft
   if (!source || !delivery || !payment) return null
+  const { discount_minor, delivery_fee_minor, total_minor } = totals
   return {
-    ...contactForm(detailsOf(draft)),
+    ...partyOf(draft),
     source,
     lines: draft.lines.map(({ product_id, qty }) => ({ product_id, qty })),
     delivery_method_id: delivery.id,
     payment_method_id: payment.id,
-    discount_minor: totals.discount_minor,
+    discount_minor,
+    // With a further discount, the order has the two as one amount.
+    free_delivery: draft.free_delivery && discount_minor === delivery_fee_minor,
+    details_later: draft.details_later,
     note: draft.note,
-    expected_total_minor: totals.total_minor,
+    expected_total_minor: total_minor,
   }
 }
 
-export type EditableOrder = {
-  order: Order
-  /** As the record is now, so that saving does not bring back an old name. */
-  customer: Customer
-  products: Product[]
-}
+export type EditableOrder = { order: Order; products: Product[] }
 
-function agreedOn({ order, customer }: EditableOrder): Agreed {
+function agreedOn(order: Order): Agreed {
   return {
     order_id: order.id,
     number: order.number,
     revision: order.revision,
-    phone: customer.phone,
+    customer: order.customer,
+    address: order.address_snapshot,
     lines: order.lines.map((line) => ({
       product_id: line.product_id,
       name: line.name_snapshot,
@@ -106,44 +94,37 @@ function agreedOn({ order, customer }: EditableOrder): Agreed {
       id: order.delivery_method_id,
       label: order.delivery_method_name,
       fee_minor: order.delivery_fee_minor,
+      in_person: order.pickup,
     },
     payment: {
       id: order.payment_method_id,
       label: order.payment_method_label,
       fee_minor: 0,
+      in_person: paysOnDelivery(order),
     },
+    paid_minor: order.paid_minor,
   }
 }
 
 export function reopenOrder(
   blank: Draft,
-  editable: EditableOrder,
+  { order, products }: EditableOrder,
   currency: Currency,
 ): Draft {
-  const { order, customer, products } = editable
-  const agreed = agreedOn(editable)
-  const { discount_minor, delivery_fee_minor } = order
-  const free_delivery =
-    discount_minor > 0 && discount_minor === delivery_fee_minor
+  const agreed = agreedOn(order)
+  const { discount_minor, free_delivery } = order
   const typed = discount_minor > 0 && !free_delivery
-  return {
-    ...pickCustomer(blank, customer),
+  return followChat({
+    ...blank,
     agreed,
-    lines: agreed.lines.flatMap(({ product_id, qty }) =>
-      products
-        .filter(({ id }) => id === product_id)
-        .map((product) => ({
-          ...offerOf(product, agreed),
-          qty,
-          set_by: "order" as const,
-        })),
-    ),
-    saved_address: order.address_snapshot,
+    offers: products.map((product) => offerOf(product, agreed)),
+    details_later: order.lacks_details,
     source: order.source,
+    picked: ["source"],
     delivery: agreed.delivery,
     payment: agreed.payment,
     discount: typed ? plainAmount(discount_minor, currency) : "",
     free_delivery,
     note: order.note ?? "",
-  }
+  })
 }

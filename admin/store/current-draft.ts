@@ -1,7 +1,7 @@
 import { createContext, use, useMemo } from "react"
 import { useShallow } from "zustand/react/shallow"
 import type { Draft, DraftRule } from "./draft"
-import { updateDraft, useDrafts } from "./drafts"
+import { changeDraft, updateDraft, useDrafts } from "./drafts"
 
 /** The id of the draft that a step works on. It is provided only for one that exists. */
 export const CurrentDraft = createContext("")
@@ -27,11 +27,7 @@ export function useDraftHandle(): DraftHandle {
     () => ({
       id,
       read: () => useDrafts.getState().drafts[id] as Draft,
-      change: (rule) =>
-        updateDraft(id, (draft) => ({
-          ...rule(draft),
-          touched_at: new Date().toISOString(),
-        })),
+      change: (rule) => changeDraft(id, rule),
       // Its own order may be what took the stock, and a retry must match it.
       refresh: (rule) =>
         void updateDraft(id, (draft) =>

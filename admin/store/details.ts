@@ -1,147 +1,209 @@
-// Who a draft is for and where it goes. The form shows three layers: what staff
-// typed, over what the chat said, over the customer's record. A paste only ever
-// writes the middle one, so it cannot overwrite typing.
+// Who a draft is for and where it goes, as the form shows it: what staff typed,
+// over what the chat says, over a record. The layers are kept apart, so each
+// field knows where it came from. `buyer.ts` has the rules that change them.
 import { displayPhone, normalisePhone } from "@chat-orders/common/rules/phone"
-import type { Address, Customer } from "@chat-orders/common/schemas/customer"
-import type { Detail, Details, Draft } from "./draft"
+import type { Address } from "@chat-orders/common/schemas/customer"
+import { addressValues, placeParts } from "@/lib/address-form"
+import {
+  type Agreed,
+  type Detail,
+  type Details,
+  type Draft,
+  type Known,
+  without,
+} from "./draft"
 
-export const placeParts = [
-  "subdistrict",
-  "district",
-  "province",
-  "postcode",
-] as const
 export const addressParts = ["line1", ...placeParts] as const
 
-const CONTACT = ["name", "phone", "email"] as const
-const DESTINATION = [
-  ...addressParts,
-  "country",
-  "recipient_name",
-  "recipient_phone",
-] as const
+/** The details that change together. */
+export const topics = {
+  name: ["name"],
+  phone: ["phone"],
+  email: ["email"],
+  address: addressParts,
+  recipient: ["recipient_name", "recipient_phone"],
+} as const satisfies Record<string, readonly Detail[]>
+export type Topic = keyof typeof topics
+export const topicNames = Object.keys(topics) as Topic[]
 
-type Layer = Partial<Details>
-
-export function without(layer: Layer, details: readonly Detail[]): Layer {
-  return Object.fromEntries(
-    Object.entries(layer).filter(([key]) => !details.includes(key as Detail)),
-  )
-}
+export type Layer = Partial<Details>
 
 export function hasAddress(layer: Layer): boolean {
   return addressParts.some((part) => layer[part])
 }
 
-function recordLayer({ customer, saved_address, country }: Draft): Details {
-  const phone = (e164?: string | null): string =>
-    e164 ? displayPhone(e164, country) : ""
+function squeezed(text: string): string {
+  return text.toLowerCase().replace(/[\s-]/g, "")
+}
+
+function holds(whole: string, part: string): boolean {
+  return squeezed(whole).includes(squeezed(part))
+}
+
+export function isSameName(a?: string | null, b?: string | null): boolean {
+  return Boolean(a && b && (holds(a, b) || holds(b, a)))
+}
+
+function phoneShown({ typed, agreed, heard, country }: Draft): string {
+  const given = agreed?.customer.phone ?? heard?.contact.phone ?? ""
+  return typed.phone ?? displayPhone(given, country)
+}
+
+/** The form's phone in E.164, once it is a whole number. */
+export function phoneOf(draft: Draft): string | null {
+  return normalisePhone(phoneShown(draft), draft.country)
+}
+
+/** The order being edited, unless staff have given it to someone else. */
+function keptOrder({ agreed, same_customer }: Draft): Agreed | null {
+  return same_customer === false ? null : agreed
+}
+
+/** The known customer whose details the form starts from. An edit has its order's copy. */
+export function personOf(draft: Draft): Agreed["customer"] | null {
+  const own = keptOrder(draft)?.customer
+  return own?.id ? own : draft.customer
+}
+
+export function savedAddressesOf(draft: Draft): Known["addresses"] {
+  const { customer } = draft
+  return customer && customer.id === personOf(draft)?.id
+    ? customer.addresses
+    : []
+}
+
+/** The address that staff picked, else the first that the chat says nothing against. */
+export function savedAddressOf(draft: Draft): Address | null {
+  const { saved_address, typed, reworked, heard } = draft
+  if (saved_address) return saved_address
+  if (addressParts.some((part) => typed[part] || reworked.includes(part))) {
+    return null
+  }
+  const told = heard?.address ?? {}
+  const ordered = keptOrder(draft)?.address
+  const saved = savedAddressesOf(draft)
+  if (ordered && !placeParts.some((part) => told[part])) {
+    return { ...ordered, line1: told.line1 ?? ordered.line1 }
+  }
+  // Unless the chat names it, a friend's address is not the buyer's, nor the reverse.
+  const own = saved.filter(
+    (address) =>
+      !(heard?.recipient ?? address.recipient_name ?? address.recipient_phone),
+  )
+  return (
+    [ordered, saved.find(({ id }) => id === heard?.address_id), ...own].find(
+      (address) =>
+        address &&
+        addressParts.every(
+          (part) => !told[part] || told[part] === address[part],
+        ),
+    ) ?? null
+  )
+}
+
+export function recordLayer(draft: Draft): Details {
+  const order = keptOrder(draft)
+  const person = personOf(draft) ?? order?.customer
+  const address = savedAddressOf(draft)
+  // An order's recipient outlasts a corrected address, but not another recipient.
+  const was = address ?? order?.address
+  const named = draft.heard?.recipient?.name
+  const stays = !named || isSameName(named, was?.recipient_name)
+  const { recipient_name, recipient_phone } = (stays && was) || {}
   return {
-    name: customer?.name ?? "",
-    phone: phone(customer?.phone),
-    email: customer?.email ?? "",
-    line1: saved_address?.line1 ?? "",
-    subdistrict: saved_address?.subdistrict ?? "",
-    district: saved_address?.district ?? "",
-    province: saved_address?.province ?? "",
-    postcode: saved_address?.postcode ?? "",
-    country: saved_address?.country ?? country,
-    recipient_name: saved_address?.recipient_name ?? "",
-    recipient_phone: phone(saved_address?.recipient_phone),
+    name: person?.name ?? "",
+    phone: phoneShown(draft),
+    email: order?.customer.email ?? person?.email ?? "",
+    ...addressValues(
+      { ...address, recipient_name, recipient_phone },
+      draft.country,
+    ),
   }
 }
 
-/**
- * A message never renames a known customer. Another name or phone that comes
- * with a new address is whom the parcel is for.
- */
-function chatLayer({ heard, customer, country }: Draft): Layer {
-  const { name, phone, ...rest } = heard
-  const shown = phone && displayPhone(phone, country)
-  if (!customer) return { ...heard, ...(shown && { phone: shown }) }
-  if (!hasAddress(heard)) return rest
-  const known =
-    !name || customer.name.toLowerCase().includes(name.toLowerCase())
-  return {
-    ...rest,
-    ...(!known && { recipient_name: name }),
-    ...(shown && phone !== customer.phone && { recipient_phone: shown }),
+/** All that the chat says, whether or not the form shows it. */
+export function toldInChat({ heard, country }: Draft): Layer {
+  if (!heard) return {}
+  const { contact, recipient, address } = heard
+  const told = {
+    ...contact,
+    ...address,
+    phone: displayPhone(contact.phone ?? "", country),
+    recipient_name: recipient?.name,
+    recipient_phone: displayPhone(recipient?.phone ?? "", country),
   }
+  return Object.fromEntries(Object.entries(told).filter(([, text]) => text))
+}
+
+/** What the chat says of a topic, on one line. */
+export function toldOf(draft: Draft, topic: Topic): string {
+  const told = toldInChat(draft)
+  return topics[topic].flatMap((detail) => told[detail] ?? []).join(" ")
+}
+
+function chatLayer(draft: Draft): Layer {
+  const told = toldInChat(draft)
+  const person = personOf(draft)
+  const phone = draft.heard?.contact.phone
+  const ofAnother = person && phone && phone !== phoneOf(draft)
+  const recordNames =
+    person && (draft.naming === "record" || holds(person.name, told.name ?? ""))
+  const nickname =
+    draft.details_later && !person && !draft.agreed && draft.heard?.display_name
+  return without({ ...(nickname && { name: nickname }), ...told }, [
+    ...(ofAnother ? ["name", "email"] : recordNames ? ["name"] : []),
+    ...(draft.agreed?.customer.phone ? ["phone"] : []),
+    ...(draft.saved_address ? addressParts : []),
+  ])
 }
 
 export function detailsOf(draft: Draft): Details {
   return { ...recordLayer(draft), ...chatLayer(draft), ...draft.typed }
 }
 
-/** The fields that show what a message said. */
+/** The fields that show what the chat says. */
 export function filledFromChat(draft: Draft): Detail[] {
-  const typed = Object.keys(draft.typed) as Detail[]
-  return Object.keys(without(chatLayer(draft), typed)) as Detail[]
+  const shown = without(chatLayer(draft), Object.keys(draft.typed))
+  return Object.keys(shown) as Detail[]
 }
 
-/** The form's phone in E.164, once it is a whole number. */
-export function phoneOf(draft: Draft): string | null {
-  return normalisePhone(detailsOf(draft).phone, draft.country)
+export function needsAddress({ details_later, delivery }: Draft): boolean {
+  return !details_later && !delivery?.in_person
 }
 
-export function typeDetails(draft: Draft, typed: Layer): Draft {
-  return { ...draft, typed: { ...draft.typed, ...typed } }
+/** Where the chat has come to say something else than staff set. */
+export function contestedTopics(draft: Draft): Topic[] {
+  const [told, shown] = [toldInChat(draft), detailsOf(draft)]
+  const isHeld = (topic: Topic, detail: Detail): boolean =>
+    topic === "phone" || topic === "address" || detail in draft.typed
+  return topicNames.filter(
+    (topic) =>
+      (topic !== "address" || needsAddress(draft)) &&
+      topics[topic].some(
+        (detail) =>
+          told[detail] &&
+          isHeld(topic, detail) &&
+          (topic === "phone"
+            ? draft.heard?.contact.phone !== phoneOf(draft)
+            : squeezed(told[detail]) !== squeezed(shown[detail])),
+      ) &&
+      toldOf(draft, topic) !== draft.overruled[topic],
+  )
 }
 
-function forget(draft: Draft, details: readonly Detail[]): Draft {
-  return {
-    ...draft,
-    typed: without(draft.typed, details),
-    heard: without(draft.heard, details),
-    last_paste: null,
-  }
+/** The phone turned out to be saved under another name, which staff have yet to see. */
+export function isMatchUnseen(draft: Draft): boolean {
+  const person = personOf(draft)
+  if (!person || draft.naming || draft.reworked.includes("name")) return false
+  const name = detailsOf(draft).name.trim()
+  return name !== "" && !isSameName(name, person.name)
 }
 
-/** One of the customer's addresses, or null for an empty form. */
-export function pickAddress(draft: Draft, address: Address | null): Draft {
-  return { ...forget(draft, DESTINATION), saved_address: address }
-}
-
-/** Another customer's saved address goes; one typed or pasted stays. */
-function changeCustomer(draft: Draft, customer: Customer | null): Draft {
-  if (customer?.id === draft.customer?.id) return { ...draft, customer }
-  const rest = draft.saved_address ? pickAddress(draft, null) : draft
-  const given = hasAddress(rest.typed) || hasAddress(rest.heard)
-  const saved_address = given ? null : (customer?.addresses[0] ?? null)
-  return { ...rest, customer, saved_address }
-}
-
-/** Staff chose them, so their phone counts as typed and no paste replaces them. */
-export function pickCustomer(draft: Draft, customer: Customer): Draft {
-  return typeDetails(changeCustomer(forget(draft, CONTACT), customer), {
-    phone: displayPhone(customer.phone, draft.country),
-  })
-}
-
-/** Goes on with a new customer, of whom `typed` is known so far. */
-export function dropCustomer(draft: Draft, typed: Layer = {}): Draft {
-  const rest = draft.customer ? forget(draft, CONTACT) : draft
-  return typeDetails(changeCustomer(rest, null), typed)
-}
-
-/** Takes in the present record of whoever has the form's phone. */
-export function recognise(draft: Draft, customer: Customer): Draft {
-  return phoneOf(draft) === customer.phone
-    ? changeCustomer(draft, customer)
-    : draft
-}
-
-export function isSameAddress(a: Address, b: Address | null): boolean {
-  return DESTINATION.every((part) => a[part] === b?.[part])
-}
-
-export type ContactForm = {
-  customer: Pick<Details, (typeof CONTACT)[number]>
-  address: Pick<Details, (typeof DESTINATION)[number]>
-}
-
-/** The details in the shape of an order's request. */
-export function contactForm(details: Details): ContactForm {
-  const { name, phone, email, ...address } = details
-  return { customer: { name, phone, email }, address }
+/** An edit has a phone that is neither its order's nor that customer's. */
+export function hasNewPhone(draft: Draft): boolean {
+  const own = draft.agreed?.customer
+  const phone = phoneOf(draft)
+  return Boolean(
+    own?.id && phone && phone !== own.phone && draft.customer?.id !== own.id,
+  )
 }

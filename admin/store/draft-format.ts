@@ -1,6 +1,7 @@
 // How a draft is written on the device, and how one from an older release is read.
 import { z } from "zod"
 import { type Draft, draftSchema } from "./draft"
+import { toFormat2 } from "./draft-format-2"
 
 type Stored = Record<string, unknown>
 
@@ -8,7 +9,7 @@ type Stored = Record<string, unknown>
  * The first turns format 1 into 2, and so on. Add one whenever a stored draft
  * would no longer fit `draftSchema`, and never change one that is released.
  */
-const migrations: ((draft: Stored) => Stored)[] = []
+const migrations: ((draft: Stored) => Stored)[] = [toFormat2]
 
 /** Format 1 had no `format`. */
 const envelopeSchema = z.looseObject({

@@ -1,5 +1,6 @@
 // An order in the making. The rules that change one are pure, in the files beside this.
 import type { Country } from "@chat-orders/common/rules/phone"
+import { chatReadingSchema } from "@chat-orders/common/schemas/chat"
 import {
   addressSchema,
   customerSchema,
@@ -24,34 +25,12 @@ const offerSchema = z.object({
 })
 export type Offer = z.infer<typeof offerSchema>
 
-const lineSchema = offerSchema.extend({
-  qty: z.int(),
-  /** Who set the quantity. A paste leaves those of staff alone. */
-  set_by: z.enum(["staff", "chat", "order"]),
-})
+const lineSchema = offerSchema.extend({ qty: z.int() })
 export type Line = z.infer<typeof lineSchema>
-
-/** Goods that a message named without saying which variant. */
-const questionSchema = z.object({
-  text: z.string(),
-  qty: z.int(),
-  options: z.array(offerSchema),
-})
-export type Question = z.infer<typeof questionSchema>
 
 /** Something that changed without staff doing it, kept until they have seen it. */
 const newsSchema = z.object({
-  kind: z.enum([
-    "repriced",
-    "withdrawn",
-    "capped",
-    "recounted",
-    "kept",
-    "full",
-    "dropped",
-    "doubted",
-    "truncated",
-  ]),
+  kind: z.enum(["repriced", "withdrawn"]),
   /** The product's or method's. */
   id: z.string(),
   label: z.string(),
@@ -76,10 +55,23 @@ const detailsSchema = z.object({
 export type Details = z.infer<typeof detailsSchema>
 export type Detail = keyof Details
 
+/** Only these, so that a field added to customers leaves stored drafts readable. */
+const knownSchema = customerSchema.pick({
+  id: true,
+  name: true,
+  phone: true,
+  email: true,
+  addresses: true,
+  last_choices: true,
+})
+export type Known = z.infer<typeof knownSchema>
+
 const methodSchema = z.object({
   id: z.string(),
   label: z.string(),
   fee_minor: z.int(),
+  /** A pickup, or cash on delivery. */
+  in_person: z.boolean(),
 })
 export type Method = z.infer<typeof methodSchema>
 
@@ -88,7 +80,13 @@ const agreedSchema = z.object({
   order_id: z.string(),
   number: z.int(),
   revision: z.int(),
-  phone: z.string(),
+  customer: z.object({
+    id: z.string().nullable(),
+    name: z.string(),
+    phone: z.string().nullable(),
+    email: z.string().nullable(),
+  }),
+  address: addressSchema.nullable(),
   lines: z.array(
     lineSchema.pick({
       product_id: true,
@@ -100,49 +98,80 @@ const agreedSchema = z.object({
   ),
   delivery: methodSchema,
   payment: methodSchema,
+  paid_minor: z.int(),
 })
 export type Agreed = z.infer<typeof agreedSchema>
 
-/** All that a paste can change, and so all that undoing one restores. */
-const pastableSchema = z.object({
-  lines: z.array(lineSchema),
-  questions: z.array(questionSchema),
-  news: z.array(newsSchema),
-  messages: z.array(z.string()),
-  /** The details that those messages gave. */
-  heard: detailsSchema.partial(),
-  customer: customerSchema.nullable(),
-  saved_address: addressSchema.nullable(),
-})
+/** The server's reading of all the pastes. Each replaces the one before. */
+const heardSchema = chatReadingSchema
+  .omit({ lines: true, shortages: true, products: true, customer: true })
+  .extend({
+    /** The `turn` of the draft that it answers. */
+    turn: z.int(),
+    /** Before any cap, with the words that asked for them. */
+    goods: z.array(
+      z.object({
+        product_id: z.string(),
+        qty: z.int(),
+        quotes: z.array(z.string()),
+      }),
+    ),
+  })
+export type Heard = z.infer<typeof heardSchema>
 
-export const draftSchema = pastableSchema.extend({
+export const draftSchema = z.object({
   /** Also the idempotency key of the order that it becomes. */
   id: z.string(),
   member_id: z.string(),
   country: countryField,
   step: z.enum(steps),
+  /** It began with a paste, and so skips the steps that need nothing. */
+  express: z.boolean(),
   /** When staff last changed it. Null until they do. */
   touched_at: z.string().nullable(),
+  agreed: agreedSchema.nullable(),
+  news: z.array(newsSchema),
+
+  pastes: z.array(z.string()),
+  /** Rises whenever the pastes need reading again. */
+  turn: z.int(),
+  heard: heardSchema.nullable(),
+  /** The end of a paste that was too long, until staff take or leave it. */
+  long_paste_end: z.string().nullable(),
+  /** The questions that staff have dealt with, each with the product that they picked. */
+  answers: z.record(z.string(), z.string().nullable()),
+
+  lines: z.array(lineSchema),
+  /** The products that the chat or the edited order names. */
+  offers: z.array(offerSchema),
+  /** The products that staff counted, each with the chat's count at the time. */
+  counted: z.record(z.string(), z.int()),
+
   typed: detailsSchema.partial(),
+  /** The typed fields that began as the record's. */
+  reworked: z.array(detailsSchema.keyof()),
+  /** What the chat said of each topic when staff last set it. */
+  overruled: z.record(z.string(), z.string()),
+  /** The record that has the form's phone. */
+  customer: knownSchema.nullable(),
+  /** Whose name the order takes, where the record has another. */
+  naming: z.enum(["record", "order"]).nullable(),
+  /** Whether an edited order's new phone is still its customer's. */
+  same_customer: z.boolean().nullable(),
+  /** One that staff picked, or began to change. */
+  saved_address: addressSchema.nullable(),
+  details_later: z.boolean(),
+
   source: z.enum(orderSources).nullable(),
   delivery: methodSchema.nullable(),
   payment: methodSchema.nullable(),
+  /** Which of those three staff chose. The others are preselected. */
+  picked: z.array(z.enum(["source", "delivery", "payment"])),
   /** As typed, in major units. */
   discount: z.string(),
   free_delivery: z.boolean(),
   note: z.string(),
-  agreed: agreedSchema.nullable(),
-  last_paste: z
-    .object({
-      before: pastableSchema,
-      item_count: z.int(),
-      found: z.array(z.enum(["name", "phone", "email", "address"])),
-      /** The products that it took out. */
-      dropped: z.array(z.string()),
-      /** It gave another address than staff had typed. */
-      overruled: z.boolean(),
-    })
-    .nullable(),
+
   /** Sent with no answer yet, so the order may exist and hold the stock. */
   unanswered: z.boolean(),
   /** Placed or discarded. */
@@ -162,35 +191,57 @@ export function blankDraft(
     member_id,
     country,
     step: "products",
+    express: false,
     touched_at: null,
-    lines: [],
-    questions: [],
+    agreed: null,
     news: [],
-    messages: [],
-    heard: {},
+    pastes: [],
+    turn: 0,
+    heard: null,
+    long_paste_end: null,
+    answers: {},
+    lines: [],
+    offers: [],
+    counted: {},
     typed: {},
+    reworked: [],
+    overruled: {},
     customer: null,
+    naming: null,
+    same_customer: null,
     saved_address: null,
+    details_later: false,
     source: null,
     delivery: null,
     payment: null,
+    picked: [],
     discount: "",
     free_delivery: false,
     note: "",
-    agreed: null,
-    last_paste: null,
     unanswered: false,
     closed: false,
   }
 }
 
+/** Its pastes have changed since they were last read. */
+export function awaitsReading({ pastes, turn, heard }: Draft): boolean {
+  return pastes.length > 0 && heard?.turn !== turn
+}
+
 /** Whether leaving it would lose any work. */
 export function isWorthKeeping(draft: Draft): boolean {
+  const { heard } = draft
+  const told = heard && [
+    ...heard.goods,
+    ...heard.choices,
+    ...heard.unread,
+    ...Object.values({ ...heard.contact, ...heard.address }),
+  ]
   const filled =
     draft.lines.length > 0 ||
-    draft.messages.length > 0 ||
-    draft.customer !== null ||
-    Object.values(draft.typed).some(Boolean)
+    awaitsReading(draft) ||
+    draft.long_paste_end !== null ||
+    [...(told ?? []), ...Object.values(draft.typed)].some(Boolean)
   return filled && draft.touched_at !== null && !draft.closed
 }
 
@@ -206,4 +257,13 @@ export function withNews(draft: Draft, item: News): Draft {
     ...draft,
     news: from === item.to ? others : [...others, { ...item, from }],
   }
+}
+
+export function without<Fields extends object>(
+  fields: Fields,
+  keys: readonly string[],
+): Fields {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([key]) => !keys.includes(key)),
+  ) as Fields
 }

@@ -126,6 +126,14 @@ export async function updateDraft(id: string, rule: DraftRule): Promise<void> {
   if (next !== draft) await putDraft(next)
 }
 
+/** For what staff do, which makes the draft worth keeping. */
+export function changeDraft(id: string, rule: DraftRule): Promise<void> {
+  return updateDraft(id, (draft) => ({
+    ...rule(draft),
+    touched_at: new Date().toISOString(),
+  }))
+}
+
 /** It stays in memory, for the screens that are still sliding away. */
 export function closeDraft(id: string): void {
   void updateDraft(id, (draft) => ({ ...draft, closed: true }))

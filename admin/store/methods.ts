@@ -1,4 +1,4 @@
-// The delivery and payment methods that a draft may use, and which to preselect.
+// The channel and methods that a draft may use, and which to preselect.
 import type { Choices } from "@chat-orders/common/schemas/customer"
 import type {
   DeliveryMethod,
@@ -17,56 +17,94 @@ export function methodOptions(
   agreed: Agreed | null,
 ): MethodOptions {
   return {
-    delivery: deliveries.flatMap(({ id, name, fee_minor, active }) => {
+    delivery: deliveries.flatMap(({ id, name, fee_minor, pickup, active }) => {
       if (id === agreed?.delivery.id) return agreed.delivery
-      return active ? { id, label: name, fee_minor } : []
+      return active ? { id, label: name, fee_minor, in_person: pickup } : []
     }),
-    payment: payments.flatMap(({ id, label, offered }) => {
+    payment: payments.flatMap(({ id, label, kind, offered }) => {
       if (id === agreed?.payment.id) return agreed.payment
-      return offered ? { id, label, fee_minor: 0 } : []
+      const in_person = kind === "cash_on_delivery"
+      return offered ? { id, label, fee_minor: 0, in_person } : []
     }),
   }
 }
 
-/** Picked by staff, else the customer's last, this member's last, or the only one. */
-export function chosenMethod(
-  draft: Pick<Draft, MethodKind | "customer">,
+/** A choice by staff, which no paste or preselection changes. */
+export function pick<Kind extends Draft["picked"][number]>(
+  draft: Draft,
+  kind: Kind,
+  choice: Draft[Kind],
+): Draft {
+  const picked = [...new Set([...draft.picked, kind])]
+  return { ...draft, [kind]: choice, picked }
+}
+
+/**
+ * The customer's last, else this member's last, else the only one. A pickup or
+ * cash on delivery is never assumed because another customer chose it.
+ */
+export function usualMethod(
+  draft: Draft,
   kind: MethodKind,
   options: Method[],
   membersLast?: Choices | null,
 ): Method | null {
   const key = `${kind}_method_id` as const
-  const likely = [
-    draft.customer?.last_choices?.[key],
-    membersLast?.[key],
-    options.length === 1 && options[0]?.id,
-  ].flatMap((id) => options.filter((option) => option.id === id))
-  return draft[kind] ?? likely[0] ?? null
+  const usual = options.filter((option) => !option.in_person)
+  const among = (some: Method[], id?: string): Method | undefined =>
+    some.find((option) => option.id === id)
+  return (
+    among(
+      // An assumed pickup would hide the address that they have just sent.
+      kind === "delivery" ? usual : options,
+      draft.customer?.last_choices?.[key],
+    ) ??
+    among(usual, draft[kind]?.id) ??
+    among(usual, membersLast?.[key]) ??
+    [usual, options].find((some) => some.length === 1)?.[0] ??
+    null
+  )
 }
 
-export function chosenSource(
+/** Fills whatever staff have not picked: as the chat asks, as the order has it, or as usual. */
+export function preselect(
   draft: Draft,
+  options: MethodOptions,
   membersLast?: Choices | null,
-): Draft["source"] {
-  const last = draft.customer?.last_choices ?? membersLast
-  return draft.source ?? last?.source ?? null
+): Draft {
+  const { heard, agreed, customer, picked } = draft
+  const likely = (kind: MethodKind): Method | null => {
+    const method =
+      options[kind].find(({ id }) => id === heard?.[`${kind}_method_id`]) ??
+      agreed?.[kind] ??
+      usualMethod(draft, kind, options[kind], membersLast)
+    // A new fee is for `refreshMethods` to take in, and to tell of.
+    const stays = picked.includes(kind) || method?.id === draft[kind]?.id
+    return stays ? draft[kind] : method
+  }
+  const source = picked.includes("source")
+    ? draft.source
+    : (heard?.source ?? customer?.last_choices?.source ?? draft.source)
+  return {
+    ...draft,
+    source: source ?? membersLast?.source ?? null,
+    delivery: likely("delivery"),
+    payment: likely("payment"),
+  }
 }
 
-/** Takes in today's fees, and lets go of a method that is no longer offered. */
+/** Takes in today's fees. A method that is no longer offered is for staff to replace. */
 export function refreshMethods(draft: Draft, options: MethodOptions): Draft {
   return methodKinds.reduce((rest, kind) => {
     const was = draft[kind]
     if (!was) return rest
-    const now = options[kind].find(({ id }) => id === was.id) ?? null
-    return withNews(
-      { ...rest, [kind]: now },
-      {
-        kind: now ? "repriced" : "withdrawn",
-        id: was.id,
-        label: was.label,
-        from: was.fee_minor,
-        to: now?.fee_minor ?? 0,
-      },
-    )
+    const now = options[kind].find(({ id }) => id === was.id)
+    return withNews(now ? { ...rest, [kind]: now } : pick(rest, kind, null), {
+      kind: now ? "repriced" : "withdrawn",
+      id: was.id,
+      label: was.label,
+      from: was.fee_minor,
+      to: now?.fee_minor ?? 0,
+    })
   }, draft)
 }

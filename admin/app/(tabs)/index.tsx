@@ -8,6 +8,7 @@ import { type ReactNode, useState } from "react"
 import { ScrollView, View } from "react-native"
 import { DraftShelf } from "@/components/drafts/draft-shelf"
 import { UnreadableDrafts } from "@/components/drafts/unreadable-drafts"
+import { PasteOrderButton } from "@/components/new-order/paste-button"
 import { OrderRow } from "@/components/orders/order-row"
 import { NextStep } from "@/components/settings/next-step"
 import { Chip, ChoiceGroup } from "@/components/ui/choices"
@@ -106,6 +107,7 @@ export default function OrdersScreen(): ReactNode {
           )
         }
       />
+      <PasteOrderButton className="absolute bottom-4 right-20" />
       <Tappable
         label={t("orders.new")}
         onPress={handleNewOrder}

@@ -1,12 +1,10 @@
-import type { Place } from "@chat-orders/common/schemas/chat"
-import { type ComponentProps, type ReactNode, useEffect, useState } from "react"
-import { Keyboard, View } from "react-native"
+import { type ComponentProps, type ReactNode, useEffect, useMemo } from "react"
+import { View } from "react-native"
+import { useAddressFields } from "@/components/contact/address-fields"
+import { ChatNotice } from "@/components/new-order/chat-notice"
 import { CustomerSearch } from "@/components/new-order/customer-search"
 import { DraftGate } from "@/components/new-order/draft-gate"
-import {
-  DraftNotices,
-  OpenQuestionsNotice,
-} from "@/components/new-order/draft-notices"
+import { DraftNotices } from "@/components/new-order/draft-notices"
 import {
   KnownCustomer,
   SavedAddresses,
@@ -15,103 +13,85 @@ import {
   type StepProps,
   useStepNavigation,
 } from "@/components/new-order/navigation"
-import {
-  OtherAddressNotice,
-  PasteButton,
-  PasteNotice,
-} from "@/components/new-order/paste"
-import { PlaceSuggestions } from "@/components/contact/place-suggestions"
+import { DetailsLater, PickupChoice } from "@/components/new-order/no-address"
+import { PasteButton } from "@/components/new-order/paste-button"
+import { Questions } from "@/components/new-order/questions"
 import { SourcePicker } from "@/components/new-order/source-picker"
 import { StepScreen } from "@/components/new-order/step-screen"
 import { Button } from "@/components/ui/button"
 import { Field } from "@/components/ui/field"
 import { Notice } from "@/components/ui/notice"
 import { SectionCard } from "@/components/ui/section"
+import { Text } from "@/components/ui/text"
 import { useSchemaForm } from "@/lib/form"
 import { t } from "@/lib/i18n"
-import { useOrderOverview } from "@/queries/orders"
-import { customerStepSchema } from "@/store/checkout"
+import { typeDetails } from "@/store/buyer"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
+import { detailsOf, filledFromChat, needsAddress } from "@/store/details"
+import { pick } from "@/store/methods"
 import {
   contactForm,
-  detailsOf,
-  filledFromChat,
-  placeParts,
-  typeDetails,
-} from "@/store/details"
-import type { Detail } from "@/store/draft"
-import { chosenSource } from "@/store/methods"
-import { keepTypedAddress } from "@/store/paste"
+  customerStepSchema,
+  isBuyerInDoubt,
+  isDone,
+} from "@/store/progress"
 
-type FieldLook = Pick<
-  ComponentProps<typeof Field>,
-  "kind" | "optional" | "className" | "autoCapitalize"
->
-
-const LEAST_PLACE_LETTERS = 2
+type FieldLook = Partial<Omit<ComponentProps<typeof Field>, "control" | "name">>
 
 function CustomerForm(): ReactNode {
-  const { change } = useDraftHandle()
-  const { advanceTo } = useStepNavigation()
-  const details = useDraft(detailsOf)
-  const marked = useDraft(filledFromChat)
-  const country = useDraft((draft) => draft.country)
-  const membersLast = useOrderOverview().data?.last_choices
-  const source = useDraft((draft) => chosenSource(draft, membersLast))
-  const [completing, setCompleting] = useState<Detail | null>(null)
-  const [gift, setGift] = useState(false)
+  const { read, change } = useDraftHandle()
+  const { advanceFrom } = useStepNavigation()
+  const draft = useDraft((whole) => whole)
+  const values = useMemo(() => contactForm(draft), [draft])
+  const marked = filledFromChat(draft)
+  const later = draft.details_later
 
   // The draft holds the values, and the form only checks them.
-  const form = useSchemaForm(customerStepSchema(country), {
-    values: contactForm(details),
+  const form = useSchemaForm(customerStepSchema(draft.country), {
+    values,
     resetOptions: { keepErrors: true, keepIsSubmitted: true },
   })
   const { trigger, formState } = form
   const { isSubmitted } = formState
   useEffect(() => {
     if (isSubmitted) void trigger()
-  }, [details, isSubmitted, trigger])
+  }, [values, isSubmitted, trigger])
 
-  const thai = details.country.trim().toUpperCase() === "TH"
-  const placeTyped = thai && completing ? details[completing].trim() : ""
-  const hasRecipient = Boolean(details.recipient_name + details.recipient_phone)
+  const address = useAddressFields(form, {
+    marked,
+    onChange: (parts) => change((latest) => typeDetails(latest, parts)),
+  })
 
-  function field(detail: Detail, look: FieldLook = {}): ReactNode {
-    const isPlace = placeParts.some((part) => part === detail)
+  function handleNext(): void {
+    if (isDone(read(), "customer")) advanceFrom("customer")
+    // It shows what is wrong, and puts the cursor there.
+    else void form.handleSubmit(() => undefined)()
+  }
+
+  function handleLater(): void {
+    void change((latest) => ({ ...latest, details_later: true }))
+    if (isDone(read(), "customer")) advanceFrom("customer")
+    else if (!detailsOf(read()).name) form.setFocus("customer.name")
+  }
+
+  function field(
+    detail: "name" | "phone" | "email",
+    look: FieldLook,
+  ): ReactNode {
     return (
       <Field
         control={form.control}
-        name={
-          detail === "name" || detail === "phone" || detail === "email"
-            ? `customer.${detail}`
-            : `address.${detail}`
-        }
+        name={`customer.${detail}`}
         label={t(`wizard.field_${detail}`)}
         marked={marked.includes(detail)}
         // These are a customer's, so the device's own contact card is no help.
         autoComplete="off"
-        onFocus={() => setCompleting(null)}
-        onChangeText={(text) => {
-          setCompleting(isPlace ? detail : null)
-          if (hasRecipient) setGift(true)
-          void change((draft) => typeDetails(draft, { [detail]: text }))
-        }}
+        onChangeText={(text) =>
+          change((latest) => typeDetails(latest, { [detail]: text }))
+        }
         {...look}
       />
     )
-  }
-
-  function handlePlace(place: Place): void {
-    setCompleting(null)
-    Keyboard.dismiss()
-    void change((draft) => typeDetails(draft, place))
-  }
-
-  function handleValid(): void {
-    if (!source) return
-    setCompleting(null)
-    void change((draft) => ({ ...keepTypedAddress(draft), source }))
-    advanceTo("methods")
   }
 
   return (
@@ -119,18 +99,18 @@ function CustomerForm(): ReactNode {
       step="customer"
       footer={
         <>
-          {placeTyped.length >= LEAST_PLACE_LETTERS && (
-            <PlaceSuggestions typed={placeTyped} onPick={handlePlace} />
-          )}
-          <OtherAddressNotice />
-          {isSubmitted && !source && (
+          {address.suggestions}
+          {isSubmitted && !draft.source && (
             <Notice kind="danger" message={t("wizard.chooseSource")} />
+          )}
+          {isSubmitted && isBuyerInDoubt(draft) && (
+            <Notice kind="danger" message={t("wizard.sayWho")} />
           )}
           <View className="flex-row gap-3">
             <PasteButton />
             <Button
               label={t("wizard.next")}
-              onPress={form.handleSubmit(handleValid)}
+              onPress={handleNext}
               className="grow"
             />
           </View>
@@ -138,53 +118,38 @@ function CustomerForm(): ReactNode {
       }
     >
       <CustomerSearch />
-      <PasteNotice />
+      <ChatNotice />
       <DraftNotices />
-      <OpenQuestionsNotice />
+      <Questions step="customer" />
+      <DetailsLater onChoose={handleLater} />
       <SectionCard>
         <SourcePicker
-          chosen={source}
-          onPick={(picked) => change((draft) => ({ ...draft, source: picked }))}
+          chosen={draft.source}
+          onPick={(source) =>
+            change((latest) => pick(latest, "source", source))
+          }
         />
+        {field("name", {
+          autoCapitalize: "words",
+          ...(later && { enterKeyHint: "go", onSubmitEditing: handleNext }),
+        })}
+        {field("phone", { kind: "phone", optional: later })}
         <KnownCustomer />
-        {field("name", { autoCapitalize: "words" })}
-        {field("phone", { kind: "phone" })}
         {field("email", { kind: "email", optional: true })}
       </SectionCard>
-      <SectionCard title={t("wizard.address")}>
-        <SavedAddresses />
-        {field("line1")}
-        <View className="flex-row gap-3">
-          {field("postcode", {
-            kind: thai ? "digits" : "code",
-            className: "flex-1",
-          })}
-          {field("subdistrict", { className: "flex-1" })}
-        </View>
-        <View className="flex-row gap-3">
-          {field("district", { className: "flex-1" })}
-          {field("province", { className: "flex-1" })}
-        </View>
-        {field("country", { kind: "code", autoCapitalize: "characters" })}
-        {gift || hasRecipient ? (
-          <>
-            {field("recipient_name", {
-              autoCapitalize: "words",
-              optional: true,
-            })}
-            {field("recipient_phone", { kind: "phone", optional: true })}
-          </>
-        ) : (
-          <Button
-            compact
-            look="plain"
-            icon="gift-outline"
-            label={t("wizard.someoneElse")}
-            onPress={() => setGift(true)}
-            className="-ml-3 self-start"
-          />
-        )}
-      </SectionCard>
+      {!later && (
+        <SectionCard title={t("wizard.address")}>
+          <PickupChoice />
+          {needsAddress(draft) ? (
+            <>
+              <SavedAddresses />
+              {address.fields}
+            </>
+          ) : (
+            <Text variant="caption">{t("wizard.pickupHint")}</Text>
+          )}
+        </SectionCard>
+      )}
     </StepScreen>
   )
 }

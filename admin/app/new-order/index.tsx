@@ -10,7 +10,7 @@ import { Catalogue } from "@/components/new-order/catalogue"
 import { DraftGate } from "@/components/new-order/draft-gate"
 import { DraftStart } from "@/components/new-order/draft-start"
 import { useStepNavigation } from "@/components/new-order/navigation"
-import { PasteButton } from "@/components/new-order/paste"
+import { PasteButton } from "@/components/new-order/paste-button"
 import { StepScreen } from "@/components/new-order/step-screen"
 import { Button } from "@/components/ui/button"
 import { SearchBox } from "@/components/ui/search-box"
@@ -18,9 +18,9 @@ import { Text } from "@/components/ui/text"
 import { language, t } from "@/lib/i18n"
 import { useDisplay } from "@/providers/member"
 import { isShort } from "@/store/cart"
-import { isCartReady } from "@/store/checkout"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
-import { withoutChatNews } from "@/store/paste"
+import { isDone } from "@/store/progress"
+import { questionsOf } from "@/store/questions"
 
 function ProductSearch(): ReactNode {
   const [search, setSearch] = useState("")
@@ -39,17 +39,11 @@ function ProductSearch(): ReactNode {
 }
 
 function CartBar(): ReactNode {
-  const { change } = useDraftHandle()
-  const { advanceTo } = useStepNavigation()
+  const { advanceFrom } = useStepNavigation()
   const { money } = useDisplay()
   const lines = useDraft((draft) => draft.lines)
-  const ready = useDraft(isCartReady)
+  const ready = useDraft((draft) => isDone(draft, "products"))
   const short = lines.some(isShort)
-
-  function handleNext(): void {
-    void change(withoutChatNews)
-    advanceTo("customer")
-  }
 
   return (
     <>
@@ -72,7 +66,7 @@ function CartBar(): ReactNode {
         <Button
           label={t("wizard.next")}
           disabled={!ready}
-          onPress={handleNext}
+          onPress={() => advanceFrom("products")}
           className="grow"
         />
       </View>
@@ -82,19 +76,24 @@ function CartBar(): ReactNode {
 
 function Products(): ReactNode {
   const { read } = useDraftHandle()
-  const pastes = useDraft((draft) => draft.messages.length)
+  const reading = useDraft(
+    ({ turn, heard, long_paste_end }) =>
+      `${turn} ${heard?.turn} ${!long_paste_end}`,
+  )
   const [recalls, setRecalls] = useState(0)
   useFocusEffect(
     useCallback(() => {
-      const { lines, questions } = read()
-      if (lines.some(isShort) || questions.length > 0) setRecalls((n) => n + 1)
+      const draft = read()
+      if (draft.lines.some(isShort) || questionsOf(draft).length > 0) {
+        setRecalls((n) => n + 1)
+      }
     }, [read]),
   )
 
   return (
     <StepScreen step="products" layout="fixed" footer={<CartBar />}>
       {/* Pasted goods and lines to mend are at the top, so the list starts over. */}
-      <ProductSearch key={`${pastes} ${recalls}`} />
+      <ProductSearch key={`${reading} ${recalls}`} />
     </StepScreen>
   )
 }

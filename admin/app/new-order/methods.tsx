@@ -1,10 +1,12 @@
 import type { ReactNode } from "react"
 import { DraftGate } from "@/components/new-order/draft-gate"
 import { DraftNotices } from "@/components/new-order/draft-notices"
+import { useMethodOptions } from "@/components/new-order/draft-watch"
 import {
   type StepProps,
   useStepNavigation,
 } from "@/components/new-order/navigation"
+import { Questions } from "@/components/new-order/questions"
 import { StepScreen } from "@/components/new-order/step-screen"
 import { Button } from "@/components/ui/button"
 import { ChoiceGroup, ChoiceRow } from "@/components/ui/choices"
@@ -15,15 +17,10 @@ import { t } from "@/lib/i18n"
 import { useOpenTab } from "@/lib/navigation"
 import { useDisplay, useMember } from "@/providers/member"
 import { useDeliveryMethods, usePaymentMethods } from "@/queries/methods"
-import { useOrderOverview } from "@/queries/orders"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
-import type { Method } from "@/store/draft"
-import {
-  chosenMethod,
-  type MethodKind,
-  methodKinds,
-  methodOptions,
-} from "@/store/methods"
+import type { Draft, Method } from "@/store/draft"
+import { type MethodKind, methodKinds, pick } from "@/store/methods"
+import { isDone } from "@/store/progress"
 
 function NoMethods(): ReactNode {
   const openTab = useOpenTab()
@@ -40,16 +37,26 @@ function NoMethods(): ReactNode {
   )
 }
 
-type MethodListProps = {
-  kind: MethodKind
-  options: Method[]
-  chosen: Method | null
+function captionOf(
+  { agreed, heard }: Draft,
+  kind: MethodKind,
+  { id, in_person }: Method,
+): string {
+  return [
+    in_person && t(`wizard.inPerson_${kind}`),
+    id === agreed?.[kind].id && t("wizard.asAgreed"),
+    id === heard?.[`${kind}_method_id`] && t("wizard.asAsked"),
+  ]
+    .filter(Boolean)
+    .join(" · ")
 }
 
-function MethodList({ kind, options, chosen }: MethodListProps): ReactNode {
+type MethodListProps = { kind: MethodKind; options: Method[] }
+
+function MethodList({ kind, options }: MethodListProps): ReactNode {
   const { change } = useDraftHandle()
   const { money } = useDisplay()
-  const agreed = useDraft((draft) => draft.agreed?.[kind].id)
+  const draft = useDraft((whole) => whole)
   const title = t(`wizard.${kind}`)
   return (
     <SectionCard title={title}>
@@ -61,10 +68,10 @@ function MethodList({ kind, options, chosen }: MethodListProps): ReactNode {
             <ChoiceRow
               key={method.id}
               label={method.label}
-              caption={method.id === agreed ? t("wizard.asAgreed") : undefined}
+              caption={captionOf(draft, kind, method)}
               value={kind === "delivery" ? money(method.fee_minor) : undefined}
-              chosen={method.id === chosen?.id}
-              onPress={() => change((draft) => ({ ...draft, [kind]: method }))}
+              chosen={method.id === draft[kind]?.id}
+              onPress={() => change((latest) => pick(latest, kind, method))}
             />
           ))}
         </ChoiceGroup>
@@ -74,27 +81,18 @@ function MethodList({ kind, options, chosen }: MethodListProps): ReactNode {
 }
 
 function Methods(): ReactNode {
-  const { change } = useDraftHandle()
-  const { advanceTo } = useStepNavigation()
-  const draft = useDraft((whole) => whole)
+  const { read } = useDraftHandle()
+  const { advanceFrom, returnTo } = useStepNavigation()
+  const ready = useDraft((draft) => isDone(draft, "methods"))
   const deliveries = useDeliveryMethods()
   const payments = usePaymentMethods()
-  const membersLast = useOrderOverview().data?.last_choices
-  const unloaded = [deliveries, payments].filter((query) => !query.data)
-  const options = methodOptions(
-    deliveries.data ?? [],
-    payments.data ?? [],
-    draft.agreed,
-  )
-  const chosen = {
-    delivery: chosenMethod(draft, "delivery", options.delivery, membersLast),
-    payment: chosenMethod(draft, "payment", options.payment, membersLast),
-  }
+  const options = useMethodOptions()
   const refetch = (): unknown => [deliveries.refetch(), payments.refetch()]
 
   function handleNext(): void {
-    void change((latest) => ({ ...latest, ...chosen }))
-    advanceTo("review")
+    // What was a pickup may now need an address.
+    if (isDone(read(), "customer")) advanceFrom("methods")
+    else returnTo("customer")
   }
 
   return (
@@ -103,26 +101,24 @@ function Methods(): ReactNode {
       footer={
         <Button
           label={t("wizard.next")}
-          disabled={!chosen.delivery || !chosen.payment}
+          disabled={!ready}
           onPress={handleNext}
         />
       }
     >
       <DraftNotices />
-      {unloaded[0] ? (
-        <Unloaded query={{ ...unloaded[0], refetch }} />
-      ) : (
+      <Questions step="methods" />
+      {options ? (
         <>
           <StaleNotice query={{ ...deliveries, refetch }} />
           {methodKinds.map((kind) => (
-            <MethodList
-              key={kind}
-              kind={kind}
-              options={options[kind]}
-              chosen={chosen[kind]}
-            />
+            <MethodList key={kind} kind={kind} options={options[kind]} />
           ))}
         </>
+      ) : (
+        <Unloaded
+          query={{ ...(deliveries.data ? payments : deliveries), refetch }}
+        />
       )}
     </StepScreen>
   )

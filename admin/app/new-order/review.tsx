@@ -2,15 +2,14 @@ import { limits } from "@chat-orders/common/rules/limits"
 import { totalsWords } from "@chat-orders/common/words/order"
 import { type ReactNode, useEffect, useState } from "react"
 import { View } from "react-native"
+import { ChatNotice } from "@/components/new-order/chat-notice"
 import { DraftGate } from "@/components/new-order/draft-gate"
-import {
-  DraftNotices,
-  OpenQuestionsNotice,
-} from "@/components/new-order/draft-notices"
+import { DraftNotices } from "@/components/new-order/draft-notices"
 import {
   type StepProps,
   useStepNavigation,
 } from "@/components/new-order/navigation"
+import { Questions } from "@/components/new-order/questions"
 import {
   CustomerCard,
   ItemsCard,
@@ -29,8 +28,8 @@ import { useOnline } from "@/providers/online"
 import type { CallFailure } from "@/services/failure"
 import { billOf } from "@/store/checkout"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
-import { phoneOf } from "@/store/details"
-import type { Draft } from "@/store/draft"
+import { hasNewPhone } from "@/store/details"
+import { awaitsReading, type Draft } from "@/store/draft"
 import { closeDraft } from "@/store/drafts"
 
 function Extras({ problem }: { problem?: string }): ReactNode {
@@ -118,6 +117,9 @@ function Review(): ReactNode {
   const { submit, pending, failure } = usePlacing()
   const shown = online && failure?.code === "offline" ? null : failure
   const waiting = pending || draft.closed
+  const changesHands =
+    hasNewPhone(draft) &&
+    (draft.same_customer === false || draft.customer !== null)
   const inDoubt = draft.unanswered && !waiting && !shown
 
   return (
@@ -143,7 +145,7 @@ function Review(): ReactNode {
             <Button
               label={t(draft.agreed ? "wizard.saveChanges" : "wizard.place")}
               busy={waiting}
-              disabled={problem !== null}
+              disabled={problem !== null || (online && awaitsReading(draft))}
               onPress={submit}
             />
           </AfterDoubleTap>
@@ -151,8 +153,9 @@ function Review(): ReactNode {
       }
     >
       <DraftNotices />
-      <OpenQuestionsNotice />
-      {draft.agreed && draft.agreed.phone !== phoneOf(draft) && (
+      <ChatNotice />
+      <Questions step="review" />
+      {changesHands && (
         <Notice icon="link-outline" message={t("wizard.newLink")} />
       )}
       <ItemsCard totals={totals} />

@@ -11,28 +11,38 @@ import { Text } from "@/components/ui/text"
 import { Thumbnail } from "@/components/ui/thumbnail"
 import { t } from "@/lib/i18n"
 import { useDisplay, useMember } from "@/providers/member"
+import { usePastesRead } from "@/queries/chat"
 import { labelOf } from "@/store/cart"
-import { resumeStep } from "@/store/checkout"
 import { detailsOf } from "@/store/details"
-import type { Draft } from "@/store/draft"
+import { awaitsReading, type Draft } from "@/store/draft"
 import {
   closeDraft,
   keptDrafts,
   useDrafts,
   useDraftsLoaded,
 } from "@/store/drafts"
+import { resumeStep } from "@/store/progress"
 
 const SHOWN_AT_FIRST = 3
+const TITLE_LENGTH = 60
 
 function titleOf(draft: Draft): string {
   const { name, phone } = detailsOf(draft)
   const [line] = draft.lines
-  const goods = line ? labelOf(line) : draft.questions[0]?.text
-  return name.trim() || goods || phone.trim() || t("wizard.title")
+  const labels = [
+    draft.heard?.display_name,
+    name.trim(),
+    line && labelOf(line),
+    phone.trim(),
+    draft.pastes[0]?.slice(0, TITLE_LENGTH),
+  ]
+  return labels.find(Boolean) ?? t("wizard.title")
 }
 
-function stateOf({ unanswered, agreed, step }: Draft): string {
+function stateOf(draft: Draft): string {
+  const { unanswered, agreed, step } = draft
   if (unanswered) return t("wizard.notConfirmed")
+  if (awaitsReading(draft)) return t("wizard.notReadYet")
   return agreed
     ? t("wizard.editing", { number: String(agreed.number) })
     : t(`wizard.${step}`)
@@ -43,6 +53,7 @@ type DraftRowProps = { draft: Draft; onDiscard: () => void }
 function DraftRow({ draft, onDiscard }: DraftRowProps): ReactNode {
   const navigation = useNavigation()
   const { money } = useDisplay()
+  usePastesRead(draft.id)
   const title = titleOf(draft)
   const caption = [
     t("common.items", { count: countItems(draft.lines) }),

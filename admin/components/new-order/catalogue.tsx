@@ -13,14 +13,15 @@ import {
   useProductsByIds,
   useRecentProducts,
 } from "@/queries/products"
-import { isShort, offerOf } from "@/store/cart"
+import { isShort, offerFor, offerOf } from "@/store/cart"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
-import type { Offer } from "@/store/draft"
+import type { Draft, Offer } from "@/store/draft"
+import { questionsOf } from "@/store/questions"
+import { ChatNotice } from "./chat-notice"
 import { DraftNotices } from "./draft-notices"
 import { HoldsSheet } from "./holds-sheet"
-import { PasteNotice } from "./paste"
 import { ProductRow } from "./product-row"
-import { VariantQuestions } from "./variant-questions"
+import { Questions } from "./questions"
 
 type Row = { id: string; offer: Offer } | { id: string; heading: string }
 type Section = { heading: string; offers: Offer[] }
@@ -40,16 +41,27 @@ function toRows(sections: Section[]): Row[] {
   })
 }
 
+/** Short lines first, and last what an edit has taken out. */
+function cartOf(draft: Draft): Offer[] {
+  const { lines, agreed } = draft
+  return [
+    ...[...lines].sort((a, b) => Number(isShort(b)) - Number(isShort(a))),
+    ...(agreed?.lines ?? []).flatMap(
+      ({ product_id }) => offerFor(draft, product_id) ?? [],
+    ),
+  ]
+}
+
 /**
- * The cart as it was when the list opened or a variant was picked, short lines
- * first. Stepping leaves it alone, so that no row moves from under a thumb.
+ * The cart as it was when the list opened or a question was answered. Stepping
+ * leaves it alone, so that no row moves from under a thumb.
  */
 function useCartSection(searching: boolean): Offer[] {
   const { read } = useDraftHandle()
-  const questions = useDraft((draft) => draft.questions.length)
-  const occasion = `${searching} ${questions} ${useIsFocused()}`
-  const take = (): Offer[] =>
-    [...read().lines].sort((a, b) => Number(isShort(b)) - Number(isShort(a)))
+  const questions = useDraft((draft) => questionsOf(draft).length)
+  const answers = useDraft((draft) => Object.keys(draft.answers).length)
+  const occasion = `${searching} ${questions} ${answers} ${useIsFocused()}`
+  const take = (): Offer[] => cartOf(read())
   const [taken, setTaken] = useState(() => ({ occasion, offers: take() }))
   if (taken.occasion !== occasion) setTaken({ occasion, offers: take() })
   return taken.offers
@@ -73,9 +85,9 @@ function useRecentSection(): Product[] {
 
 const header = (
   <>
-    <PasteNotice className="mb-3" />
+    <ChatNotice className="mb-3" />
     <DraftNotices className="mb-3" />
-    <VariantQuestions />
+    <Questions step="products" className="mb-3" />
   </>
 )
 

@@ -12,8 +12,8 @@ import { useDebounced } from "@/lib/debounce"
 import { t } from "@/lib/i18n"
 import { useDisplay, useShop } from "@/providers/member"
 import { useCustomers } from "@/queries/customers"
+import { dropCustomer, pickCustomer } from "@/store/buyer"
 import { useDraftHandle } from "@/store/current-draft"
-import { dropCustomer, pickCustomer } from "@/store/details"
 
 const MATCHES_SHOWN = 6
 

@@ -1,4 +1,3 @@
-import { limits } from "@chat-orders/common/rules/limits"
 import { canMove } from "@chat-orders/common/rules/order-moves"
 import type { ReactNode } from "react"
 import { Notice } from "@/components/ui/notice"
@@ -73,13 +72,9 @@ function Shortages({ className }: Placed): ReactNode {
 
 function newsWords(news: News, money: (minor: number) => string): string {
   const { kind, label, from, to } = news
-  if (kind === "repriced") {
-    return t("wizard.repriced", { label, from: money(from), to: money(to) })
-  }
-  if (kind === "full")
-    return t("wizard.full", { label, most: limits.orderLines })
-  if (kind === "capped" && to === 0) return t("wizard.soldOut", { label })
-  return t(`wizard.${kind}`, { label, from, to })
+  return kind === "repriced"
+    ? t("wizard.repriced", { label, from: money(from), to: money(to) })
+    : t("wizard.withdrawn", { label })
 }
 
 function WhatChanged({ className }: Placed): ReactNode {
@@ -108,22 +103,5 @@ export function DraftNotices({ className }: Placed): ReactNode {
       <Shortages className={className} />
       <WhatChanged className={className} />
     </>
-  )
-}
-
-/** On later steps, so that goods with an open variant are not forgotten. */
-export function OpenQuestionsNotice(): ReactNode {
-  const { returnTo } = useStepNavigation()
-  const texts = useDraft((draft) => draft.questions.map(({ text }) => text))
-  if (texts.length === 0) return null
-  return (
-    <Notice
-      icon="help-circle-outline"
-      message={t("wizard.stillOpen", { goods: texts.join(", ") })}
-      action={{
-        label: t("wizard.choose"),
-        onPress: () => returnTo("products"),
-      }}
-    />
   )
 }

@@ -1,15 +1,20 @@
 import { addressLines } from "@chat-orders/common/rules/address"
+import type { Address } from "@chat-orders/common/schemas/customer"
 import type { ReactNode } from "react"
+import { shallow } from "zustand/shallow"
+import { SameCustomerQuestion } from "@/components/contact/same-customer-question"
 import { ChoiceGroup, ChoiceRow } from "@/components/ui/choices"
 import { Notice } from "@/components/ui/notice"
+import { addressValues } from "@/lib/address-form"
 import { t } from "@/lib/i18n"
+import { answerSameCustomer, dropCustomer, pickAddress } from "@/store/buyer"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
 import {
-  detailsOf,
-  dropCustomer,
-  isSameAddress,
-  phoneOf,
-  pickAddress,
+  hasNewPhone,
+  isMatchUnseen,
+  personOf,
+  savedAddressesOf,
+  savedAddressOf,
 } from "@/store/details"
 
 const ADDRESSES_SHOWN = 10
@@ -17,20 +22,37 @@ const ADDRESSES_SHOWN = 10
 /** Says whose record the order will use, and what it will do to it. */
 export function KnownCustomer(): ReactNode {
   const { change } = useDraftHandle()
-  const customer = useDraft((draft) => draft.customer)
-  const phone = useDraft(phoneOf)
-  const typedName = useDraft((draft) => detailsOf(draft).name.trim())
-  if (!customer) return null
-  const { name } = customer
-  const otherPhone = phone !== null && phone !== customer.phone
-  const renamed = typedName !== "" && typedName !== name
-  const warning = otherPhone ? "otherPhone" : renamed ? "renamed" : null
+  const draft = useDraft((whole) => whole)
+  const { agreed, typed, reworked } = draft
+  const person = personOf(draft)
+  if (agreed && hasNewPhone(draft)) {
+    return (
+      <SameCustomerQuestion
+        name={agreed.customer.name}
+        holder={draft.customer}
+        holdsMoney={agreed.paid_minor > 0}
+        same={draft.same_customer}
+        onAnswer={(same) => change((now) => answerSameCustomer(now, same))}
+      />
+    )
+  }
+  if (!person || isMatchUnseen(draft)) return null
+  const { name } = person
+  const renamed =
+    reworked.includes("name") &&
+    !draft.details_later &&
+    ![name, ""].includes(typed.name?.trim() ?? "")
+  if (agreed && !renamed) return null
+  const clear = {
+    label: t("wizard.clear"),
+    onPress: () => change(dropCustomer),
+  }
   return (
     <Notice
-      kind={warning ? "warning" : "success"}
+      kind={renamed ? "warning" : "success"}
       icon="person-circle-outline"
-      message={t(`wizard.${warning ?? "returning"}`, { name })}
-      action={{ label: t("wizard.clear"), onPress: () => change(dropCustomer) }}
+      message={t(renamed ? "wizard.renamed" : "wizard.returning", { name })}
+      action={agreed ? undefined : clear}
     />
   )
 }
@@ -38,9 +60,12 @@ export function KnownCustomer(): ReactNode {
 export function SavedAddresses(): ReactNode {
   const { change } = useDraftHandle()
   const country = useDraft((draft) => draft.country)
-  const addresses = useDraft((draft) => draft.customer?.addresses)
-  const chosen = useDraft((draft) => draft.saved_address)
-  if (!addresses?.length) return null
+  const addresses = useDraft(savedAddressesOf)
+  const chosen = useDraft(savedAddressOf)
+  if (addresses.length === 0) return null
+  const isChosen = (address: Address): boolean =>
+    shallow(addressValues(address, country), addressValues(chosen, country))
+  const isNew = !addresses.some(isChosen)
   return (
     <ChoiceGroup label={t("wizard.savedAddresses")}>
       {addresses.slice(0, ADDRESSES_SHOWN).map((address) => {
@@ -52,15 +77,15 @@ export function SavedAddresses(): ReactNode {
             caption={[place.join(" "), address.recipient_name]
               .filter(Boolean)
               .join(" · ")}
-            chosen={isSameAddress(address, chosen)}
+            chosen={isChosen(address)}
             onPress={() => change((draft) => pickAddress(draft, address))}
           />
         )
       })}
       <ChoiceRow
         label={t("wizard.newAddress")}
-        chosen={!chosen}
-        onPress={() => chosen && change((draft) => pickAddress(draft, null))}
+        chosen={isNew}
+        onPress={() => isNew || change((draft) => pickAddress(draft, null))}
       />
     </ChoiceGroup>
   )

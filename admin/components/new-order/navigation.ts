@@ -3,6 +3,7 @@ import { Keyboard } from "react-native"
 import { useStack } from "@/lib/navigation"
 import { useDraftHandle } from "@/store/current-draft"
 import type { Step } from "@/store/draft"
+import { stepAfter } from "@/store/progress"
 
 export const stepScreens = {
   products: "NewOrder",
@@ -17,7 +18,7 @@ export type StepProps = StaticScreenProps<{ draft: string } | undefined>
 type OpenRoute = { name: string; params?: Record<string, unknown> }
 
 type StepNavigation = {
-  advanceTo: (step: Step) => void
+  advanceFrom: (step: Step) => void
   returnTo: (step: Step) => void
   /** Swaps this draft's steps for a new edit of that order. */
   editAfresh: (orderId: string) => void
@@ -28,7 +29,7 @@ type StepNavigation = {
 
 /** A resumed draft opens part-way, so an earlier step may not be in the stack. */
 export function useStepNavigation(): StepNavigation {
-  const { id: draft } = useDraftHandle()
+  const { id: draft, read } = useDraftHandle()
   const navigation = useStack()
   const stack = (): readonly OpenRoute[] => navigation.getState().routes
   const openSteps = (): OpenRoute[] =>
@@ -40,10 +41,10 @@ export function useStepNavigation(): StepNavigation {
   }
 
   return {
-    advanceTo: (step) => {
+    advanceFrom: (step) => {
       Keyboard.dismiss()
       // Unlike push, it opens one screen for a double tap.
-      navigation.navigate(stepScreens[step], { draft })
+      navigation.navigate(stepScreens[stepAfter(read(), step)], { draft })
     },
     returnTo: (step) => {
       const screen = stepScreens[step]

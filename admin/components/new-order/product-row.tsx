@@ -17,6 +17,7 @@ import {
 } from "@/store/cart"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
 import type { Offer } from "@/store/draft"
+import { LineOrigin } from "./line-origin"
 import { Stepper } from "./stepper"
 
 export function stockWords({ available }: Offer, short = false): string {
@@ -119,6 +120,7 @@ export const ProductRow = memo(function ProductRow({
             />
           )}
         </View>
+        <LineOrigin productId={offer.product_id} />
       </View>
     </View>
   )

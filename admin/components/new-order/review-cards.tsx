@@ -1,5 +1,6 @@
 import { addressLines } from "@chat-orders/common/rules/address"
 import { lineTotal, type Totals } from "@chat-orders/common/rules/totals"
+import { balanceRows, itemLabel } from "@chat-orders/common/words/order"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/ui/button"
@@ -8,12 +9,15 @@ import { SectionCard } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { Thumbnail } from "@/components/ui/thumbnail"
 import { TotalsTable } from "@/components/ui/totals-table"
-import { t } from "@/lib/i18n"
+import { language, t } from "@/lib/i18n"
 import { useDisplay } from "@/providers/member"
-import { isShort } from "@/store/cart"
+import { isShort, lineFor } from "@/store/cart"
 import { useDraft } from "@/store/current-draft"
-import { detailsOf } from "@/store/details"
+import { detailsOf, needsAddress, personOf } from "@/store/details"
 import type { Step } from "@/store/draft"
+import { type MethodKind, methodKinds } from "@/store/methods"
+import { useMethodOptions } from "./draft-watch"
+import { LineOrigin } from "./line-origin"
 import { useStepNavigation } from "./navigation"
 
 function StepCard({
@@ -44,13 +48,67 @@ function StepCard({
   )
 }
 
+/** What an edit leaves to pay, or to give back, of an order that is part paid. */
+function Balance({ totals }: { totals: Totals }): ReactNode {
+  const { money } = useDisplay()
+  const lines = useDraft((draft) => draft.lines)
+  const paid_minor = useDraft((draft) => draft.agreed?.paid_minor ?? 0)
+  if (paid_minor === 0) return null
+  const rows = balanceRows(
+    {
+      ...totals,
+      status: "awaiting_payment",
+      lines: lines.map((line) => ({ ...line, returned_qty: 0 })),
+      paid_minor,
+      written_off_minor: 0,
+    },
+    language,
+  )
+  return (
+    <View className="gap-1 pt-1">
+      {rows.map(({ key, label, minor }) => (
+        <View
+          key={key}
+          accessible
+          testID={key}
+          className="flex-row justify-between gap-4"
+        >
+          {[label, money(minor)].map((text) => (
+            <Text key={text} variant={key === "paid" ? "body" : "total"}>
+              {text}
+            </Text>
+          ))}
+        </View>
+      ))}
+      {paid_minor >= totals.total_minor && (
+        <Text variant="caption" tone="success">
+          {t("wizard.becomesPaid", { paid: money(paid_minor) })}
+        </Text>
+      )}
+    </View>
+  )
+}
+
+function RemovedLines(): ReactNode {
+  const removed = useDraft(
+    (draft) =>
+      draft.agreed?.lines.filter((line) => !lineFor(draft, line.product_id)) ??
+      [],
+  )
+  return removed.map(({ product_id, name, variant, qty }) => (
+    <Text key={product_id} variant="caption" weight="medium" tone="notice">
+      {t("wizard.removedLine", { label: itemLabel(name, variant), qty })}
+    </Text>
+  ))
+}
+
 export function ItemsCard({ totals }: { totals: Totals }): ReactNode {
   const { money } = useDisplay()
   const lines = useDraft((draft) => draft.lines)
   return (
     <StepCard step="products">
       {lines.map((line) => (
-        <View key={line.product_id} className="flex-row items-center gap-3">
+        <View key={line.product_id} className="flex-row items-start gap-3">
           <Thumbnail url={line.image_url} size={48} />
           <View className="flex-1">
             <Text variant="row">{line.name}</Text>
@@ -63,17 +121,23 @@ export function ItemsCard({ totals }: { totals: Totals }): ReactNode {
               </Text>
               <Text variant="row">{money(lineTotal(line))}</Text>
             </View>
+            <LineOrigin productId={line.product_id} />
           </View>
         </View>
       ))}
+      <RemovedLines />
       <View className="border-t border-inset pt-3">
         <TotalsTable totals={totals} />
+        <Balance totals={totals} />
       </View>
     </StepCard>
   )
 }
 
-type FactProps = { icon: IconName; lines: (string | null | undefined)[] }
+type FactProps = {
+  icon: IconName
+  lines: (string | false | null | undefined)[]
+}
 
 function Fact({ icon, lines }: FactProps): ReactNode {
   const [first = t("wizard.notChosen"), ...rest] = lines.filter(Boolean)
@@ -95,33 +159,73 @@ function Fact({ icon, lines }: FactProps): ReactNode {
 }
 
 export function CustomerCard(): ReactNode {
-  const details = useDraft(detailsOf)
-  const country = useDraft((draft) => draft.country)
-  const source = useDraft((draft) => draft.source)
+  const draft = useDraft((whole) => whole)
+  const { country, source, details_later, agreed } = draft
+  const details = detailsOf(draft)
   const { name, phone, email, recipient_name, recipient_phone } = details
   const [street, ...place] = addressLines(details, country)
-  const channel = source && t(`common.${source}`)
+  const about = [
+    phone,
+    source && t(`common.${source}`),
+    !agreed && personOf(draft) && t("wizard.returning"),
+  ]
+  const sent = needsAddress(draft)
   return (
     <StepCard step="customer">
       <Fact
         icon="person-outline"
-        lines={[name, [phone, channel].filter(Boolean).join(" · "), email]}
+        lines={[name, about.filter(Boolean).join(" · "), email]}
       />
-      <Fact icon="location-outline" lines={[street, place.join(" ")]} />
-      {Boolean(recipient_name + recipient_phone) && (
-        <Fact icon="gift-outline" lines={[recipient_name, recipient_phone]} />
+      {details_later && (
+        <Fact
+          icon="link-outline"
+          lines={[t("wizard.detailsLater"), t("wizard.laterHint")]}
+        />
+      )}
+      {sent && (
+        <Fact icon="location-outline" lines={[street, place.join(" ")]} />
+      )}
+      {sent && Boolean(recipient_name + recipient_phone) && (
+        <Fact
+          icon="gift-outline"
+          lines={[
+            t("wizard.recipientIs", { name: recipient_name || name }),
+            recipient_phone,
+          ]}
+        />
       )}
     </StepCard>
   )
 }
 
+const METHOD_ICONS = {
+  delivery: { usual: "cube-outline", inPerson: "storefront-outline" },
+  payment: { usual: "card-outline", inPerson: "cash-outline" },
+} as const
+
+function MethodFact({ kind }: { kind: MethodKind }): ReactNode {
+  const method = useDraft((draft) => draft[kind])
+  const askedId = useDraft((draft) => draft.heard?.[`${kind}_method_id`])
+  const asked = useMethodOptions()?.[kind].find(({ id }) => id === askedId)
+  const remark =
+    asked &&
+    (asked.id === method?.id
+      ? t("wizard.asAsked")
+      : t("wizard.chatAsks", { label: asked.label }))
+  return (
+    <Fact
+      icon={METHOD_ICONS[kind][method?.in_person ? "inPerson" : "usual"]}
+      lines={[method?.label ?? t("wizard.notChosen"), remark]}
+    />
+  )
+}
+
 export function MethodsCard(): ReactNode {
-  const delivery = useDraft((draft) => draft.delivery?.label)
-  const payment = useDraft((draft) => draft.payment?.label)
   return (
     <StepCard step="methods">
-      <Fact icon="cube-outline" lines={[delivery]} />
-      <Fact icon="card-outline" lines={[payment]} />
+      {methodKinds.map((kind) => (
+        <MethodFact key={kind} kind={kind} />
+      ))}
     </StepCard>
   )
 }

@@ -1,17 +1,22 @@
 import type { Order } from "@chat-orders/common/schemas/order"
 import { useQueryClient } from "@tanstack/react-query"
+import { useState } from "react"
 import { t } from "@/lib/i18n"
 import { showProblem, showToast } from "@/lib/toast"
 import { useShop } from "@/providers/member"
 import { useOnline } from "@/providers/online"
 import { refreshTopics } from "@/providers/refresher"
 import { useEditOrder, usePlaceOrder } from "@/queries/orders"
+import { phoneHolderQuery } from "@/queries/phone-holder"
 import type { Write } from "@/queries/write"
 import type { CallFailure } from "@/services/failure"
+import { recognise } from "@/store/buyer"
 import { markShort } from "@/store/cart"
-import { billOf, firstOpenStep, requestOf } from "@/store/checkout"
+import { billOf, requestOf } from "@/store/checkout"
 import { useDraft, useDraftHandle } from "@/store/current-draft"
+import { phoneOf } from "@/store/details"
 import { closeDraft } from "@/store/drafts"
+import { firstOpenStep } from "@/store/progress"
 import { useStepNavigation } from "./navigation"
 
 /** After any other failure, an earlier try may still have placed the order. */
@@ -28,6 +33,7 @@ export function usePlacing(): Placing {
   const { currency } = useShop()
   const online = useOnline()
   const client = useQueryClient()
+  const [lookingUp, setLookingUp] = useState(false)
   const { returnTo, leaveForOrder, isOnShow } = useStepNavigation()
 
   function onDone(order: Order): void {
@@ -43,12 +49,12 @@ export function usePlacing(): Placing {
       ...markShort(draft, body.lines ?? []),
       unanswered: false,
     }))
-    void refreshTopics(client, ["settings"])
+    void refreshTopics(client, ["settings", "products"])
     if (!isOnShow()) {
       showProblem(body.message)
       return true
     }
-    if (code === "out_of_stock") {
+    if (code === "out_of_stock" || code === "unknown_product") {
       returnTo("products")
       return true
     }
@@ -60,7 +66,29 @@ export function usePlacing(): Placing {
   const edit = useEditOrder({ inline: true, onDone, onFailure })
   const { pending, failure } = agreed ? edit : place
 
+  /** A phone typed offline, or a moment ago, may be that of a customer whom staff have not seen. */
+  async function findsCustomer(): Promise<boolean> {
+    const draft = read()
+    const phone = phoneOf(draft)
+    const settled = draft.customer ?? phone === agreed?.customer.phone
+    if (!online || !phone || settled || draft.unanswered) return false
+    setLookingUp(true)
+    // If it fails the order may still go, since it changes no record by itself.
+    const holder = await client
+      .fetchQuery({
+        ...phoneHolderQuery(phone),
+        networkMode: "always",
+        staleTime: Infinity,
+        retry: false,
+      })
+      .catch(() => null)
+    setLookingUp(false)
+    if (holder) await change((latest) => recognise(latest, phone, holder))
+    return holder !== null
+  }
+
   async function submit(): Promise<void> {
+    if (await findsCustomer()) return returnTo("customer")
     const draft = read()
     const step = firstOpenStep(draft)
     const { totals, problem } = billOf(draft, currency)
@@ -74,5 +102,5 @@ export function usePlacing(): Placing {
     edit.run({ id: order_id, body: { ...body, revision } })
   }
 
-  return { submit, pending, failure }
+  return { submit, pending: pending || lookingUp, failure }
 }

@@ -1,80 +1,11 @@
 import { defineWords } from "./define"
 
-/** Pasting, and what happens to a draft while it waits. */
+/** What happens to a draft while it waits. */
 export const draftWords = defineWords({
-  paste: { en: "Paste from chat", th: "วางจากแชต" },
-  message: { en: "Customer's message", th: "ข้อความของลูกค้า" },
-  messageHint: {
-    en: "Paste the goods, name, phone or address here",
-    th: "วางรายการสินค้า ชื่อ เบอร์โทร หรือที่อยู่ที่นี่",
-  },
-  messageTooLong: {
-    en: "This is too long to read at once. Keep just the order",
-    th: "ข้อความยาวเกินไป ลบให้เหลือเฉพาะส่วนที่สั่งซื้อ",
-  },
-  readMessage: { en: "Read message", th: "อ่านข้อความ" },
-  messageRead: { en: "Message read", th: "อ่านข้อความแล้ว" },
-  nothingFound: {
-    en: "No goods or details found in that message",
-    th: "ไม่พบสินค้าหรือข้อมูลลูกค้าในข้อความนี้",
-  },
-  pastedBefore: {
-    en: "That message is already in this order",
-    th: "วางข้อความนี้ในออเดอร์แล้ว",
-  },
-  fromChat: { en: "From chat: {{found}}", th: "จากแชต: {{found}}" },
-  found_name: { en: "name", th: "ชื่อ" },
-  found_phone: { en: "phone", th: "เบอร์โทร" },
-  found_email: { en: "email", th: "อีเมล" },
-  found_address: { en: "address", th: "ที่อยู่" },
-  undo: { en: "Undo", th: "เลิกทำ" },
-  whichOne: {
-    en: "Which “{{text}}”? × {{qty, number}}",
-    th: "“{{text}}” แบบไหน × {{qty, number}}",
-  },
-  skip: { en: "Skip", th: "ข้าม" },
-  stillOpen: {
-    en: "Not in the order until a variant is chosen: {{goods}}",
-    th: "ยังไม่อยู่ในออเดอร์จนกว่าจะเลือกแบบ: {{goods}}",
-  },
-  choose: { en: "Choose", th: "เลือก" },
-  capped: {
-    en: "{{label}}: the chat asks for {{from, number}}, but only {{to, number}} can be added",
-    th: "{{label}}: ลูกค้าขอ {{from, number}} แต่ใส่ได้เพียง {{to, number}}",
-  },
-  soldOut: {
-    en: "{{label}} is out of stock, so it was left out",
-    th: "{{label}} หมด จึงไม่ได้ใส่ในออเดอร์",
-  },
-  recounted: {
-    en: "{{label}}: quantity changed from {{from, number}} to {{to, number}}",
-    th: "{{label}}: เปลี่ยนจำนวนจาก {{from, number}} เป็น {{to, number}}",
-  },
-  kept: {
-    en: "{{label}}: the chat says {{from, number}}, and your {{to, number}} was kept",
-    th: "{{label}}: ในแชตระบุ {{from, number}} แต่คงไว้ที่ {{to, number}} ตามที่คุณใส่",
-  },
   full: {
     en: "{{label}} does not fit: an order holds {{most, number}} products",
     th: "ใส่ {{label}} ไม่ได้ ออเดอร์หนึ่งมีได้ {{most, number}} รายการ",
   },
-  dropped: {
-    en: "{{label}} was taken out, as the chat asks",
-    th: "นำ {{label}} ออกแล้วตามที่ลูกค้าแจ้ง",
-  },
-  doubted: {
-    en: "{{label}} is still in the order, but the chat may cancel or change it. Check it",
-    th: "{{label}} ยังอยู่ในออเดอร์ แต่ลูกค้าอาจขอยกเลิกหรือเปลี่ยน กรุณาตรวจสอบ",
-  },
-  truncated: {
-    en: "This message names too many goods to read at once. Check the end of its list, and paste what is missing",
-    th: "ข้อความนี้มีสินค้ามากเกินกว่าจะอ่านได้ในครั้งเดียว ตรวจสอบรายการท้ายข้อความ แล้ววางส่วนที่ขาด",
-  },
-  otherAddress: {
-    en: "The chat gives another address. What you typed was kept",
-    th: "ที่อยู่ในแชตไม่ตรงกับที่คุณกรอก ระบบคงส่วนที่คุณกรอกไว้",
-  },
-  takeAddress: { en: "Use the chat's", th: "ใช้ตามแชต" },
   repriced: {
     en: "{{label}} is now {{to}} (was {{from}})",
     th: "{{label}} เปลี่ยนราคาเป็น {{to}} (เดิม {{from}})",

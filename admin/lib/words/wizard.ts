@@ -1,7 +1,9 @@
 import { defineWords } from "./define"
+import { chatWords } from "./wizard-chat"
 import { draftWords } from "./wizard-drafts"
 
 export const wizardWords = defineWords({
+  ...chatWords,
   ...draftWords,
   title: { en: "New order", th: "สร้างออเดอร์" },
   editTitle: { en: "Edit order", th: "แก้ไขออเดอร์" },
@@ -72,10 +74,31 @@ export const wizardWords = defineWords({
     en: "This phone is saved as {{name}}, who will be renamed",
     th: "เบอร์นี้บันทึกไว้ในชื่อ {{name}} ระบบจะเปลี่ยนเป็นชื่อใหม่",
   },
-  otherPhone: {
-    en: "This is not the phone of {{name}}, so a new customer will be saved",
-    th: "เบอร์นี้ไม่ใช่ของ {{name}} ระบบจะบันทึกเป็นลูกค้าใหม่",
+  savedUnder: {
+    en: "This phone is saved as {{saved}}. If this is someone else, correct the phone",
+    th: "เบอร์นี้บันทึกไว้ในชื่อ {{saved}} หากเป็นคนละคน ให้แก้เบอร์โทร",
   },
+  takeName: { en: "Use {{name}}", th: "ใช้ชื่อ {{name}}" },
+  nameOnce: { en: "{{name}} for this order", th: "ใช้ {{name}} เฉพาะออเดอร์นี้" },
+  sayWho: {
+    en: "First answer the question about this phone",
+    th: "ตอบคำถามเรื่องเบอร์โทรนี้ก่อน",
+  },
+  detailsLater: { en: "Customer fills in details", th: "ให้ลูกค้ากรอกข้อมูลเอง" },
+  laterHint: {
+    en: "Hold the stock with just a name",
+    th: "จองสินค้าได้เลย ใช้แค่ชื่อ",
+  },
+  laterChosen: {
+    en: "A name is enough. The invoice link asks the customer for the rest",
+    th: "ใส่แค่ชื่อก็พอ ลูกค้าจะกรอกข้อมูลที่เหลือในลิงก์ใบแจ้งหนี้",
+  },
+  enterNow: { en: "Enter now", th: "กรอกเอง" },
+  handover: { en: "Delivery or pickup", th: "จัดส่งหรือรับเอง" },
+  sendIt: { en: "We send it", th: "ร้านจัดส่ง" },
+  picksUp: { en: "Customer picks up", th: "ลูกค้ามารับเอง" },
+  pickupHint: { en: "A pickup needs no address", th: "มารับเอง ไม่ต้องใช้ที่อยู่" },
+  recipientIs: { en: "Recipient: {{name}}", th: "ผู้รับ: {{name}}" },
   clear: { en: "Clear", th: "ล้าง" },
   source: { en: "Source channel", th: "ช่องทางที่สั่ง" },
   chooseSource: { en: "Choose the source channel", th: "เลือกช่องทางที่สั่ง" },
@@ -124,6 +147,20 @@ export const wizardWords = defineWords({
   delivery: { en: "Delivery method", th: "วิธีจัดส่ง" },
   payment: { en: "Payment method", th: "วิธีชำระเงิน" },
   asAgreed: { en: "As agreed on this order", th: "ตามที่ตกลงไว้ในออเดอร์นี้" },
+  asAsked: { en: "As the chat asks", th: "ตามที่ลูกค้าขอในแชต" },
+  chatAsks: { en: "The chat asks for {{label}}", th: "ในแชตลูกค้าขอ {{label}}" },
+  inPerson_delivery: { en: "No address needed", th: "ไม่ต้องใช้ที่อยู่" },
+  inPerson_payment: { en: "Paid on arrival", th: "จ่ายเมื่อได้รับสินค้า" },
+  wasOrdered: { en: "Was {{qty, number}}", th: "เดิม {{qty, number}}" },
+  newLine: { en: "Added", th: "เพิ่มใหม่" },
+  removedLine: {
+    en: "Removed: {{label}} × {{qty, number}}",
+    th: "นำออก: {{label}} × {{qty, number}}",
+  },
+  becomesPaid: {
+    en: "The {{paid}} received covers this, so the order becomes paid",
+    th: "ยอดที่รับแล้ว {{paid}} ครอบคลุมทั้งหมด ออเดอร์จะเป็นชำระแล้ว",
+  },
   setUpMethods: {
     en: "Set up methods in Settings",
     th: "เพิ่มวิธีจัดส่งและชำระเงินได้ที่ตั้งค่า",

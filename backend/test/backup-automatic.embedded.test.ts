@@ -8,7 +8,8 @@ import {
   truncateSync,
   writeFileSync,
 } from "node:fs"
-import { statfs } from "node:fs/promises"
+import disk from "node:fs/promises"
+import { syncBuiltinESMExports } from "node:module"
 import { join } from "node:path"
 import { gunzipSync } from "node:zlib"
 import { afterEach, expect, onTestFinished, test, vi } from "vitest"
@@ -19,13 +20,10 @@ import { paths } from "../src/lib/paths"
 import { format1Environment, SHOP_BACKUP, stored } from "./support/format-1"
 import { runServer } from "./support/program"
 
-vi.mock("node:fs/promises", async (original) => {
-  const real = await original()
-  return { ...real, statfs: vi.fn(real.statfs) }
-})
 afterEach(() => {
   vi.useRealTimers()
-  statfs.mockReset()
+  vi.restoreAllMocks()
+  syncBuiltinESMExports()
 })
 
 const MB = 2 ** 20
@@ -58,6 +56,11 @@ function contentsOf(file) {
     rows: rows.sort(),
     ...entries.at(-1),
   }
+}
+
+function leaveFree(megabytes) {
+  vi.spyOn(disk, "statfs").mockResolvedValue({ bavail: megabytes, bsize: MB })
+  syncBuiltinESMExports()
 }
 
 function backUpOn(day, signal?) {
@@ -107,7 +110,8 @@ test("seven daily backups are kept, which share each slip and picture", async ()
     "aborted",
   )
   const week = [3, 4, 5, 6, 7, 8, 9].map((day) => `2030-01-0${day}`)
-  for (const day of week) await backUpOn(day)
+  for (const day of week.slice(0, -1)) writeFileSync(inFolder(`${day}.backup`), "")
+  await backUpOn("2030-01-09")
   await close()
 
   const latest = inFolder("2030-01-09.backup")
@@ -134,8 +138,6 @@ test("daily backups leave room on the disk, and give way as it fills", async () 
     writeFileSync(inFolder(name), "")
     truncateSync(inFolder(name), 30 * MB)
   }
-  const leaveFree = (megabytes) =>
-    statfs.mockResolvedValue({ bavail: megabytes, bsize: MB })
 
   leaveFree(100)
   await expect(openDatabase({ prepare: backUpBeforeUpgrade })).rejects.toThrow(

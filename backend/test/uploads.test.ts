@@ -1,5 +1,5 @@
-import { fork } from "node:child_process"
 import { randomBytes } from "node:crypto"
+import { subscribe } from "node:diagnostics_channel"
 import { mkdirSync, readdirSync, readFileSync } from "node:fs"
 import { join } from "node:path"
 import sharp from "sharp"
@@ -8,7 +8,8 @@ import { cleanImage } from "../src/lib/images"
 import { customerOf, drawSlip, invoiced } from "./support/invoice"
 import { serve } from "./support/server"
 
-vi.mock("node:child_process", { spy: true })
+let latestChild
+subscribe("child_process", ({ process }) => (latestChild = process))
 
 const server = serve()
 
@@ -68,7 +69,7 @@ test("a picture whose decoder is killed fails alone", async () => {
   const slip = await drawSlip("slip")
   const clean = () => cleanImage(slip, { field: "file", longestSide: 100 })
   await clean()
-  fork.mock.results.at(-1).value.kill("SIGKILL")
+  latestChild.kill("SIGKILL")
   expect(await Promise.allSettled([clean(), clean()])).toMatchObject([
     { reason: { message: "The image worker ended." } },
     { value: { content_type: "image/png" } },

@@ -9,7 +9,7 @@ import { readSharedFile } from "./shared-files"
 import { holdsShop, listTables, type Queryable, type Table } from "./tables"
 
 /** The embedded database keeps its whole log until it is told to let go. */
-const ENTRIES_PER_CHECKPOINT = 200
+const BYTES_PER_CHECKPOINT = 64 * 2 ** 20
 
 /** Drops what our migrations made, and nothing else that the database holds. */
 async function undoMigrations({
@@ -63,18 +63,21 @@ async function withoutReferences(
   for (const { add } of rows) await database.query(add)
 }
 
+/** Returns about how many bytes that was. */
 async function insert(
   database: Queryable,
   { name, columns }: Table,
   rows: unknown[],
   bytes?: Buffer,
-): Promise<void> {
+): Promise<number> {
+  const json = JSON.stringify(rows)
   await database.query(
     `INSERT INTO ${name} (${columns.join()} ${bytes ? ", bytes" : ""})
      OVERRIDING SYSTEM VALUE SELECT ${columns.join()} ${bytes ? ", $2" : ""}
      FROM json_populate_recordset(NULL::${name}, $1)`,
-    [JSON.stringify(rows), ...(bytes ? [bytes] : [])],
+    bytes ? [json, bytes] : [json],
   )
+  return json.length + (bytes?.length ?? 0)
 }
 
 async function insertFile(
@@ -82,14 +85,14 @@ async function insertFile(
   table: Table,
   stored: unknown,
   backup: string,
-): Promise<void> {
+): Promise<number> {
   const { bytes, ...row } = fileRowSchema.safeParse(stored).data ?? {}
   if (!bytes) throw damaged(backup)
   const content =
     typeof bytes === "string"
       ? Buffer.from(bytes.slice(2), "hex")
       : await readSharedFile(dirname(backup), bytes)
-  await insert(database, table, [row], content)
+  return insert(database, table, [row], content)
 }
 
 async function continueNumbering(
@@ -110,7 +113,7 @@ async function loadRows(
   file: string,
 ): Promise<void> {
   const tables = await listTables(database)
-  let [entryCount, rowCount] = [0, 0]
+  let [logged, rowCount] = [0, 0]
   let promised: number | undefined
   for await (const line of entries) {
     const entry = entrySchema.safeParse(line).data
@@ -120,12 +123,15 @@ async function loadRows(
     }
     const table = tables.find(({ name }) => name === entry?.table)
     if (!entry || !table) throw damaged(file)
-    if (!table.file_key) await insert(database, table, entry.rows)
-    else
-      for (const row of entry.rows) await insertFile(database, table, row, file)
+    if (table.file_key) {
+      for (const row of entry.rows) logged += await insertFile(database, table, row, file)
+    } else {
+      logged += await insert(database, table, entry.rows)
+    }
     rowCount += entry.rows.length
-    if (!settings.databaseUrl && ++entryCount % ENTRIES_PER_CHECKPOINT === 0) {
+    if (!settings.databaseUrl && logged > BYTES_PER_CHECKPOINT) {
       await database.query("CHECKPOINT")
+      logged = 0
     }
   }
   if (rowCount !== promised) throw damaged(file)

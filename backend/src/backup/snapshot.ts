@@ -15,7 +15,7 @@ export type Snapshot = {
 type Use = (snapshot: Snapshot) => Promise<void>
 
 const BATCH_ROWS = 1000
-const BATCH_PAGES = 24
+const BATCH_PAGES = 8
 
 function asJson({ name, columns, file_key }: Table, where = ""): string {
   const size = file_key ? ", octet_length(bytes) AS bytes" : ""

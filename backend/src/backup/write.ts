@@ -1,8 +1,6 @@
 import { randomUUID } from "node:crypto"
-import { createWriteStream } from "node:fs"
-import { rename, rm } from "node:fs/promises"
+import { open, rename, rm } from "node:fs/promises"
 import { dirname } from "node:path"
-import { pipeline } from "node:stream/promises"
 import { promisify } from "node:util"
 import { constants, gzip } from "node:zlib"
 import { OperatorError } from "../lib/operator-error"
@@ -19,6 +17,9 @@ export type Writing = {
 }
 
 type Line = { json: string; isFile?: boolean }
+
+/** An order's own sync would wait behind gigabytes that were left for the end. */
+const BYTES_PER_SYNC = 8 * 2 ** 20
 
 async function headerOf(database: Queryable): Promise<Header> {
   const { rows } = await database.query(
@@ -96,6 +97,28 @@ async function* packed(source: AsyncIterable<Line>): AsyncGenerator<Buffer> {
   yield previous
 }
 
+async function save(
+  chunks: AsyncIterable<Buffer>,
+  path: string,
+  signal?: AbortSignal,
+): Promise<void> {
+  const output = await open(path, "wx", 0o600)
+  try {
+    let unsynced = 0
+    for await (const chunk of chunks) {
+      signal?.throwIfAborted()
+      await output.appendFile(chunk)
+      unsynced += chunk.length
+      if (unsynced < BYTES_PER_SYNC) continue
+      await output.datasync()
+      unsynced = 0
+    }
+    await output.sync()
+  } finally {
+    await output.close()
+  }
+}
+
 /** Writes beside `file` and then renames, so that `file` is always whole. */
 export async function writeBackup(
   snapshot: Snapshot,
@@ -105,8 +128,7 @@ export async function writeBackup(
   const draft = `${file}.${randomUUID()}.part`
   try {
     const source = lines(snapshot, shareFiles ? dirname(file) : undefined)
-    const output = createWriteStream(draft, { mode: 0o600, flush: true })
-    await pipeline(packed(source), output, { signal })
+    await save(packed(source), draft, signal)
     await rename(draft, file)
   } catch (error) {
     await rm(draft, { force: true })

@@ -1,5 +1,4 @@
 import { afterEach, beforeEach, describe, expect, test } from "vitest"
-import { giveDetails } from "../src/services/orders/order-details.service"
 import { expectBooksBalance } from "./support/books"
 import { ok } from "./support/client"
 import { customerOf } from "./support/invoice"
@@ -132,12 +131,14 @@ describe("a correction", () => {
   test("of a stranger's phone that the customer typed leaves the stranger alone", async () => {
     const before = await record()
     const held = await place(LATER)
-    const address = sale.order.address_snapshot
-    await giveDetails(held.order.invoice_token, {
-      name: "Ploy",
-      phone: before.phone,
-      address: { ...address, line1: "1 Elsewhere" },
-    })
+    await ok(
+      held.customer.give({
+        ...ADDRESS,
+        name: "Ploy",
+        phone: before.phone,
+        line1: "1 Elsewhere",
+      }),
+    )
     await ok(held.correct({ customer: { name: "Ploy S." } }))
     const moved = await ok(
       held.correct({ customer: { id: before.id, phone: SOMCHAI.phone } }),

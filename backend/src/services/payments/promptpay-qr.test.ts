@@ -5,7 +5,8 @@ import { expect, test } from "vitest"
 import { limits } from "@chat-orders/common/rules/limits"
 import { qrOutline } from "../../lib/qr"
 import { promptPayPayload } from "./promptpay-qr"
-import { bankReferenceIn, readQrCodes } from "./slip-reference"
+import { readQrCodes } from "../../lib/qr-reader"
+import { bankReferenceIn } from "./slip-reference"
 
 test("the payload states any total to the satang", () => {
   fc.assert(

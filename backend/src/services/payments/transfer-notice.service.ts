@@ -3,17 +3,13 @@ import { limits } from "@chat-orders/common/rules/limits"
 import { fail } from "@chat-orders/common/schemas/fields"
 import type { Order } from "@chat-orders/common/schemas/order"
 import type { Shop } from "@chat-orders/common/schemas/shop"
-import {
-  SLIP_LONGEST_SIDE,
-  transferFormSchema,
-} from "@chat-orders/common/schemas/transfer-notice"
+import { transferFormSchema } from "@chat-orders/common/schemas/transfer-notice"
 import type { Language } from "@chat-orders/common/words/language"
 import { db, type Tx } from "../../lib/database/connection"
-import { cleanImage, type StoredImage } from "../../lib/images"
+import type { ImageUpload } from "../../lib/images"
 import { parseInput } from "../../lib/parse"
 import { found, Refusal } from "../../lib/refusal"
-import { sha256 } from "../../lib/secrets"
-import { readSlipReference } from "./slip-reference"
+import { readSlip, type Slip } from "./slip-reference"
 import { fromWallClock } from "../../lib/wall-clock"
 import type { Actor } from "../orders/order-events"
 import { readOrder } from "../orders/order-query.service"
@@ -25,11 +21,9 @@ const DAY_MS = 24 * 3600_000
 /** The transfer form as it was posted. */
 export type PostedTransfer = {
   fields: unknown
-  slip?: Buffer
+  slip?: ImageUpload
   language: Language
 }
-
-type Slip = StoredImage & { upload_hash: string; bank_reference: string | null }
 
 type Notice = {
   amount_minor: number
@@ -54,18 +48,6 @@ function transferTime(zone: string): z.ZodType<Date, string> {
       th: "วันเวลานี้ยังมาไม่ถึง โปรดตรวจสอบวันที่บนสลิป",
     })
   })
-}
-
-async function readSlip(upload: Buffer): Promise<Slip> {
-  const image = await cleanImage(upload, {
-    field: "slip",
-    longestSide: SLIP_LONGEST_SIDE,
-  })
-  return {
-    ...image,
-    upload_hash: sha256(upload),
-    bank_reference: await readSlipReference(image.bytes),
-  }
 }
 
 /** All the slow work, done before any transaction begins. */

@@ -128,4 +128,17 @@ describe("deleting", () => {
     expect(await remove(shop, spare)).toBe(204)
     expect(await remove(shop, spare)).toBe(404)
   })
+
+  test("and an order for it at once: one of the two succeeds", async () => {
+    const shop = await openShop()
+    for (let round = 0; round < 5; round++) {
+      const product = await shop.product(1)
+      const [removed, placed] = await Promise.all([
+        remove(shop, product),
+        shop.owner.post("/orders", shop.request([[product, 1]])),
+      ])
+      expect(`${removed} ${placed.status}`).toMatch(/204 404|409 201/)
+    }
+    await expectBooksBalance()
+  })
 })

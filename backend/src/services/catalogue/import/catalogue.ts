@@ -1,5 +1,7 @@
 import { setImmediate } from "node:timers/promises"
 import { limits } from "@chat-orders/common/rules/limits"
+import type { Currency } from "@chat-orders/common/rules/money"
+import type { DateTime } from "luxon"
 import { type Cell, folded, textOf } from "./cells"
 import type { Choices } from "./columns/choices"
 import { isNumeric, mapColumns, type Mapping } from "./columns/mapping"
@@ -8,8 +10,9 @@ import { type Remark, skipReasons, warningReasons } from "./reasons"
 import { tooManyRows } from "./refusals"
 import { cellReader, eachVariant, readEntries } from "./rows/entries"
 import { inheritance } from "./rows/inheritance"
-import { type Listing, type ListingContext, toListing } from "./rows/listing"
+import { type Listing, toListing } from "./rows/listing"
 import { numberReader } from "./rows/numbers"
+import { saleClock } from "./rows/sale-dates"
 import type { Column, Table } from "./table"
 
 /** Every filled row below the header is either a listing or skipped. */
@@ -21,7 +24,10 @@ export type Catalogue = {
   questions: Question[]
 }
 
-export type ReadingOptions = Pick<ListingContext, "currency" | "now"> & {
+export type ReadingOptions = {
+  currency: Currency
+  /** In the shop's time zone, in which sales start and end. */
+  now: DateTime
   choices: Choices
   skip_repeats?: boolean
 }
@@ -42,7 +48,7 @@ async function readRows(
   const entries = readEntries(table, mapping)
   inheritance[preset.inherits](entries, cellOf)
   const numbers = numberReader(entries, currency, preset)
-  const context = { preset, cellOf, numbers, currency, now }
+  const context = { preset, cellOf, numbers, currency, hasCome: saleClock(now) }
   const listings: Listing[] = []
   const skipped: Remark[] = []
   for (const [index, entry] of entries.entries()) {

@@ -178,10 +178,10 @@ function mapPrices(mapper: Mapper, currency: Currency): void {
 function mapStock(mapper: Mapper): void {
   const counted = (...meanings: Meaning[]): Column[] =>
     mapper.titled(...meanings).filter(hasFigures)
-  const flags = mapper
+  const worded = mapper
     .titled("stock_left", "stock", "maybe_stock")
-    .filter((column) => !hasFigures(column) && isFlags(column))
-  mapper.give("in_stock", mapper.free(flags).slice(0, 1))
+    .filter((column) => !hasFigures(column) && stated(column).length > 0)
+  mapper.give("in_stock", mapper.free(worded.filter(isFlags)).slice(0, 1))
 
   // With no price beside them, the numbers under S, M and L may be prices.
   const sizes = mapper.titled("variant_stock")
@@ -207,7 +207,8 @@ function mapStock(mapper: Mapper): void {
     mapper.decide("stock", plain, doubtful)
   } else if (mapper.table.header.preset.stockByWarehouse) {
     mapper.decide("stock", unknown)
-  } else mapper.decide("stock", [], [...plain, ...doubtful, ...unknown])
+  } else
+    mapper.decide("stock", [], [...plain, ...doubtful, ...worded, ...unknown])
 }
 
 /** Of columns that come once for each store, those of the store that is read. */
@@ -219,6 +220,12 @@ function ofOneStore(columns: Column[], mapper: Mapper): Column[] {
   return columns.filter((column) =>
     [undefined, storeOf(read)].includes(storeOf(column)),
   )
+}
+
+/** Colour before size, and Option 1 before Option 2, wherever they stand. */
+function inReadingOrder(a: Column, b: Column): number {
+  const numberIn = ({ title }: Column): number => Number(/\d+/.exec(title) ?? 0)
+  return a.rank - b.rank || numberIn(a) - numberIn(b) || a.index - b.index
 }
 
 export function mapColumns(
@@ -242,10 +249,7 @@ export function mapColumns(
   for (const field of repeatableFields) {
     if (field === "variant_stock") continue
     mapper.give(field, ofOneStore(mapper.free(mapper.titled(field)), mapper))
-    // The same order, whether a column was guessed or chosen.
-    mapper.columns
-      .get(field)
-      ?.sort((a, b) => a.rank - b.rank || a.index - b.index)
+    mapper.columns.get(field)?.sort(inReadingOrder)
   }
   for (const role of supportingRoles) {
     mapper.give(

@@ -81,7 +81,7 @@ const fromParent: Inherit = (entries, cellOf) => {
   for (const entry of entries) {
     const type = textOf(cellOf(entry, "type"))
     entry.skip ??= UNSELLABLE.find(([pattern]) => pattern.test(type))?.[1]
-    if (type ? /variation/i.test(type) : parentOf(entry)) {
+    if (/variation/i.test(type) || (parentOf(entry) && !/simple/i.test(type))) {
       adopt(entry, parents.get(parentOf(entry)))
     } else entry.options = undefined
   }

@@ -3,7 +3,6 @@ import { currencies, type Currency } from "@chat-orders/common/rules/money"
 import { pictureUrlField, UNSTORABLE } from "@chat-orders/common/schemas/fields"
 import { distinctAliases } from "@chat-orders/common/schemas/product"
 import type { Wording } from "@chat-orders/common/words/language"
-import type { DateTime } from "luxon"
 import {
   codeOf,
   flagOf,
@@ -17,7 +16,7 @@ import { importKey } from "../import-key"
 import { type Remark, skipReasons, warningReasons } from "../reasons"
 import type { CellOf, Entry } from "./entries"
 import { NO_COUNT, type NumberReader, type Price, type Stock } from "./numbers"
-import { hasCome } from "./sale-dates"
+import type { SaleClock } from "./sale-dates"
 
 /** One sellable product of a file. Undefined leaves a stored value alone. */
 export type Listing = {
@@ -40,8 +39,7 @@ export type ListingContext = {
   cellOf: CellOf
   numbers: NumberReader
   currency: Currency
-  /** In the shop's time zone, in which sales start and end. */
-  now: DateTime
+  hasCome: SaleClock
 }
 
 /** Letters that an earlier save in another character set replaced or mangled. */
@@ -53,15 +51,15 @@ const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|ERROR!)$/
 /** The sale price while it is lower and its dates hold, else the regular. */
 function priceOf(
   entry: Entry,
-  { numbers, cellOf, now }: ListingContext,
+  { numbers, cellOf, hasCome }: ListingContext,
   warnings: Wording[],
 ): Price | undefined {
   const [regular, sale] = [entry.price, entry.sale_price].map(numbers.price)
   if (!sale || (regular && "problem" in regular)) return regular
   const starts = textOf(cellOf(entry, "sale_starts"))
   const ends = textOf(cellOf(entry, "sale_ends"))
-  const started = saysNothing(starts) || hasCome(starts, "start", now)
-  const ended = !saysNothing(ends) && hasCome(ends, "end", now)
+  const started = saysNothing(starts) || hasCome(starts, "start")
+  const ended = !saysNothing(ends) && hasCome(ends, "end")
   if (started === false || ended) return regular
   if (regular) {
     const minor = "minor" in sale ? sale.minor : Infinity

@@ -97,7 +97,7 @@ class Mapper {
   /** Gives a field the one `likely` column, unless another one says otherwise. */
   decide(field: ImportField, likely: Column[], possible: Column[] = []): void {
     if (this.columns.has(field)) return
-    const rivals = this.free([...likely, ...possible])
+    const rivals = this.free([...new Set([...likely, ...possible])])
     const [first] = rivals
     if (!first) return
     const agree = this.table.rows.every(({ cells }) =>
@@ -163,7 +163,11 @@ function mapPrices(mapper: Mapper, currency: Currency): void {
   mapper.decide("sale_price", reduced ? selling : sale)
   const likely = selling.length > 0 && !reduced ? selling : list
   if (likely.length + doubtful.length + sale.length > 0) {
-    return mapper.decide("price", likely, doubtful)
+    // ขาย may be units sold, but not straight after ทุน.
+    const afterCost = doubtful.filter(({ index }) =>
+      mapper.titled("cost").some((cost) => cost.index === index - 1),
+    )
+    return mapper.decide("price", [...likely, ...afterCost], doubtful)
   }
   const [foreign] = mapper.free(
     mapper

@@ -54,9 +54,10 @@ export const ownSheet: Preset = {
     ["currency", "Currency", "สกุลเงิน"],
     ["sale_starts", new RegExp(`^(?=.*(${SALE})).*(เริ่ม|start|from)`)],
     ["sale_ends", new RegExp(`^(?=.*(${SALE})).*(สิ้นสุด|หมด|ถึง|end|until)`)],
+    ["cost", /cost|ทุน/],
     // Money that is never the price, and numbers that are never the stock.
     ["other",
-      /cost|ทุน|wholesale|ราคา.*(?<!รวม|ค่า)ส่ง(?!ฟรี)|ขายส่ง|^ส่ง$|ตัวแทน|compare|กําไร|profit|margin/,
+      /wholesale|ราคา.*(?<!รวม|ค่า)ส่ง(?!ฟรี)|ขายส่ง|^ส่ง$|ตัวแทน|compare|กําไร|profit|margin/,
       /ราคา(ซื้อ|รับ)|(purchase|buy|buying|supplier)price|มูลค่า|value|เงิน|^ราคา(ขาย)?รวม$|totalprice/,
       /ขั้นต่ํา|ต่ําสุด|สูงสุด|จุดสั่ง|เตือน|^min|^max|minimum|reorder|lowstock|safety|ส่วนลด$|discount$/],
     ["sale_price",

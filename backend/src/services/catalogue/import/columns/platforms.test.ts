@@ -72,7 +72,7 @@ describe("a WooCommerce export", () => {
   ])("a sale from %j to %j costs %j", async (starts, ends, expected) => {
     const { prices } = await read([
       "Type,Name,Date sale price starts,Date sale price ends,Sale price,Regular price",
-      `simple,Cap,${starts},${ends},15,20`,
+      `simple,Cap,"${starts}","${ends}",15,20`,
     ])
     expect(prices).toEqual(expected)
   })
@@ -100,7 +100,7 @@ test("listings stay apart once a spreadsheet has rounded their long ids", async 
   const { products } = await read([
     "product_id,product_name,sku_id,variation_value,price,quantity",
     "1.7E+18,Cap,1.7E+18,Default,5,1",
-    "1.7E+18,Bag,1.7E+18,Default,6,2",
+    "1.7E+18,Bag,1.7E+18,ค่าเริ่มต้น,6,2",
   ])
   expect(products).toEqual([
     ["", "Cap", null, 500, 1],

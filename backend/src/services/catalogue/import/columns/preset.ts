@@ -30,6 +30,7 @@ export type Meaning =
   | "stock_left"
   // Units sold or received, beside which a quantity need not be what is left.
   | "stock_flow"
+  | "cost"
   | "maybe_price"
   | "maybe_stock"
   | "order_number"

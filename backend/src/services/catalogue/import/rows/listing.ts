@@ -46,6 +46,8 @@ export type ListingContext = {
 const LOST_LETTERS = /(^|\s)\?{3,}|\uFFFD|à[¸¹]|(เธ[^อ].?){3}/
 /** A long barcode as Excel saves it: 8.85123E+12. */
 const SHORTENED = /^\d([.,]\d+)?E\+\d+$/i
+/** What stands in for the option of a product that has none. */
+const NO_OPTION = /^(default( title)?|ค่าเริ่มต้น|ไม่มี(ตัวเลือก)?|ไม่ระบุ)$/i
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|ERROR!)$/
 
 /** The sale price while it is lower and its dates hold, else the regular. */
@@ -134,7 +136,7 @@ function aliasesOf(
 /** "Red / M". */
 function variantOf({ options }: Entry): Listing["variant"] {
   const stated = options?.filter(
-    (option) => !saysNothing(option) && !/^default( title)?$/i.test(option),
+    (option) => !saysNothing(option) && !NO_OPTION.test(option),
   )
   return stated && (stated.join(" / ") || null)
 }

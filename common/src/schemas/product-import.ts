@@ -13,6 +13,8 @@ export const importFields = [
   "image",
   "active",
   "aliases",
+  // Added to the stock, as a second warehouse's is.
+  "extra_stock",
   // The count of the variant that its title names, as under S, M and L.
   "variant_stock",
   "sale_starts",
@@ -25,6 +27,7 @@ export const repeatableFields: readonly ImportField[] = [
   "variant",
   "image",
   "active",
+  "extra_stock",
   "variant_stock",
 ]
 

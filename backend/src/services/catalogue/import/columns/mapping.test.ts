@@ -10,6 +10,7 @@ function under(titles) {
 test.each([
   ["ราคาส่ง,ราคาปลีก,จำนวน", 20, 30],
   ["ทุน,ขาย,คงเหลือ", 20, 30],
+  ["สต้อก,ราคาต้นละ", 20, 10],
   ["ราคาซื้อ,ราคาขาย,มูลค่าคงเหลือ,คงเหลือ", 20, 40],
   ["ราคาป้าย,ราคาขาย,สต็อกขั้นต่ำ,สต็อก", 20, 40],
   ["จำนวน,ราคา/หน่วย,ราคารวม", 20, 10],
@@ -103,3 +104,25 @@ test.each([
     expect(created).toMatchObject([{ variant: "Dark" }, { variant: "Light" }])
   },
 )
+
+test("the counts of two places are added when the owner says so", async () => {
+  const file = ["Name,Price,Shop,Store", "Cap,5,2,30", "Bag,5,,4", "Hat,5,,"]
+  const { created } = await read(file, "THB", {
+    Shop: "stock",
+    Store: "extra_stock",
+  })
+  expect(created.map(({ stock }) => stock)).toEqual([32, 4, 9])
+})
+
+test("a subtotal is left out, and a product that only sounds like one is not", async () => {
+  const { created, skipped } = await read([
+    "ชื่อขนม,ราคา,คงเหลือ",
+    "ลอดช่อง,30,4",
+    "บัวลอย,35,6",
+    "รวมหมวดขนม,65,10",
+    "เฉาก๊วย,30,4",
+    "รวมมิตร,30,5",
+  ])
+  expect(created).toHaveLength(4)
+  expect(skipped).toEqual(like(/^4 A total/))
+})

@@ -43,7 +43,7 @@ export type Title = string | RegExp
 /** All that sets one kind of product file apart from another. */
 export type Preset = {
   source: ImportSource
-  /** The first entry that fits decides. Within one, an earlier title is preferred. */
+  /** The first title that fits decides, and is preferred to those after it. */
   titles: [Meaning, ...Title[]][]
   /** Columns known by their values, in whatever language they are titled. */
   values?: [Meaning, RegExp][]

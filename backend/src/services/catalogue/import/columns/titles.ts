@@ -10,9 +10,14 @@ export function titleOf(cell: Cell | undefined): string {
   return textOf(cell).slice(0, LONGEST_TITLE)
 }
 
+/** Tone marks are what people most often mistype: สต็อก, สต๊อก, สต้อก. */
+function toneless(text: string): string {
+  return text.replace(/[\u0E47-\u0E4B]/g, "")
+}
+
 /** A title's letters in lower case, with # for each number. */
 function titleKey(title: string): string {
-  return folded(title)
+  return toneless(folded(title))
     .replace(/[^\p{L}\p{M}\p{N}]/gu, "")
     .replace(/\p{N}+/gu, "#")
 }
@@ -27,12 +32,15 @@ export function readingsOf(title: string): string[] {
 export function recogniser({
   titles,
 }: Preset): (readings: string[]) => Recognised | undefined {
-  const known = titles.flatMap(([meaning, ...names]) =>
-    names.map((name, rank) => ({
+  const known = titles
+    .flatMap(([meaning, ...names]) => names.map((name) => ({ meaning, name })))
+    .map(({ meaning, name }, rank) => ({
       found: { meaning, rank },
-      pattern: typeof name === "string" ? titleKey(name) : name,
-    })),
-  )
+      pattern:
+        typeof name === "string"
+          ? titleKey(name)
+          : new RegExp(toneless(folded(name.source))),
+    }))
   return (readings) =>
     known.find(({ pattern }) =>
       typeof pattern === "string"

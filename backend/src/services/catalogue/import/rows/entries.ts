@@ -5,6 +5,7 @@ import type { Role } from "../columns/preset"
 import type { SheetRow } from "../files/sheet"
 import { skipReasons } from "../reasons"
 import type { Table } from "../table"
+import { skipTotals } from "./totals"
 
 /** A row by what its cells mean. What the file has no column for is undefined. */
 export type Entry = {
@@ -17,6 +18,7 @@ export type Entry = {
   price: Cell | undefined
   sale_price: Cell | undefined
   stock: Cell | undefined
+  extra_stock: Cell[] | undefined
   picture: string
   statuses: string[]
   /** Its count is one pool with other rows'. */
@@ -35,17 +37,6 @@ export function cellReader({ columns }: Mapping): CellOf {
     const column = columns.get(role)?.[0]
     return column && (cells[column.index] ?? "")
   }
-}
-
-const TOTAL =
-  /^((grand |sub ?)?totals?|sum|(ยอด|ผล|สรุป)?รวม(ยอด|สินค้า|สุทธิ)?(ทั้งหมด|ทั้งสิ้น)?)( ?\(?\d+ ?(รายการ|items?)\)?)? ?:?$/i
-
-function isTotal({ family, sku, name, options = [] }: Entry): boolean {
-  const words = [family, sku, name, ...options].filter(Boolean)
-  return (
-    TOTAL.test(family || sku || name) &&
-    words.every((word) => TOTAL.test(word) || /^\d/.test(word))
-  )
 }
 
 /**
@@ -96,6 +87,9 @@ export function readEntries(table: Table, mapping: Mapping): Entry[] {
       price: cellOf(row, "price"),
       sale_price: cellOf(row, "sale_price"),
       stock: cellOf(row, "stock"),
+      extra_stock: mapping.columns
+        .get("extra_stock")
+        ?.map(({ index }) => row.cells[index] ?? ""),
       picture: textsOf(row, "image")?.find(Boolean) ?? "",
       statuses: textsOf(row, "active") ?? [],
       pooled: Boolean(stockColumn && row.merged?.includes(stockColumn.index)),
@@ -103,10 +97,11 @@ export function readEntries(table: Table, mapping: Mapping): Entry[] {
       skip: undefined,
     }
     if (overflows(row.cells)) entry.skip = skipReasons.overflows
-    else if (isTotal(entry)) entry.skip = skipReasons.total
     return entry
   }
-  return table.rows.map(toEntry)
+  const entries = table.rows.map(toEntry)
+  skipTotals(entries)
+  return entries
 }
 
 /** A row with a count under each of S, M and L is one product for each. */

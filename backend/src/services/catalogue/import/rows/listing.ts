@@ -15,7 +15,13 @@ import type { Preset } from "../columns/preset"
 import { importKey } from "../import-key"
 import { type Remark, skipReasons, warningReasons } from "../reasons"
 import type { CellOf, Entry } from "./entries"
-import { NO_COUNT, type NumberReader, type Price, type Stock } from "./numbers"
+import {
+  addStock,
+  NO_COUNT,
+  type NumberReader,
+  type Price,
+  type Stock,
+} from "./numbers"
 import type { SaleClock } from "./sale-dates"
 
 /** One sellable product of a file. Undefined leaves a stored value alone. */
@@ -83,7 +89,12 @@ function stockOf(entry: Entry, { numbers, cellOf }: ListingContext): Stock {
   const tracked = cellOf(entry, "tracked")
   const untracked =
     tracked !== undefined && (isBlank(tracked) || flagOf(tracked) === false)
-  const own = untracked || entry.pooled ? NO_COUNT : numbers.stock(entry.stock)
+  const own =
+    untracked || entry.pooled
+      ? NO_COUNT
+      : [entry.stock, ...(entry.extra_stock ?? [])]
+          .map(numbers.stock)
+          .reduce(addStock)
   if (own !== NO_COUNT) return own
   const inStock = textOf(cellOf(entry, "in_stock"))
   if (

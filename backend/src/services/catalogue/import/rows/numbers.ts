@@ -20,6 +20,15 @@ export type Stock =
 
 export const NO_COUNT: Stock = { count: null }
 
+export function addStock(a: Stock, b: Stock): Stock {
+  if ("problem" in a || b === NO_COUNT) return a
+  if ("problem" in b || a === NO_COUNT) return b
+  const count = (a.count ?? 0) + (b.count ?? 0)
+  return count > limits.stock
+    ? { problem: skipReasons.badCount(String(count)) }
+    : { count, warning: a.warning ?? b.warning }
+}
+
 /** What the other cells of a column show about how it writes numbers. */
 type Style = { marks: Set<DecimalMark>; threeDecimals: boolean }
 

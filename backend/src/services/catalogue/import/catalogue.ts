@@ -4,7 +4,8 @@ import type { Currency } from "@chat-orders/common/rules/money"
 import type { DateTime } from "luxon"
 import { type Cell, folded, textOf } from "./cells"
 import type { Choices } from "./columns/choices"
-import { isNumeric, mapColumns, type Mapping } from "./columns/mapping"
+import { mapColumns, type Mapping } from "./columns/mapping"
+import { isNumeric } from "./columns/values"
 import { type Question, repeatsQuestion, variantQuestion } from "./questions"
 import { type Remark, skipReasons, warningReasons } from "./reasons"
 import { tooManyRows } from "./refusals"
@@ -124,12 +125,13 @@ export async function readCatalogue(
     const columns = tellingApart(repeats, worded, table)
     questions.push(repeatsQuestion(first, later.row, repeats.length, columns))
   } else if (isOwn && unknown.length > 0) {
-    // Their SKUs keep them apart, but staff could not tell which is which.
-    const namesakes = twinsBy(
-      listings,
-      ({ name, variant }) => name && `${name}\n${variant}`,
+    // They come in apart, but staff might not be able to tell which is which.
+    const namesakes = twinsBy(listings, ({ name }) => name)
+    const alike = namesakes.some(([a, b]) => a.variant === b.variant)
+    const possible = unknown.filter(
+      (column) => alike || (!column.meaning && !isNumeric(column)),
     )
-    const columns = tellingApart(namesakes, unknown, table)
+    const columns = tellingApart(namesakes, possible, table)
     if (namesakes[0] && columns.length > 0) {
       questions.push(variantQuestion(namesakes[0][0], columns))
     }

@@ -11,7 +11,8 @@ import type {
 } from "@chat-orders/common/schemas/product-import"
 import type { Wording } from "@chat-orders/common/words/language"
 import type { Catalogue } from "./catalogue"
-import { isNumeric, type Mapping } from "./columns/mapping"
+import type { Mapping } from "./columns/mapping"
+import { isNumeric } from "./columns/values"
 import { sourceOf } from "./import-key"
 import { isRenamed, lostZeros, matchProducts } from "./matching"
 import {

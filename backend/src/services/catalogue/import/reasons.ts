@@ -116,6 +116,10 @@ export const warningReasons = {
     en: `The sale price ${quoted(typed)} is not a lower price, so the regular one is used`,
     th: `ราคาลด ${quoted(typed)} ไม่ใช่ราคาที่ถูกกว่า จึงใช้ราคาปกติ`,
   }),
+  noCount: (typed: string): Wording => ({
+    en: `Stock ${quoted(typed)} is not a number, so the row has no count`,
+    th: `จำนวนคงเหลือ ${quoted(typed)} ไม่ใช่ตัวเลข จึงถือว่าไม่ได้ระบุจำนวน`,
+  }),
   bulkUnit: (typed: string, count: number): Wording => ({
     en: `Stock ${quoted(typed)} is read as ${count} to sell`,
     th: `จำนวนคงเหลือ ${quoted(typed)} นับเป็น ${count} หน่วยขาย`,

@@ -61,24 +61,33 @@ function columnsOf({ titles, recognised }: Header, rows: SheetRow[]): Column[] {
   })
 }
 
-/** A marketplace's products start at the first row with its own long number. */
+/** A marketplace's products start at the first id, or else the first price. */
 function withoutInstructions(
   { preset, recognised }: Header,
   rows: SheetRow[],
 ): SheetRow[] {
-  if (!preset.instructions) return rows
-  const id = recognised.findIndex((found) => found?.meaning === "family")
+  const column = ["family", "price"]
+    .map((wanted) => recognised.findIndex((found) => found?.meaning === wanted))
+    .find((index) => index >= 0)
+  if (!preset.instructions || column === undefined) return rows
   const start = rows.findIndex(({ cells }) =>
-    /^\W*\d[\d.,E+ ]*\W*$/i.test(textOf(cells[id])),
+    /^[^\p{L}\d]*\d[\d.,E+ ]*"?$/iu.test(textOf(cells[column])),
   )
-  return start < 0 ? [] : rows.slice(start)
+  return rows.slice(Math.max(start, 0))
+}
+
+function listsProducts({ score, recognised }: Header): boolean {
+  return (
+    score > 0 && !recognised.some((found) => found?.meaning === "order_number")
+  )
 }
 
 function chooseSheet(
   headed: Headed[],
   name?: string | null,
 ): Headed | undefined {
-  if (!name) return headed.find(({ header }) => header.score > 0) ?? headed[0]
+  if (!name)
+    return headed.find(({ header }) => listsProducts(header)) ?? headed[0]
   const named = headed.find(({ sheet }) => sheet.name === name)
   if (!named) throw refusals.noSuchSheet(name)
   return named
@@ -121,8 +130,8 @@ export async function readTable(
   const columns = columnsOf(header, rows)
   const orders = columns.find(({ meaning }) => meaning === "order_number")
   if (orders) throw refusals.listsOrders(orders.title)
-  const sheets = headed.flatMap(({ sheet: { name }, header: { score } }) =>
-    name === null ? [] : { name, products: score > 0 },
+  const sheets = headed.flatMap(({ sheet: { name }, header }) =>
+    name === null ? [] : { name, products: listsProducts(header) },
   )
   return { header, columns, rows, sheet: sheet.name, sheets }
 }

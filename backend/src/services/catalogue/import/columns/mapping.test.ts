@@ -126,3 +126,28 @@ test("a subtotal is left out, and a product that only sounds like one is not", a
   expect(created).toHaveLength(4)
   expect(skipped).toEqual(like(/^4 A total/))
 })
+
+test("unknown titles over codes or options are asked about", async () => {
+  const { asks } = await read([
+    "Ref,🛍️ Name,Fits,Colour,Price",
+    "C-01,Case,Phone A,Red,5",
+    "C-02,Case,Phone B,Blue,5",
+  ])
+  expect(asks).toEqual(["sku: Ref", "variant: Ref,Fits"])
+})
+
+test.each([
+  ["4 ขวด (ใกล้หมด)", [4]],
+  ["เหลือ 15", [15]],
+  ["ยังไม่ได้นับ", [9]],
+  ["2 โหล", []],
+  ["7 วัน", []],
+  ["5 (จอง 2)", []],
+])("the count %j is %j", async (count, expected) => {
+  const { created } = await read([
+    "Name,Price,Stock",
+    "Bag,1,1",
+    `Cap,5,${count}`,
+  ])
+  expect(created.slice(1).map(({ stock }) => stock)).toEqual(expected)
+})

@@ -5,12 +5,12 @@ import {
   importFields,
   repeatableFields,
 } from "@chat-orders/common/schemas/product-import"
-import { flagOf, isFigure, isSoldOut, saysNothing } from "../cells"
 import { columnQuestion, type Question } from "../questions"
 import { otherCurrency } from "../refusals"
 import type { Column, Table } from "../table"
 import type { Choices } from "./choices"
 import { type Meaning, type Role, supportingRoles } from "./preset"
+import { hasFigures, isCodes, isFlags, isNumeric, stated } from "./values"
 
 export type Mapping = {
   /** Each role's columns, in the order that they are read. */
@@ -27,28 +27,6 @@ const CURRENCY_WORDS: Partial<Record<Currency, RegExp>> = {
 /** Numbers that measure a product, and so are neither its price nor its stock. */
 const MEASURE =
   /น้ำหนัก|กรัม|กว้าง|ยาว|สูง|^อก|รอบอก|เอว|สะโพก|weight|width|length|height|gram/i
-
-function stated({ values }: Column): string[] {
-  return values.filter((value) => !saysNothing(value))
-}
-
-function hasFigures(column: Column): boolean {
-  return column.values.some((value) => isFigure(value) || /ละ ?\d/.test(value))
-}
-
-/** Mostly numbers, and none as long as a barcode. */
-export function isNumeric(column: Column): boolean {
-  const numbers = column.values.filter(
-    (value) => (isFigure(value) && !/\d{9}/.test(value)) || isSoldOut(value),
-  )
-  return numbers.length > stated(column).length / 2
-}
-
-function isFlags(column: Column): boolean {
-  return column.values.some(
-    (value) => isSoldOut(value) || flagOf(value) !== undefined,
-  )
-}
 
 function isForeign({ title }: Column, currency: Currency): boolean {
   const named = currencies.filter(
@@ -246,6 +224,9 @@ export function mapColumns(
     "sale_ends",
   ] as const) {
     mapper.prefer(field)
+  }
+  if (table.header.preset.source === "sheet") {
+    mapper.decide("sku", [], mapper.titled(undefined).filter(isCodes))
   }
   mapPrices(mapper, currency)
   mapStock(mapper)

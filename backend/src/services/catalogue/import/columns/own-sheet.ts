@@ -20,7 +20,7 @@ const COLOUR = "สี|เฉด|colou?r|shade"
 const SIZE = "ไซ[สซดต]์?|ขนาด|size"
 const OPTION = "variant|variation|options?|ตัวเลือก|แบบ|รุ่น"
 const TRAIT =
-  "กลิ่น|รสชาติ|รส|ลาย|สูตร|ทรง|เบอร์|ความจุ|ความยาว|ปริมาตร|ขนาดบรรจุ|scent|fragrance|flavou?r|pattern|style|model|capacity"
+  "กลิ่น|ไส้|เนื้อผ้า|รสชาติ|รส|ลาย|สูตร|ทรง|เบอร์|ความจุ|ความยาว|ปริมาตร|ขนาดบรรจุ|scent|fragrance|flavou?r|pattern|style|model|capacity"
 const SALE = "โปรโมชั่น|โปร|ลดราคา|พิเศษ|sale|promotion|promo|special"
 
 // prettier-ignore
@@ -33,7 +33,7 @@ export const ownSheet: Preset = {
     ["variant_stock", new RegExp(`^(?!sizes$)(${SIZE}|${STOCK}|${AMOUNT}|คงเหลือ){0,3}(x*s|m|x*l|#xl|f|freesize)$`), /^(ไซ[สซด]์|size|เบอร์)#$/],
     ["sku",
       "SKU", "รหัสสินค้า", only("sku", `${PRODUCT}|รหัส|เลข|code|no|variant|seller`),
-      "Product code", "Item code", "Stock code", "Item no", "Item number", "Code",
+      "Product code", "Item code", "Stock code", /^(item|part|article|style)(no|number)$/, "Code",
       "รหัส", "โค้ด", "Product ID", "Item ID", "Barcode", "บาร์โค้ด", "รหัสบาร์โค้ด"],
     ["aliases",
       "Aliases", "Alias", "Other names", "Also known as", "Nickname", "ชื่อเรียก",
@@ -41,7 +41,9 @@ export const ownSheet: Preset = {
     ["name",
       "Product name", "ชื่อสินค้า", "Item name", "Name", "Product title", "Title",
       "ชื่อ", "รายการสินค้า", "Product", "สินค้า", "ชื่อรายการ", "รายการ", "Item",
-      "Products", "Items", "ชื่อเมนู", "เมนู", "ชื่อรุ่น", "ชื่อหนังสือ", "ชื่อผลิตภัณฑ์"],
+      "Products", "Items", "ชื่อเมนู", "เมนู", "ชื่อรุ่น", "ชื่อหนังสือ", "ผลิตภัณฑ์"],
+    // These say "Colour", beside the column that says "Red".
+    ["other", /^ชื่อตัวเลือก(ที่)?#$|^(option|variation)(#name|name#)$/],
     // Their values are joined in this order.
     ["variant",
       only(OPTION, `${PRODUCT}|ชื่อ|value|ที่`), "Variant name", "Variation name",
@@ -56,7 +58,7 @@ export const ownSheet: Preset = {
     ["cost", /cost|ทุน/],
     // Money that is never the price, and numbers that are never the stock.
     ["other",
-      /wholesale|ราคา.*(?<!รวม|ค่า)ส่ง(?!ฟรี)|ขายส่ง|^ส่ง$|ตัวแทน|compare|กำไร|profit|margin/,
+      /wholesale|ราคา.*(?<!รวม|รวมค่า)ส่ง(?!ฟรี)|ขายส่ง|^ส่ง$|ตัวแทน|compare|กำไร|profit|margin/,
       /ราคา(ซื้อ|รับ)|(purchase|buy|buying|supplier)price|มูลค่า|value|เงิน|^ราคา(ขาย)?รวม$|totalprice/,
       /ขั้นต่ำ|ต่ำสุด|สูงสุด|จุดสั่ง|เตือน|^min|^max|minimum|reorder|lowstock|safety|ส่วนลด$|discount$/],
     ["sale_price",
@@ -67,16 +69,16 @@ export const ownSheet: Preset = {
     ["stock_left",
       only("คงเหลือ|เหลือ|นับได้|นับจริง|onhand|remaining|left|balance|available|counted", `${OF_STOCK}|${STOCK}|ยัง|จริง|สุทธิ|ณ|วันที่`)],
     ["stock_flow",
-      /ขายแล้ว|ขายไป|ขายได้|ขายออก|(จำนวน|ยอด)(ที่)?ขาย|รับเข้า|รับมา|นำเข้า|ยกมา|จ่ายออก|เบิก|ตั้งต้น|เริ่มต้น|จอง|^(เข้า|ออก|รับ|จ่าย|in|out)$/,
+      /ขายแล้ว|ขายไป|ขายได้|ขายออก|(จำนวน|ยอด)(ที่)?ขาย|รับเข้า|รับมา|นำเข้า|ยกมา|เดือนก่อน|จ่ายออก|เบิก|ตั้งต้น|เริ่มต้น|จอง|^(เข้า|ออก|รับ|จ่าย|in|out)$/,
       /sold|received|opening|initial|reserved|incoming|onorder/],
     ["stock", only(`${STOCK}|${AMOUNT}|พร้อมส่ง|พร้อมขาย`, OF_STOCK)],
     ["maybe_price", new RegExp(`${PRICE}|^ขาย$|^บาท$`)],
     ["maybe_stock", new RegExp(`${STOCK}|เหลือ|จำนวน|quantity|qty|onhand`)],
     ["other",
-      /^(ลำดับ(ที่)?|ที่|no|id|#?)$|หมวด|category|แบรนด์|ยี่ห้อ|brand|หมายเหตุ|note|remark|วัน|date|^หน่วย|^unit$/,
+      /^(ลำดับ(ที่)?|ที่|no|id|#?)$|หมวด|ประเภท|category|แบรนด์|ยี่ห้อ|brand|หมายเหตุ|note|remark|วัน|date|^หน่วย|^unit$/,
       /gtin|^ean|^upc|isbn|ค่าส่ง|shipping|vat|tax|ภาษี|supplier|vendor|^รวม$|^total$|^amount$/,
       /ลูกค้า|ผู้|ชื่อร้าน|พัสดุ|customer|shopname|storename/],
     ["name", /^ชื่อ|name$/, "Item description", "Description", "รายละเอียดสินค้า", "รายละเอียด"],
-    ["variant", /^ขนาด/],
+    ["variant", /^(ขนาด|รุ่น|กลิ่น|ลาย)/],
   ],
 }

@@ -107,3 +107,18 @@ test("listings stay apart once a spreadsheet has rounded their long ids", async 
     ["", "Bag", null, 600, 2],
   ])
 })
+
+test.each([
+  "ps_product_name|1|0,ps_sku_parent_short|0|0,et_title_variation_integration_no|0|0,et_title_variation_1|0|0,et_title_option_for_variation_1|0|0,ps_price|1|1,ps_stock|0|1",
+  "product_name,brand,parcel_weight,property_name_1,property_value_1,price,warehouse_quantity/70001",
+])(
+  "the upload template %.15s… gives options without their names",
+  async (header) => {
+    const { products, skipped } = await read([
+      header,
+      "Required,,,Such as Colour,Such as Red,1 to 500000,",
+      "Cap,,1,Colour,Red,89,24",
+    ])
+    expect([products, skipped]).toEqual([[["", "Cap", "Red", 8900, 24]], []])
+  },
+)

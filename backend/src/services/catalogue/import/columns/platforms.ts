@@ -69,6 +69,25 @@ const shopee: Preset = {
   ],
 }
 
+/** The template for adding products. Its rows have no ids yet. */
+// prettier-ignore
+const shopeeUpload: Preset = {
+  source: "shopee",
+  signs: [["name", "family_sku", "other"]],
+  inherits: "above",
+  instructions: true,
+  titles: [
+    ["other", /^ettitlevariationintegrationno/, "เลขอ้างอิงตัวเลือกสินค้า", "Variation Integration No."],
+    ["name", /^psproductname/, "ชื่อสินค้า", "Product Name"],
+    ["variant", /^(ettitle)?optionforvariation#$/, "ตัวเลือก 1"],
+    ["family_sku", /^psskuparentshort/, "Parent SKU"],
+    ["sku", /^psskushort/, "เลข SKU", "SKU"],
+    ["price", /^psprice/, "ราคา", "Price"],
+    ["stock", /^psstock/, "คลังสินค้า", "Stock"],
+    ["image", /^ettitleimagepervariation/, "ภาพตัวเลือก", "Image per Variation", /^psitemcoverimage/, "ภาพปก", "Cover image"],
+  ],
+}
+
 // prettier-ignore
 const lazada: Preset = {
   source: "lazada",
@@ -116,6 +135,19 @@ const tiktok: Preset = {
   ],
 }
 
+// prettier-ignore
+const tiktokUpload: Preset = {
+  source: "tiktok",
+  signs: [["name", "price", "other"]],
+  inherits: "above",
+  instructions: true,
+  titles: [
+    ["other", "property_name_1", "ชื่อตัวเลือกสินค้าหลัก", "Primary variation name"],
+    ["variant", "property_value_1", /^ค่าตัวเลือกสินค้า|^(primary|secondary)variationvalue/],
+    ...tiktok.titles.filter(([meaning]) => meaning !== "family" && meaning !== "other"),
+  ],
+}
+
 /** Price, stock and availability come once for each store, named in brackets. */
 // prettier-ignore
 const loyverse: Preset = {
@@ -140,7 +172,9 @@ export const platforms = [
   shopify,
   woocommerce,
   shopee,
+  shopeeUpload,
   lazada,
   tiktok,
+  tiktokUpload,
   loyverse,
 ]

@@ -18,7 +18,7 @@ function toneless(text: string): string {
 /** A title's letters in lower case, with # for each number. */
 function titleKey(title: string): string {
   return toneless(folded(title))
-    .replace(/[^\p{L}\p{M}\p{N}]/gu, "")
+    .replace(/[^\p{L}\p{M}\p{N}]|\p{Variation_Selector}/gu, "")
     .replace(/\p{N}+/gu, "#")
 }
 

@@ -21,9 +21,9 @@ export type Stock =
 export const NO_COUNT: Stock = { count: null }
 
 export function addStock(a: Stock, b: Stock): Stock {
-  if ("problem" in a || b === NO_COUNT) return a
-  if ("problem" in b || a === NO_COUNT) return b
-  const count = (a.count ?? 0) + (b.count ?? 0)
+  if ("problem" in a || ("count" in b && b.count === null)) return a
+  if ("problem" in b || a.count === null) return b
+  const count = a.count + (b.count ?? 0)
   return count > limits.stock
     ? { problem: skipReasons.badCount(String(count)) }
     : { count, warning: a.warning ?? b.warning }
@@ -36,6 +36,8 @@ type Style = { marks: Set<DecimalMark>; threeDecimals: boolean }
 const UNCLEAR = /^[1-9]\d{0,2}([.,])\d{3}$/
 /** Whatever goods are counted in: ชิ้น, กระปุก, pcs. */
 const UNIT = /(?<=\d) ?[\p{L}\p{M}]+\.?$/u
+/** "เหลือ 15", "4 ขวด (ใกล้หมด)". */
+const REMARK = /^(คง)?เหลือ ?|^มี ?| ?\((?!โหล|doz)\D*\)$/g
 /** These multiply the number, or show that it is no count. */
 const NOT_A_UNIT =
   /โหล|กุรุส|ร้อย|พัน|หมื่น|แสน|ครึ่ง|กว่า|วัน|เดือน|บาท|doz|day|week|baht|\d ?[km]$/i
@@ -47,7 +49,9 @@ const NOT_A_PIECE = /โหล|ลัง|doz/i
 const NEGATIVE = /^[-−]\s*\d[\d., ]*$|^\(\d[\d., ]*\)$|^\d[\d., ]*-$/
 
 function numeralOf(cell: Cell | undefined): string {
-  return toAsciiDigits(codeOf(cell).normalize("NFKC"))
+  return toAsciiDigits(
+    codeOf(cell).replace(/[^ก-๎]+/g, (run) => run.normalize("NFKC")),
+  )
 }
 
 function figureIn(text: string): string {
@@ -119,7 +123,11 @@ function readStock(cell: Cell | undefined, style: Style): Stock {
   const typed = numeralOf(cell)
   if (saysNothing(typed)) return NO_COUNT
   if (isSoldOut(typed)) return { count: 0 }
-  const text = NOT_A_UNIT.test(typed) ? typed : typed.replace(UNIT, "")
+  if (!/\d/.test(typed)) {
+    return { count: null, warning: warningReasons.noCount(typed) }
+  }
+  const bare = typed.replace(REMARK, "")
+  const text = NOT_A_UNIT.test(bare) ? bare : bare.replace(UNIT, "")
   if (NEGATIVE.test(text)) {
     return { count: 0, warning: warningReasons.negativeCount(typed) }
   }

@@ -80,10 +80,8 @@ const place = inBatches(LARGEST_BATCH, placeTogether)
 /** What makes two requests the same order. Prices may move between them. */
 function hashOf({ expected_total_minor: _, ...request }: OrderRequest): string {
   const lines = request.lines.map((line) => `${line.product_id} ${line.qty}`)
-  const customer = {
-    ...request.customer,
-    email: request.customer.email ?? null,
-  }
+  const { name, phone, email = null } = request.customer
+  const customer = { name, phone, email }
   return sha256(JSON.stringify({ ...request, customer, lines: lines.sort() }))
 }
 

@@ -5,13 +5,17 @@ import type {
   OrderOverview,
   OrderSummary,
 } from "@chat-orders/common/schemas/order"
-import type { OrderRequestBody } from "@chat-orders/common/schemas/order-request"
+import type {
+  OrderFlag,
+  OrderRequestBody,
+} from "@chat-orders/common/schemas/order-request"
 import { multipart } from "@/lib/files"
 import type { PickedFile } from "@/lib/picked-file"
 import { api, type PageRequest, readPage } from "./client"
 
 export type OrderFilter = {
   status?: OrderStatus
+  flag?: OrderFlag
   q?: string
   customer_id?: string
 }
@@ -44,6 +48,9 @@ export const ordersApi = {
   overview: (): Promise<OrderOverview> => api.get("/orders/overview"),
   one: (id: string): Promise<Order> =>
     api.get(`/orders/${encodeURIComponent(id)}`),
+  /** Up to 100. */
+  whole: (ids: readonly string[]): Promise<Page<Order>> =>
+    readPage("/orders/whole", { ids: ids.join(",") }, {}),
   place: ({ body, idempotencyKey }: OrderPlacing): Promise<Order> =>
     api.post("/orders", body, {
       headers: { "Idempotency-Key": idempotencyKey },

@@ -1,5 +1,5 @@
 // Lint, types and every test. Name checks to run only those. With --all, they
-// are repeated on the other phone platform and the other databases.
+// are repeated on the other platforms and databases.
 import { availableParallelism } from "node:os"
 import { parseArgs } from "node:util"
 import { obtainChromium } from "./chromium"
@@ -12,11 +12,13 @@ const {
 
 // Hermes ships its compiler for x64 and macOS alone.
 const hasHermes = process.platform !== "linux" || process.arch === "x64"
-const bundling = all
-  ? `--platform ios --platform android ${hasHermes ? "" : "--no-bytecode"}`
-  : "--platform android --no-bytecode --no-minify"
+const phones = `--platform ios --platform android ${hasHermes ? "" : "--no-bytecode"}`
 
-type Check = Place & { commands: string[] }
+type Check = Place & {
+  commands: string[]
+  /** It runs only when named, or with --all. */
+  repeat?: true
+}
 
 // The longest come first, so that the lanes end together. Compilers get one
 // process each, since every further one has to warm up again.
@@ -31,9 +33,11 @@ const checks: Record<string, Check> = {
   },
   bundles: {
     commands: [
-      `expo export ${bundling} --max-workers 1 --output-dir .expo/native`,
+      `expo export ${phones} --max-workers 1 --output-dir .expo/native`,
     ],
     cwd: "admin",
+    // The browser tests bundle the same app, for the web.
+    repeat: true,
   },
   phone: {
     commands: [`jest --runInBand ${all ? "" : "--selectProjects ios"}`],
@@ -50,8 +54,8 @@ const checks: Record<string, Check> = {
   },
 }
 
-const chosen = Object.entries(checks).filter(
-  ([name]) => wanted.length === 0 || wanted.includes(name),
+const chosen = Object.entries(checks).filter(([name, { repeat }]) =>
+  wanted.length > 0 ? wanted.includes(name) : all || !repeat,
 )
 if (chosen.length < wanted.length) {
   throw new Error(`The checks are: ${Object.keys(checks).join(", ")}.`)

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises"
 import { limits } from "@chat-orders/common/rules/limits"
 import {
   importOptionsSchema,
@@ -14,13 +15,13 @@ export const run = action(
     body: importOptionsSchema,
     returns: importReportSchema,
   },
-  ({ caller, body, language, req }): Promise<ImportReport> => {
+  async ({ caller, body, language, req }): Promise<ImportReport> => {
     if (!req.file) {
       throw badField("file", {
         en: "Choose a CSV or .xlsx file",
         th: "เลือกไฟล์ CSV หรือ .xlsx",
       })
     }
-    return importProducts(caller, req.file.buffer, body, language)
+    return importProducts(caller, await readFile(req.file.path), body, language)
   },
 )

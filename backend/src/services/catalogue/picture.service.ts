@@ -1,6 +1,6 @@
 import type { Picture } from "@chat-orders/common/schemas/shop"
 import { db } from "../../lib/database/connection"
-import { cleanImage } from "../../lib/images"
+import { cleanImage, type ImageUpload } from "../../lib/images"
 import { found } from "../../lib/refusal"
 
 const LONGEST_SIDE = 512
@@ -8,7 +8,7 @@ const LONGEST_SIDE = 512
 /** Product pictures and logos. They are public; slips are not kept here. */
 export async function storePicture(
   shop_id: string,
-  upload: Buffer,
+  upload: ImageUpload,
 ): Promise<Picture> {
   const image = await cleanImage(upload, {
     field: "file",

@@ -91,7 +91,7 @@ export async function openShop(profile = {}) {
         `/orders/${order.id}/transfer-notice`,
         form({
           amount: String(order.total_minor / 100),
-          paid_at: "2025-01-06T10:00",
+          paid_at: order.created_at.slice(0, 16),
         }),
       ),
     hire: async () => {

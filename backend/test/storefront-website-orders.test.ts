@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs"
 import fc from "fast-check"
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest"
 import { db } from "../src/lib/database/connection"
@@ -83,6 +84,35 @@ test.each([
   },
 )
 
+// Both checkouts with declined and repeated attempts, then orders that were
+// edited, trashed, restored, deleted, oversold and refunded.
+test("calls recorded from the plugin on a real site get the same stock back", async () => {
+  const { id: shop_id, owner, storefront } = await openShop()
+  const key = await storefront()
+  const recording = new URL("fixtures/woocommerce-calls.jsonl", import.meta.url)
+  for (const line of readFileSync(recording, "utf8").trim().split("\n")) {
+    const { path, body, stock } = JSON.parse(line)
+    expect((await ok(key.post(path, body))).stock, line).toEqual(stock)
+    // The recording took minutes, so its orders would seem older than the link.
+    await db.websiteItem.updateMany({
+      where: { shop_id, counted_at: { not: null } },
+      data: { counted_at: new Date(0) },
+    })
+  }
+  const { items } = await ok(owner.get("/products"))
+  expect(
+    items
+      .map((one) => [one.sku, one.price_minor, one.available, one.to_ship])
+      .sort(),
+  ).toEqual([
+    ["AAA", 15000, 0, 1],
+    ["BBB", 15000, 0, 1],
+    ["CCC", 17550, 7, 0],
+    ["UUU", 15000, 0, 0],
+    ["VVV-M", 49000, 0, 2],
+  ])
+})
+
 describe("checkout", () => {
   test("trying again holds no more, and the answer says what is the customer's", async () => {
     await sellInChat(3)
@@ -131,6 +161,13 @@ describe("checkout", () => {
       { reference: `shop.example #${failure.id}`, state: "released" },
       { reference: `shop.example #${failure.id} (2)`, state: "held" },
     ])
+  })
+
+  test("a new order with the id of a shipped one leaves that one sold", async () => {
+    await site.report(order("completed"))
+    expect(await counts()).toEqual([3, 0, 0])
+    await ok(site.checkout(order("pending", { lines: [[item, 1]] })))
+    expect(await counts()).toEqual([2, 1, 0])
   })
 
   test("an abandoned one lapses, and a later save of it holds nothing", async () => {

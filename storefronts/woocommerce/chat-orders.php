@@ -40,6 +40,17 @@ add_action(
 	}
 );
 
+// Orders that changed while the plugin was off are reported now.
+register_activation_hook(
+	PLUGIN_FILE,
+	function (): void {
+		$last_poll = get_option( 'chat_orders_last_poll' );
+		if ( $last_poll ) {
+			wp_schedule_single_event( time(), 'chat_orders_catch_up', array( $last_poll['at'] - HOUR_IN_SECONDS ) );
+		}
+	}
+);
+
 register_deactivation_hook(
 	PLUGIN_FILE,
 	function (): void {

@@ -102,9 +102,12 @@ export type UnitsByItem = z.infer<typeof unitsByItem>
 export const siteStockSchema = z.object({ stock: unitsByItem })
 
 export const orderAnswerSchema = siteStockSchema.extend({
-  /** What an unpaid checkout holds, which its own customer may still buy. */
-  held: unitsByItem,
-  held_seconds: z.int(),
+  /**
+   * What an unpaid checkout holds, which its own customer may still buy.
+   * Left out where the report was ignored.
+   */
+  held: unitsByItem.optional(),
+  held_seconds: z.int().optional(),
 })
 export type OrderAnswer = z.infer<typeof orderAnswerSchema>
 

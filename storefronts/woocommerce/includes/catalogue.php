@@ -143,7 +143,7 @@ function send_catalogue( int $after = 0, int $tries = 0 ): void {
 		if ( $more ) {
 			as_enqueue_async_action( 'chat_orders_send_catalogue', array( $after, 0 ), QUEUE );
 		} else {
-			queue_recent_orders();
+			queue_unfinished_orders();
 			poll();
 		}
 	};

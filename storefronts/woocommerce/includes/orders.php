@@ -19,6 +19,7 @@ function hook_orders(): void {
 	add_action( 'woocommerce_restore_order_item_stock', fn( $item, $after, $before, $order ) => put_back( $order, item_id( $item ), $after - $before ), 10, 4 );
 	add_action( 'woocommerce_restock_refunded_item', fn( $id, $before, $after, $order ) => put_back( $order, (string) $id, $after - $before ), 10, 4 );
 	add_action( 'chat_orders_send_order', __NAMESPACE__ . '\send_order', 10, 2 );
+	add_action( 'chat_orders_catch_up', fn( $since ) => queue_orders( array( 'date_modified' => ">=$since" ) ) );
 }
 
 function order_saved( \WC_Abstract_Order $order ): void {
@@ -103,7 +104,9 @@ function report_order( string $path, int $id, float $as_of ): void {
 		)
 	);
 	delete_transient( "chat_orders_put_back_$id" );
-	remember_hold( $id, $answer['held'], $answer['held_seconds'] );
+	if ( isset( $answer['held'] ) ) {
+		remember_hold( $id, $answer['held'], $answer['held_seconds'] );
+	}
 	show_stock( $answer['stock'] );
 }
 
@@ -111,18 +114,23 @@ function send_order( int $id, int $tries = 0 ): void {
 	persist( 'chat_orders_send_order', $id, $tries, fn() => report_order( '/order', $id, WP_START_TIMESTAMP ) );
 }
 
-/** The last month's unfinished orders have units on the shelf. Older ones were only never completed. */
-function queue_recent_orders(): void {
-	$ids = wc_get_orders(
-		array(
-			'type'         => 'shop_order',
-			'status'       => array( 'pending', 'on-hold', 'processing' ),
-			'date_created' => '>' . ( time() - MONTH_IN_SECONDS ),
-			'limit'        => -1,
-			'return'       => 'ids',
-		)
+function queue_orders( array $query ): void {
+	$all_ids = array(
+		'type'   => 'shop_order',
+		'limit'  => -1,
+		'return' => 'ids',
 	);
-	foreach ( $ids as $id ) {
+	foreach ( wc_get_orders( $query + $all_ids ) as $id ) {
 		as_enqueue_async_action( 'chat_orders_send_order', array( $id, 0 ), QUEUE );
 	}
+}
+
+/** The last month's have units on the shelf. Older ones were only never completed. */
+function queue_unfinished_orders(): void {
+	queue_orders(
+		array(
+			'status'       => array( 'pending', 'on-hold', 'processing' ),
+			'date_created' => '>' . ( time() - MONTH_IN_SECONDS ),
+		)
+	);
 }

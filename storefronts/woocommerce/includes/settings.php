@@ -53,11 +53,14 @@ function typed_settings(): array {
 }
 
 /**
- * Settings that the server refuses are not saved, so a typing slip breaks no link.
+ * An address or key that fails is not saved, so a typing slip breaks no link.
  *
  * @throws Failure
  */
 function link_site( array $typed ): void {
+	// This one is needed most when the server cannot answer.
+	update_option( 'chat_orders_settings', array( 'sell_anyway' => $typed['sell_anyway'] ) + settings() );
+
 	$site = array(
 		'currency'      => get_option( 'woocommerce_currency' ),
 		'manages_stock' => 'yes' === get_option( 'woocommerce_manage_stock' ),

@@ -14,7 +14,7 @@ return array(
 		'Linked. Products shared with your chat orders: %s.' => 'เชื่อมต่อแล้ว มีสินค้าที่ใช้ร่วมกับออเดอร์ทางแชต %s รายการ',
 		'Stock is counted in the Chat Orders app. Names, prices and pictures are edited on this site.' => 'นับสต็อกในแอป Chat Orders ส่วนชื่อ ราคา และรูปสินค้า แก้ไขที่เว็บไซต์นี้',
 		'Server address' => 'ที่อยู่เซิร์ฟเวอร์',
-		'Storefront key' => 'คีย์หน้าร้าน',
+		'Storefront key' => 'คีย์สำหรับเว็บร้าน',
 		'Both are in the app, under Settings → Website.' => 'ดูทั้งสองอย่างได้ในแอป ที่ ตั้งค่า → เว็บไซต์',
 		'If the server is down' => 'เมื่อติดต่อเซิร์ฟเวอร์ไม่ได้',
 		'Keep selling' => 'ขายต่อไป',

@@ -4,7 +4,7 @@ import type { UnitsByItem } from "@chat-orders/common/schemas/website"
 import { announce } from "../../../lib/changes"
 import { db, type Tx } from "../../../lib/database/connection"
 import { allOf, select, sql } from "../../../lib/database/sql"
-import { moveStock, type StockChange } from "../../stock/stock.service"
+import { asChanges, moveStock } from "../../stock/stock.service"
 import type { LinkedItem } from "./item"
 
 type Counters = StockCounters & { id: string; active: boolean }
@@ -14,10 +14,13 @@ export async function stockToShow(
   shopId: string,
   ids?: string[],
 ): Promise<UnitsByItem> {
-  const rows = await select<Counters>(
+  // As one JSON value, which the driver passes on faster than a whole catalogue's rows.
+  const [all] = await select<{
+    rows: [string, number, number, boolean][] | null
+  }>(
     db,
     sql`
-      SELECT i.id, stock_on_hand, stock_reserved, active
+      SELECT json_agg(json_build_array(i.id, stock_on_hand, stock_reserved, active)) AS rows
       FROM website_items i JOIN products p ON p.id = i.product_id
       WHERE ${allOf([
         sql`i.shop_id = ${shopId}::uuid`,
@@ -25,14 +28,26 @@ export async function stockToShow(
         ids && sql`i.id = ANY(${ids}::text[])`,
       ])}`,
   )
-  return Object.fromEntries(rows.map((row) => [row.id, obtainable(row)]))
+  return Object.fromEntries(
+    (all?.rows ?? []).map(([id, stock_on_hand, stock_reserved, active]) => [
+      id,
+      obtainable({ stock_on_hand, stock_reserved, active }),
+    ]),
+  )
 }
 
 /**
  * Our count stands where we have one, and the site's opens the ledger where we
  * have none. With neither, the site goes on selling the item without a limit.
- * The products must be locked. Returns the items as they now are.
  */
+export function withFirstCount(item: LinkedItem, ours?: number): LinkedItem {
+  const counts = new Set([ours, item.stock].filter(Number.isInteger))
+  if (counts.size === 0) return { ...item, problem: "uncounted" }
+  const problem = counts.size > 1 ? "count_differs" : null
+  return { ...item, problem, counted_at: new Date() }
+}
+
+/** The products must be locked. Returns the items as they now are. */
 export async function startCounting(
   tx: Tx,
   items: LinkedItem[],
@@ -46,21 +61,15 @@ export async function startCounting(
           AND EXISTS (SELECT FROM stock_movements WHERE product_id = p.id)`,
   )
   const counts = new Map(rows.map((row) => [row.id, obtainable(row)]))
-  const openings: StockChange[] = []
-  const counted = items.map((item): LinkedItem => {
-    if (item.counted_at) return item
-    const { product_id, stock } = item
-    const ours = counts.get(product_id)
-    if (ours === undefined) {
-      if (stock === null) return { ...item, problem: "uncounted" }
-      if (stock > 0) openings.push({ kind: "open", product_id, qty: stock })
-    }
-    const differs = ours !== undefined && stock !== null && ours !== stock
-    const problem = differs ? "count_differs" : null
-    return { ...item, problem, counted_at: new Date() }
-  })
-  await moveStock(tx, openings, {})
-  return counted
+  const openings = items.flatMap(({ product_id, stock, counted_at }) =>
+    counted_at || !stock || counts.has(product_id)
+      ? []
+      : { product_id, qty: stock },
+  )
+  await moveStock(tx, asChanges("open", openings), {})
+  return items.map((item) =>
+    item.counted_at ? item : withFirstCount(item, counts.get(item.product_id)),
+  )
 }
 
 /** Clears the problems that the owner has since solved by counting the shelf. */

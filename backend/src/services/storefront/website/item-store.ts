@@ -2,38 +2,57 @@
 import type { Tx } from "../../../lib/database/connection"
 import { asRowsOf } from "../../../lib/database/rows"
 import { select, type Sql, sql } from "../../../lib/database/sql"
-import { startCounting } from "./counts"
+import { inBatches } from "../../catalogue/import-writes"
+import { insertWithStock } from "../../stock/stock.service"
+import { startCounting, withFirstCount } from "./counts"
 import { importKeyOf, isLinkedItem, type Item, type LinkedItem } from "./item"
 
 /** A transaction that has the catalogue to itself. */
 export type Turn = { tx: Tx; shopId: string; version: number }
 
-const BATCH = 1000
-
-function* inBatches<Row>(rows: Row[]): Generator<Row[]> {
-  for (let at = 0; at < rows.length; at += BATCH)
-    yield rows.slice(at, at + BATCH)
-}
-
 function asTable(items: Item[]): Sql {
   return asRowsOf("website_items", items)
 }
 
-/** Each gets the importer's key, so that a later export of the site finds it. */
+export function storedItems(
+  { tx, shopId }: Turn,
+  ids: string[],
+): Promise<Item[]> {
+  return select(
+    tx,
+    sql`SELECT * FROM website_items
+        WHERE shop_id = ${shopId}::uuid AND id = ANY(${ids}::text[])`,
+  )
+}
+
+/**
+ * Saves these items with new products. Each gets the importer's key, unless
+ * another has it, so that a later export of the site finds it.
+ */
 export async function addProducts(
-  { tx, version }: Turn,
+  { tx, shopId, version }: Turn,
   items: LinkedItem[],
 ): Promise<void> {
   for (const batch of inBatches(items)) {
-    await tx.$executeRaw`
-      INSERT INTO products (
-        id, shop_id, sku, name, variant, price_minor, image_url,
-        catalogue_version, import_key)
-      SELECT product_id, shop_id, sku, name, variant, price_minor, image_url,
-        ${version}::int,
-        nullif(unnest, (SELECT import_key FROM products
-                        WHERE shop_id = item.shop_id AND import_key = unnest))
-      FROM ROWS FROM (${asTable(batch)}, unnest(${batch.map(importKeyOf)}::text[])) item`
+    const keys = batch.map(importKeyOf)
+    await insertWithStock(
+      tx,
+      sql`id, shop_id, sku, name, variant, price_minor, image_url,
+        catalogue_version, import_key`,
+      sql`
+        SELECT product_id AS id, shop_id, sku, name, variant, price_minor, image_url,
+          ${version}::int AS catalogue_version, coalesce(stock, 0) AS opening_stock,
+          CASE WHEN unnest <> ALL(ARRAY(
+            SELECT import_key FROM products
+            WHERE shop_id = ${shopId}::uuid AND import_key = ANY(${keys}::text[])
+          )) THEN unnest END AS import_key
+        FROM ROWS FROM (${asTable(batch)}, unnest(${keys}::text[])) item`,
+      {},
+    )
+    await upsert(
+      tx,
+      batch.map((item) => withFirstCount(item)),
+    )
   }
 }
 

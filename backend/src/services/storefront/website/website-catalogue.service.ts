@@ -6,10 +6,11 @@ import type {
   UnitsByItem,
 } from "@chat-orders/common/schemas/website"
 import { announce } from "../../../lib/changes"
-import { db, type Tx } from "../../../lib/database/connection"
+import { db } from "../../../lib/database/connection"
 import { select, sql } from "../../../lib/database/sql"
 import { notFound } from "../../../lib/refusal"
 import { readShop } from "../../accounts/shop.service"
+import { BATCH, distrustStatistics } from "../../catalogue/import-writes"
 import { touchCatalogue } from "../../catalogue/product.service"
 import { stockToShow } from "./counts"
 import {
@@ -20,7 +21,7 @@ import {
   type Item,
   type LinkedItem,
 } from "./item"
-import { addProducts, saveItems } from "./item-store"
+import { addProducts, saveItems, storedItems, type Turn } from "./item-store"
 import { isLinked } from "./linked"
 import { type Matchable, matchItems } from "./matching"
 import { alreadyLinked, notLinked } from "./refusals"
@@ -53,7 +54,7 @@ function apart(
   return { ...item, state: "apart", problem, candidates }
 }
 
-/** Links, adds or sets aside each item, and returns them as they should be saved. */
+/** Adds the new items. Returns the others, linked or set apart, to be saved. */
 async function place(turn: Turn, items: Item[]): Promise<Item[]> {
   const { tx, shopId } = turn
   const products = await select<Matchable>(
@@ -66,32 +67,31 @@ async function place(turn: Turn, items: Item[]): Promise<Item[]> {
     products,
   )
   const added: LinkedItem[] = []
-  const placed = items.map((item) => {
+  const others = items.flatMap((item) => {
     const { product_id, candidates = [] } = matches.get(item.id) ?? {}
     if (product_id) return linkedTo(item, product_id)
     if (!item.name) return apart(item, "no_name")
     if (item.price_minor === null) return apart(item, "no_price")
     if (candidates.length > 0) return apart(item, "unclear", candidates)
-    const fresh = linkedTo(item, randomUUID())
-    added.push(fresh)
-    return fresh
+    added.push(linkedTo(item, randomUUID()))
+    return []
   })
   // A product's variants are listed in the order that they were added.
   added.sort((a, b) => Number(a.id) - Number(b.id))
+  if (items.length > BATCH) await distrustStatistics(tx)
   await addProducts(turn, added)
-  return placed
+  return others
 }
 
 /** The items as this request leaves them. One that is no longer sold is set apart. */
 async function readRequest(
-  { tx, shopId: shop_id }: Turn,
+  turn: Turn,
   { items, removed }: ItemsRequest,
 ): Promise<Item[]> {
+  const { tx, shopId: shop_id } = turn
   const { currency } = await readShop(shop_id, tx)
   const ids = [...items.map(({ id }) => id), ...removed]
-  const rows = await tx.websiteItem.findMany({
-    where: { shop_id, id: { in: ids } },
-  })
+  const rows = await storedItems(turn, ids)
   const stored = new Map(rows.map((item) => [item.id, item]))
   const changed = new Map(rows.map((item) => [item.id, apart(item)]))
   for (const sent of items.filter(isSellable)) {
@@ -143,8 +143,7 @@ export async function receiveItems(
 }
 
 async function requireUnlinked(
-  tx: Tx,
-  shopId: string,
+  { tx, shopId }: Turn,
   ids: string[],
 ): Promise<void> {
   const products = await select<{ linked: boolean }>(
@@ -164,21 +163,19 @@ export function settleMatches(
 ): Promise<void> {
   const chosen = new Map(matches.map((match) => [match.id, match.product_id]))
   return changeLink(shop_id, async (turn) => {
-    const { tx } = turn
-    const items = await tx.websiteItem.findMany({
-      where: { shop_id, id: { in: [...chosen.keys()] } },
-    })
+    const items = await storedItems(turn, [...chosen.keys()])
     if (items.length < chosen.size) throw notFound()
     const unclear = items.filter(({ problem }) => problem === "unclear")
     const products = unclear.flatMap(({ id }) => chosen.get(id) ?? [])
-    await requireUnlinked(tx, shop_id, products)
+    await requireUnlinked(turn, products)
     const linked = unclear.map((item) =>
       linkedTo(item, chosen.get(item.id) ?? randomUUID()),
     )
-    await addProducts(
+    const isNew = ({ id }: Item): boolean => !chosen.get(id)
+    await addProducts(turn, linked.filter(isNew))
+    await saveItems(
       turn,
-      linked.filter(({ id }) => !chosen.get(id)),
+      linked.filter((item) => !isNew(item)),
     )
-    await saveItems(turn, linked)
   })
 }

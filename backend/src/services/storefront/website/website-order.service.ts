@@ -26,6 +26,11 @@ type OrderRow = Pick<KnownOrder, "short" | "stock_reduced" | "heard_at"> & {
 type Hold = Omit<OrderAnswer, "stock">
 
 const NO_HOLD: Hold = { held: {}, held_seconds: 0 }
+const NO_ATTEMPT: Pick<KnownOrder, "stage" | "lines" | "expires_at"> = {
+  stage: "on_sale",
+  lines: [],
+  expires_at: null,
+}
 const RESENT_AT_ONCE = 20
 
 async function lockOrder(
@@ -45,7 +50,16 @@ async function lockOrder(
   if (!order) throw notLinked()
   return order.reservation_id
     ? { ...order, ...(await lockAttempt(tx, order.reservation_id)) }
-    : { ...order, stage: "on_sale", lines: [], expires_at: null }
+    : { ...order, ...NO_ATTEMPT }
+}
+
+/** A site that is restored from a backup gives new orders the ids of lost ones. */
+function reusesId(
+  report: OrderReport,
+  { stage, heard_at }: KnownOrder,
+): boolean {
+  const created = Date.now() - report.age_seconds * 1000
+  return stage === "shipped" && created > Number(heard_at)
 }
 
 function countedItems(
@@ -78,8 +92,12 @@ async function applyReport(
   report: OrderReport,
   atCheckout: boolean,
 ): Promise<{ hold: Hold; shortChanged?: boolean }> {
-  const known = await lockOrder(tx, shopId, report)
-  if (report.as_of < known.as_of && !atCheckout) return { hold: NO_HOLD }
+  const stored = await lockOrder(tx, shopId, report)
+  if (report.as_of < stored.as_of && !atCheckout) return { hold: {} }
+  const known =
+    atCheckout && reusesId(report, stored)
+      ? { ...stored, ...NO_ATTEMPT }
+      : stored
 
   const itemIds = report.lines.map(({ id }) => id)
   const items = await countedItems(tx, shopId, itemIds)

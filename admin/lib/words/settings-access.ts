@@ -1,6 +1,8 @@
 import { defineWords } from "./define"
+import { websiteWords } from "./settings-website"
 
 export const accessWords = defineWords({
+  ...websiteWords,
   account: { en: "Your account", th: "บัญชีของคุณ" },
   signOut: { en: "Sign out", th: "ออกจากระบบ" },
   changePassword: { en: "Change password", th: "เปลี่ยนรหัสผ่าน" },
@@ -41,32 +43,4 @@ export const accessWords = defineWords({
     th: "พนักงานจะออกจากระบบทันที ออเดอร์ที่เคยรับไว้ยังอยู่ครบ",
   },
   staffRemoved: { en: "Removed from the shop", th: "นำออกจากร้านแล้ว" },
-  keys: { en: "Storefront keys", th: "คีย์สำหรับเว็บร้าน" },
-  keysCaption: { en: "Share stock with your website", th: "ใช้สต็อกร่วมกับเว็บไซต์" },
-  keysPurpose: {
-    en: "With a key, your website reads these products and sells from the same stock. A key opens nothing else.",
-    th: "เว็บไซต์ของร้านใช้คีย์เพื่ออ่านข้อมูลสินค้าและขายจากสต็อกเดียวกัน คีย์ใช้เข้าถึงข้อมูลอื่นไม่ได้",
-  },
-  noKeys: { en: "No keys yet", th: "ยังไม่มีคีย์" },
-  newKey: { en: "New key", th: "สร้างคีย์ใหม่" },
-  createKey: { en: "Create key", th: "สร้างคีย์" },
-  keyNameHint: {
-    en: "Where it will be used, such as your website's name",
-    th: "ใช้ที่ไหน เช่น ชื่อเว็บไซต์ของร้าน",
-  },
-  unnamedKey: { en: "Unnamed key", th: "คีย์ไม่มีชื่อ" },
-  keyShownOnce: {
-    en: "Copy this key now. It will not be shown again.",
-    th: "คัดลอกคีย์นี้เก็บไว้ตอนนี้ เพราะจะไม่แสดงอีก",
-  },
-  copyKey: { en: "Copy key", th: "คัดลอกคีย์" },
-  keyCopied: { en: "Key copied", th: "คัดลอกคีย์แล้ว" },
-  done: { en: "Done", th: "เสร็จสิ้น" },
-  revoke: { en: "Revoke", th: "เพิกถอน" },
-  revokeQuestion: { en: "Revoke {{name}}?", th: "เพิกถอน {{name}} หรือไม่" },
-  revokeWarning: {
-    en: "A website that uses this key stops selling at once. This cannot be undone.",
-    th: "เว็บไซต์ที่ใช้คีย์นี้จะขายไม่ได้ทันที และนำคีย์กลับมาใช้อีกไม่ได้",
-  },
-  keyRevoked: { en: "Key revoked", th: "เพิกถอนคีย์แล้ว" },
 })

@@ -3,7 +3,7 @@ import { gzipSync } from "node:zlib"
 import { parse } from "promptparse"
 import { afterAll, beforeAll, expect, test } from "vitest"
 import { readQrCodes } from "../src/lib/qr-reader"
-import { ok } from "./support/client"
+import { client, ok } from "./support/client"
 import { customerOf, invoiced, textOf } from "./support/invoice"
 import { stageIn, STATES } from "./support/invoice-states"
 import { startPaymentCompany } from "./support/payment-company"
@@ -114,4 +114,15 @@ test("a late slip with a mistake comes back unfolded, and is then kept", async (
     status: "cancelled",
     waiting_notices: 1,
   })
+})
+
+test("money that came in another currency is told of before the page asks again", async () => {
+  const { customer } = await invoiced({ online: true })
+  const { headers } = await customer.pay()
+  const payment = company.payments.get(
+    headers.get("location").split("/").at(-1),
+  )
+  Object.assign(payment, { state: "captured", currency: "USD" })
+  await client().get(new URL(payment.return_url).pathname)
+  expect(await customer.read()).toMatch(/another currency.*Amount due ฿340\.00/)
 })

@@ -50,7 +50,7 @@ export type Invoice = Totals &
   }
 
 /** Never fails, so that a fault in one part of a form cannot lose the others. */
-export const asTyped = z.string().catch("").optional()
+export const asTyped = z.string().catch("").optional().meta({ type: "string" })
 
 /** What the page's forms also take while the order lacks its details. */
 export const typedDetailsSchema = z.object({

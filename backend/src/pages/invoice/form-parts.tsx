@@ -9,10 +9,12 @@ type FormProps = ComponentProps<"form"> & {
 
 /** If it is refused, the page that comes back opens at the reason. */
 export function Form({ view, to, ...form }: FormProps): ReactNode {
+  // A redirect would pass the fragment on to the payment provider.
+  const fragment = to === "pay" ? "" : "#problem"
   return (
     <form
       method="post"
-      action={`${linkTo(view, `/${to}`)}#problem`}
+      action={linkTo(view, `/${to}`) + fragment}
       className="stack on-screen"
       {...form}
     />

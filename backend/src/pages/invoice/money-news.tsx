@@ -60,7 +60,9 @@ export function MoneyNews(props: PartProps): ReactNode {
   return (
     <>
       <Rejections {...props} />
-      {invoice.has_uncounted_payment && <Notice>{say("uncounted")}</Notice>}
+      {invoice.has_uncounted_payment && isDue(invoice) && (
+        <Notice>{say("uncounted")}</Notice>
+      )}
       {refunded_minor > 0 && (
         <Notice tone="success">{say("refunded", money(refunded_minor))}</Notice>
       )}

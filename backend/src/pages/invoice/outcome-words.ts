@@ -47,7 +47,7 @@ export const outcomeWords = {
   unreported: { en: "Left after that", th: "ยอดที่ยังไม่ได้แจ้งโอน" },
   slipKept: {
     en: "The shop has your transfer notice, and will check it.",
-    th: "ร้านได้รับการแจ้งโอนของคุณแล้ว และจะตรวจสอบให้",
+    th: "ร้านได้รับการแจ้งโอนแล้ว และจะตรวจสอบให้",
   },
   rejected: {
     en: "The shop could not confirm your transfer",

@@ -3,6 +3,7 @@ import {
   cashToCollect,
   isWhollyReturned,
   type OrderStatus,
+  paysOnDelivery,
 } from "@chat-orders/common/rules/order-status"
 import type { Invoice } from "@chat-orders/common/schemas/invoice"
 import { Owed } from "./amount-due"

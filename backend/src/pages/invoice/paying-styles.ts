@@ -7,6 +7,9 @@ export const payingStyles = css`
     margin-top: 4px;
     color: ${palette.body};
   }
+  .next a {
+    display: inline-block;
+  }
   .due {
     display: flex;
     flex-wrap: wrap;

@@ -57,7 +57,7 @@ export const invoiceWords = {
   alreadyPaid: { en: "I have paid", th: "แจ้งโอนเงิน" },
   detailsAfter: {
     en: "Once you have paid, send your slip and your details below.",
-    th: "โอนแล้ว แนบสลิปและกรอกข้อมูลผู้รับด้านล่างได้เลย",
+    th: "หลังโอน โปรดส่งสลิปและข้อมูลผู้รับด้านล่าง",
   },
   retired: {
     en: "The shop no longer takes payment this way. Ask in the chat how to pay.",
@@ -76,7 +76,7 @@ export const invoiceWords = {
   payNow: { en: "Pay now", th: "ชำระเงิน" },
   payElsewhere: {
     en: "You will pay on the payment provider's page, then come back here.",
-    th: "ระบบจะพาไปชำระที่หน้าของผู้ให้บริการ แล้วกลับมาที่หน้านี้",
+    th: "ระบบจะพาไปชำระที่หน้าของผู้ให้บริการ และกลับมาที่หน้านี้",
   },
   onlineOff: {
     en: "Online payment is not available now. Ask the shop for another way to pay.",

@@ -110,7 +110,8 @@ test("seven daily backups are kept, which share each slip and picture", async ()
     "aborted",
   )
   const week = [3, 4, 5, 6, 7, 8, 9].map((day) => `2030-01-0${day}`)
-  for (const day of week.slice(0, -1)) writeFileSync(inFolder(`${day}.backup`), "")
+  for (const day of week.slice(0, -1))
+    writeFileSync(inFolder(`${day}.backup`), "")
   await backUpOn("2030-01-09")
   await close()
 

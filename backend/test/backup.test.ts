@@ -37,6 +37,7 @@ test("a backup in the first format opens, and the shop carries on from it", asyn
     owner.post(`/orders/${reviewed.id}/confirm-payment`),
   )
   expect(confirmed.events.at(-1).kind).toBe("payment_confirmed")
+  await ok(owner.post(`/orders/${reviewed.id}/ship`))
   expect((await ok(owner.post("/orders", request))).number).toBe(
     items.length + 1,
   )

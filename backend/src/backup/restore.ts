@@ -1,6 +1,10 @@
 import { dirname } from "node:path"
 import { openDatabase } from "../lib/database/connection"
-import { type Found, requireKnownVersion } from "../lib/database/migrate"
+import {
+  beginAlone,
+  type Found,
+  requireKnownVersion,
+} from "../lib/database/migrate"
 import { OperatorError } from "../lib/operator-error"
 import { dataPlace, settings } from "../lib/settings"
 import { entrySchema, fileRowSchema, headerSchema } from "./format"
@@ -44,6 +48,9 @@ async function prepareSchema(found: Found, version: number): Promise<void> {
     await undoMigrations(found)
   }
   await found.schema.migrate(String(version))
+  // A row can use a value that was added to an enum only once that is committed.
+  await found.client.query("COMMIT")
+  await beginAlone(found.client)
 }
 
 /** References are checked once, afterwards, so rows may come in any order. */
@@ -124,7 +131,8 @@ async function loadRows(
     const table = tables.find(({ name }) => name === entry?.table)
     if (!entry || !table) throw damaged(file)
     if (table.file_key) {
-      for (const row of entry.rows) logged += await insertFile(database, table, row, file)
+      for (const row of entry.rows)
+        logged += await insertFile(database, table, row, file)
     } else {
       logged += await insert(database, table, entry.rows)
     }

@@ -26,6 +26,12 @@ const WRONG_KIND: Record<Mode, string> = {
   shop: "This database holds the demo. Give a real shop an empty one.",
 }
 
+/** Servers that start together take turns. */
+export async function beginAlone(client: pg.PoolClient): Promise<void> {
+  await client.query("BEGIN")
+  await client.query("SELECT pg_advisory_xact_lock($1)", [MIGRATION_LOCK])
+}
+
 export async function requireKnownVersion(
   schema: Postgrator,
   version: number,
@@ -78,8 +84,7 @@ export async function migrate(
     execQuery: (text) => client.query(text),
   })
   try {
-    await client.query("BEGIN")
-    await client.query("SELECT pg_advisory_xact_lock($1)", [MIGRATION_LOCK])
+    await beginAlone(client)
     await requireUnicode(client)
     const version = await schema.getDatabaseVersion()
     await requireKnownVersion(schema, version)

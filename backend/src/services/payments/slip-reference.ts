@@ -26,11 +26,3 @@ export async function readSlip(upload: ImageUpload): Promise<Slip> {
   const bank_reference = codes.map(bankReferenceIn).find(Boolean) ?? null
   return { ...slip, bank_reference }
 }
-
-export async function readSlipReference(image: Buffer): Promise<string | null> {
-  return (await readSlip(image)).bank_reference
-}
-
-export async function readQrCodes(image: Uint8Array): Promise<string[]> {
-  return (await import("../../lib/qr-reader")).readQrCodes(image)
-}

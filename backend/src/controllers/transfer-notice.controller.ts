@@ -25,7 +25,7 @@ export function postedTransfer(
   { body, file }: Request,
   language: Language,
 ): PostedTransfer {
-  return { fields: body, slip: file?.buffer, language }
+  return { fields: body, slip: file?.path, language }
 }
 
 export const enter = action(

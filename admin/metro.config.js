@@ -9,6 +9,9 @@ config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: path.join(__dirname, ".expo", "metro-cache") }),
 ]
 
+// Terser's fast mode: its compress pass is slow, and Brotli leaves it little to save.
+config.transformer.minifierConfig.compress = false
+
 module.exports = withNativeWind(config, {
   input: "./global.css",
   inlineRem: 16,

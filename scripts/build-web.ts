@@ -23,7 +23,11 @@ export async function buildWeb(): Promise<void> {
     EXPO_PUBLIC_API_URL: undefined,
     NODE_ENV: "production",
   }
-  await run("npx expo export --platform web", { cwd: "admin", env })
+  // Each further worker warms Babel up again, and tests need the other cores.
+  await run("npx expo export --platform web --max-workers 1", {
+    cwd: "admin",
+    env,
+  })
   const files = await readdir(OUTPUT, { recursive: true })
   const compressible = files.filter((file) => /\.(js|css|ttf)$/.test(file))
   await Promise.all(compressible.map((file) => precompress(join(OUTPUT, file))))

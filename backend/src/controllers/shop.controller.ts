@@ -29,7 +29,7 @@ export const uploadPicture = action(
     status: 201,
   },
   ({ shopId, req }) =>
-    storePicture(shopId, req.file?.buffer ?? Buffer.alloc(0)),
+    storePicture(shopId, req.file?.path ?? Buffer.alloc(0)),
 )
 
 export const picture = action(

@@ -28,9 +28,13 @@ function startWorker(): Worker {
   const child = fork(paths.imageWorker, {
     serialization: "advanced",
     stdio: ["ignore", "ignore", "inherit", "ipc"],
-    execArgv: ["--expose-gc", "--max-semi-space-size=1"],
+    execArgv: ["--max-semi-space-size=1"],
     // Has glibc return each decoded picture's memory as soon as it is freed.
-    env: { ...process.env, MALLOC_MMAP_THRESHOLD_: "131072" },
+    env: {
+      ...process.env,
+      MALLOC_MMAP_THRESHOLD_: "131072",
+      MALLOC_ARENA_MAX: "1",
+    },
   })
   let settle: ((outcome?: ImageOutcome) => void) | undefined
   let idle: NodeJS.Timeout | undefined

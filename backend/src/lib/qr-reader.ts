@@ -6,7 +6,7 @@ const binary = import.meta.resolve("zxing-wasm/reader/zxing_reader.wasm")
 const wasmBinary = new Uint8Array(await readFile(new URL(binary))).buffer
 prepareZXingModule({ overrides: { wasmBinary } })
 
-/** The text of every QR code in a JPEG or PNG. It blocks the thread. */
+/** The text of every QR code in a JPEG, PNG or PGM. It blocks the thread. */
 export async function readQrCodes(image: Uint8Array): Promise<string[]> {
   const codes = await readBarcodes(image, {
     formats: ["QRCode"],

@@ -7,6 +7,7 @@ import { pipeline } from "node:stream/promises"
 import type { RequestHandler, Response } from "express"
 import multer from "multer"
 import { limits } from "@chat-orders/common/rules/limits"
+import { collectGarbage } from "../lib/garbage"
 import { Refusal } from "../lib/refusal"
 
 export type Upload = { field: string; maxBytes: number }
@@ -19,6 +20,17 @@ const MOST_BYTES_READ = limits.importBytes + 64 * 1024
 
 /** A form whose sender has hung up is still dealt with, in this time at most. */
 const ABANDONED_MS = 300_000
+
+const BYTES_PER_SWEEP = 2 * 2 ** 20
+
+let unswept = 0
+
+function sweepAfter(chunk: Buffer): void {
+  unswept += chunk.length
+  if (unswept < BYTES_PER_SWEEP) return
+  unswept = 0
+  collectGarbage({ type: "minor" })
+}
 
 function discardAfter(res: Response, path: string): void {
   finished(res, () => {
@@ -39,6 +51,7 @@ function keepingAtMost(maxBytes: number): multer.StorageEngine {
       ): AsyncGenerator<Buffer> {
         for await (const chunk of chunks) {
           size += chunk.length
+          sweepAfter(chunk)
           if (size <= maxBytes) yield chunk
         }
       }

@@ -1,5 +1,6 @@
 import { expectAccessible } from "./support/access"
 import { button, cutOff, shown, signInAs, storedBy } from "./support/app"
+import { submitSheet } from "./support/forms"
 import { ADDRESS, ok } from "./support/server"
 import { expect, test } from "./support/test"
 
@@ -43,7 +44,15 @@ test("customers are found by name, phone or email, with addresses and orders", a
   await expect(shown(page, /^99\/1 ซอยทดสอบ 3/)).toBeVisible()
   await expect(button(page, /^#\d+,/)).toHaveText([/#3/, /#2/])
   await expect(button(page, "Delete customer")).toHaveCount(0)
+  await expect(shown(page, /has orders cannot be deleted/)).toBeVisible()
   await expectAccessible(page)
+
+  await button(page, "Edit address, 7 Gift Lane").click()
+  await submitSheet(page, { Postcode: "10111" })
+  await expect(shown(page, /10111$/)).toBeVisible()
+  await button(page, "Remove address, 7 Gift Lane").click()
+  await submitSheet(page, {}, "Delete")
+  await expect(shown(page, /^7 Gift Lane/)).toHaveCount(0)
 })
 
 test("editing a contact names the owner of a duplicate phone, and asks before losing text", async ({
@@ -77,6 +86,29 @@ test("editing a contact names the owner of a duplicate phone, and asks before lo
   await expect(shown(page, "No email")).toBeVisible()
   await button(page, "Back").click()
   await expect(button(page, /^สมชาย รักไทย, 086 111 2222/)).toBeVisible()
+})
+
+test("a form leaves a colleague's changes alone, and shows a clash before overruling it", async ({
+  page,
+  shop,
+}) => {
+  const { customer_id } = await shop.place([[await shop.product(9), 1]])
+  const path = `/customers/${customer_id}`
+  await signInAs(page, shop.email, path)
+  await button(page, "Edit contact").click()
+  const sheet = page.getByRole("dialog")
+  await sheet.getByLabel("Name").fill("Mine")
+  await ok(
+    shop.owner.patch(path, { name: "Theirs", email: "kept@example.com" }),
+  )
+
+  await button(sheet, "Save").click()
+  await expect(sheet.getByRole("alert")).toContainText("Name: Theirs")
+  await submitSheet(page, {})
+  expect(await ok(shop.owner.get(path))).toMatchObject({
+    name: "Mine",
+    email: "kept@example.com",
+  })
 })
 
 test("a customer without orders can be deleted", async ({ page, shop }) => {

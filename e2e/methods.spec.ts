@@ -61,15 +61,15 @@ test("payment methods: PromptPay with a test QR, a corrected ID, and online", as
   await button(page, "Save").click()
   await expect(shown(page, "Required")).toHaveCount(3)
   await expectAccessible(page)
-  await fillIn(page, { "PromptPay ID": "000-000-0000" })
+  await fillIn(page, { "PromptPay ID": "081-222-3333" })
   await button(page, "Save").click()
   const first = await testQr()
   expect(first).toMatch(/^data:image\/png/)
 
-  await button(page, "QR, PromptPay · 0000000000").click()
-  await fillIn(page, { "PromptPay ID": "0 0000 00000 00 0" })
+  await button(page, "QR, PromptPay · 0812223333").click()
+  await fillIn(page, { "PromptPay ID": "0 0000 00000 00 1" })
   await button(page, "Save").click()
-  await expect(button(page, "QR, PromptPay · 0000000000000")).toBeVisible()
+  await expect(button(page, "QR, PromptPay · 0000000000001")).toBeVisible()
   expect(await testQr()).not.toBe(first)
 
   await button(page, "Add payment method").click()
@@ -85,9 +85,27 @@ test("payment methods: PromptPay with a test QR, a corrected ID, and online", as
   await submitSheet(page, {}, "Delete")
   await expect(page.getByRole("switch")).toHaveCount(2)
   expect(await listed(shop, "/payment-methods")).toMatchObject([
-    { label: "QR", promptpay_id: "0000000000000" },
+    { label: "QR", promptpay_id: "0000000000001" },
     { label: "Card", kind: "online", promptpay_id: null },
   ])
+})
+
+test("switching off a method moves its unpaid orders to the one that the owner picks", async ({
+  page,
+  shop,
+}) => {
+  const order = await shop.place([[await shop.product(9), 1]])
+  await signInAs(page, shop.email, "/settings/payment-methods")
+  await button(page, "Add payment method").click()
+  await page.getByRole("radio", { name: "Cash on delivery" }).click()
+  await fillIn(page, { Label: "At the door" })
+  await button(page, "Save").click()
+
+  await page.getByRole("switch", { name: "Bank transfer" }).click()
+  await expect(shown(page, /^1 unpaid order uses this method/)).toBeVisible()
+  await page.getByRole("radio", { name: "At the door" }).click()
+  await submitSheet(page, {}, "Switch off")
+  expect((await shop.order(order)).payment_kind).toBe("cash_on_delivery")
 })
 
 test("a failed save keeps the form and offers Retry; offline, writes are blocked", async ({

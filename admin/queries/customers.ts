@@ -1,5 +1,6 @@
 import type {
-  ContactInput,
+  AddressPatch,
+  ContactPatch,
   Customer,
 } from "@chat-orders/common/schemas/customer"
 import {
@@ -42,10 +43,10 @@ export function useCustomer(id: string): UseQueryResult<Customer> {
 export function useEditCustomer(
   id: string,
   options?: WriteOptions<Customer>,
-): Write<ContactInput> {
+): Write<ContactPatch> {
   return useWrite(
     {
-      send: (contact: ContactInput) => customersApi.edit(id, contact),
+      send: (contact: ContactPatch) => customersApi.edit(id, contact),
       changes: ["customers", "orders"],
     },
     options,
@@ -57,4 +58,23 @@ export function useDeleteCustomer(options?: WriteOptions<void>): Write<string> {
     { send: customersApi.remove, changes: ["customers"] },
     options,
   )
+}
+
+export function useEditAddress(
+  id: string,
+  addressId: string,
+  options?: WriteOptions<Customer>,
+): Write<AddressPatch> {
+  const send = (patch: AddressPatch): Promise<Customer> =>
+    customersApi.editAddress(id, addressId, patch)
+  return useWrite({ send, changes: ["customers"] }, options)
+}
+
+export function useDeleteAddress(
+  id: string,
+  options?: WriteOptions<void>,
+): Write<string> {
+  const send = (addressId: string): Promise<void> =>
+    customersApi.removeAddress(id, addressId)
+  return useWrite({ send, changes: ["customers"] }, options)
 }

@@ -4,11 +4,13 @@ import type {
   DeliveryMethodInput,
   PaymentMethod,
   PaymentMethodInput,
+  PaymentMethodPatch,
 } from "@chat-orders/common/schemas/method"
 import { api } from "./client"
 
 /** With an `id`, the changes to that method; without one, a new method. */
-export type MethodSaving<Input> = Partial<Input> & { id?: string }
+export type MethodSaving<Input> = Partial<Input> &
+  Pick<PaymentMethodPatch, "was" | "replacement_id"> & { id?: string }
 
 type MethodsApi<Method, Input> = {
   list: () => Promise<Method[]>

@@ -1,9 +1,9 @@
-import { addressLines } from "@chat-orders/common/rules/address"
-import type { Address, Customer } from "@chat-orders/common/schemas/customer"
+import type { Customer } from "@chat-orders/common/schemas/customer"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { ContactSheet } from "@/components/customers/contact-sheet"
+import { SavedAddresses } from "@/components/customers/saved-addresses"
 import { finishing, useExit } from "@/components/forms/form-frames"
 import { RemovalSheet } from "@/components/forms/removal-sheet"
 import { OrderRow } from "@/components/orders/order-row"
@@ -14,26 +14,9 @@ import { SectionCard, SettingsRow } from "@/components/ui/section"
 import { Loaded } from "@/components/ui/states"
 import { Text } from "@/components/ui/text"
 import { t } from "@/lib/i18n"
-import { useDisplay, useShop } from "@/providers/member"
+import { useDisplay } from "@/providers/member"
 import { useCustomer, useDeleteCustomer } from "@/queries/customers"
 import { useOrders } from "@/queries/orders"
-
-function SavedAddress({ address }: { address: Address }): ReactNode {
-  const { country } = useShop()
-  const { phone } = useDisplay()
-  const { recipient_name, recipient_phone } = address
-  const recipient = [recipient_name, recipient_phone && phone(recipient_phone)]
-    .filter(Boolean)
-    .join(" · ")
-  return (
-    <View className="px-4 py-3">
-      {recipient !== "" && <Text variant="row">{recipient}</Text>}
-      <Text selectable tone="body">
-        {addressLines(address, country).join("\n")}
-      </Text>
-    </View>
-  )
-}
 
 function CustomerRecord({ customer }: { customer: Customer }): ReactNode {
   const navigation = useNavigation()
@@ -67,16 +50,16 @@ function CustomerRecord({ customer }: { customer: Customer }): ReactNode {
           title={customer.email ?? t("customers.noEmail")}
         />
       </SectionCard>
-      {customer.addresses.length > 0 && (
-        <SectionCard ruled title={t("customers.addresses")}>
-          {customer.addresses.map((address) => (
-            <SavedAddress key={address.id} address={address} />
-          ))}
-        </SectionCard>
-      )}
-      <Text variant="cardTitle" heading={2}>
-        {t("customers.pastOrders")}
-      </Text>
+      <SavedAddresses customer={customer} />
+      <View>
+        {" "}
+        <Text variant="cardTitle" heading={2}>
+          {t("customers.pastOrders")}
+        </Text>
+        {customer.last_choices && (
+          <Text variant="caption">{t("customers.undeletable")}</Text>
+        )}
+      </View>
     </View>
   )
 

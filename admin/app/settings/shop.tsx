@@ -4,9 +4,9 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { useController } from "react-hook-form"
 import { View } from "react-native"
-import { editedFields } from "@/components/forms/edited-fields"
 import { finishing, FormScreen, useExit } from "@/components/forms/form-frames"
 import { PictureField } from "@/components/forms/picture-field"
+import { byLabel, useEdits } from "@/components/forms/use-edits"
 import { RegionField } from "@/components/settings/region-field"
 import { Chip, ChoiceGroup } from "@/components/ui/choices"
 import { Field } from "@/components/ui/field"
@@ -31,9 +31,19 @@ export default function ShopProfileScreen(): ReactNode {
   const { isDirty, dirtyFields } = form.formState
   const logo = useController({ control, name: "logo_url" }).field
   const language = useController({ control, name: "language" }).field
+  const labelled = byLabel({
+    name: t("settings.shopName"),
+    contact_email: t("settings.contactEmail"),
+    contact_phone: t("settings.contactPhone"),
+    language: t("settings.language"),
+  })
+  const edits = useEdits(shop, dirtyFields, (field, value) =>
+    field === "logo_url" ? t("settings.logo") : labelled(field, value),
+  )
   // A fixed currency is reported by the button, since its field may be out of view.
   const save = useEditShop({
     inline: true,
+    onFailure: edits.onFailure,
     onDone: finishing(() => leave(navigation.goBack)),
   })
 
@@ -41,10 +51,8 @@ export default function ShopProfileScreen(): ReactNode {
     <FormScreen
       title={t("settings.profile")}
       dirty={isDirty && !leaving}
-      write={save}
-      onSubmit={form.handleSubmit((fields) =>
-        save.run(editedFields(fields, dirtyFields)),
-      )}
+      write={edits.showing(save)}
+      onSubmit={form.handleSubmit((fields) => save.run(edits.patchOf(fields)))}
     >
       <SectionCard title={t("settings.shownToCustomers")}>
         <PictureField

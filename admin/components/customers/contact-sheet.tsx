@@ -4,6 +4,7 @@ import {
 } from "@chat-orders/common/schemas/customer"
 import type { ReactNode } from "react"
 import { finishing, FormSheet } from "@/components/forms/form-frames"
+import { byLabel, useEdits } from "@/components/forms/use-edits"
 import { Field } from "@/components/ui/field"
 import { useSchemaForm } from "@/lib/form"
 import { t } from "@/lib/i18n"
@@ -24,9 +25,19 @@ export function ContactSheet({
       email: customer.email ?? "",
     },
   })
+  const edits = useEdits(
+    customer,
+    form.formState.dirtyFields,
+    byLabel({
+      name: t("customers.name"),
+      phone: t("customers.phone"),
+      email: t("customers.email"),
+    }),
+  )
   const save = useEditCustomer(customer.id, {
     form,
     inline: true,
+    onFailure: edits.onFailure,
     onDone: finishing(onClose),
   })
 
@@ -34,8 +45,10 @@ export function ContactSheet({
     <FormSheet
       title={t("customers.editContact")}
       dirty={form.formState.isDirty}
-      write={save}
-      onSubmit={form.handleSubmit((contact) => save.run(contact))}
+      write={edits.showing(save)}
+      onSubmit={form.handleSubmit((contact) =>
+        save.run(edits.patchOf(contact)),
+      )}
       onClose={onClose}
     >
       <Field control={form.control} name="name" label={t("customers.name")} />

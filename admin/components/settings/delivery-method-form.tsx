@@ -5,9 +5,11 @@ import {
   deliveryMethodInputSchema,
 } from "@chat-orders/common/schemas/method"
 import type { ReactNode } from "react"
+import { useController } from "react-hook-form"
 import { finishing, FormScreen, useExit } from "@/components/forms/form-frames"
+import { useEdits } from "@/components/forms/use-edits"
 import { Field } from "@/components/ui/field"
-import { SectionCard } from "@/components/ui/section"
+import { SectionCard, SettingsRow } from "@/components/ui/section"
 import { useSchemaForm } from "@/lib/form"
 import { t } from "@/lib/i18n"
 import { useShop } from "@/providers/member"
@@ -35,13 +37,21 @@ export function DeliveryMethodForm({
     {
       defaultValues: {
         name: method?.name ?? "",
+        pickup: method?.pickup ?? false,
         fee_minor: method ? plainAmount(method.fee_minor, currency) : "",
       },
     },
   )
+  const pickup = useController({ control: form.control, name: "pickup" }).field
+  const edits = useEdits(method, form.formState.dirtyFields, (field, value) =>
+    field === "fee_minor"
+      ? `${t("settings.fee", { currency })}: ${plainAmount(Number(value), currency)}`
+      : `${t("settings.name")}: ${value}`,
+  )
   const save = useSaveDeliveryMethod({
     form,
     inline: true,
+    onFailure: edits.onFailure,
     onDone: finishing(() => leave(onDone)),
   })
 
@@ -49,9 +59,9 @@ export function DeliveryMethodForm({
     <FormScreen
       title={title}
       dirty={form.formState.isDirty && !leaving}
-      write={save}
+      write={edits.showing(save)}
       onSubmit={form.handleSubmit((fields) =>
-        save.run({ id: method?.id, ...fields }),
+        save.run(method ? { id: method.id, ...edits.patchOf(fields) } : fields),
       )}
     >
       <SectionCard>
@@ -67,6 +77,13 @@ export function DeliveryMethodForm({
           kind="amount"
           label={t("settings.fee", { currency })}
           hint={t("settings.feeHint")}
+        />
+      </SectionCard>
+      <SectionCard ruled>
+        <SettingsRow
+          title={t("settings.pickup")}
+          caption={t("settings.pickupHint")}
+          toggle={{ on: Boolean(pickup.value), onChange: pickup.onChange }}
         />
       </SectionCard>
       {method && !leaving && (

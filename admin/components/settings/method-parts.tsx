@@ -18,7 +18,10 @@ type MethodRowProps = {
   icon: IconName
   name: string
   details: (string | null | false)[]
-  useSave: () => Write<{ id: string; active: boolean }>
+  useSave: (
+    options: WriteOptions<unknown>,
+  ) => Write<{ id: string; active: boolean }>
+  onFailure?: WriteOptions<unknown>["onFailure"]
   onPress: () => void
 }
 
@@ -29,9 +32,10 @@ export function MethodRow({
   name,
   details,
   useSave,
+  onFailure,
   onPress,
 }: MethodRowProps): ReactNode {
-  const save = useSave()
+  const save = useSave({ onFailure })
   return (
     <SettingsRow
       icon={icon}

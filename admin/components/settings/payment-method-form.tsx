@@ -7,6 +7,7 @@ import type { ReactNode } from "react"
 import { type Control, useController } from "react-hook-form"
 import { z } from "zod"
 import { finishing, FormScreen, useExit } from "@/components/forms/form-frames"
+import { byLabel, useEdits } from "@/components/forms/use-edits"
 import { ChoiceGroup, ChoiceRow } from "@/components/ui/choices"
 import { Field } from "@/components/ui/field"
 import { Notice } from "@/components/ui/notice"
@@ -19,10 +20,12 @@ import { MethodDeletion } from "./method-parts"
 
 type Typed = z.input<typeof paymentMethodInputSchema>
 
-/** Bank details typed before choosing Online are hidden, so they must not count. */
+/** Bank details typed before choosing another kind are hidden, so they must not count. */
 const formSchema = z
   .transform((typed: Typed): Typed =>
-    typed.kind === "online" ? { kind: typed.kind, label: typed.label } : typed,
+    typed.kind === "bank_transfer"
+      ? typed
+      : { kind: typed.kind, label: typed.label },
   )
   .pipe(paymentMethodInputSchema)
 
@@ -89,9 +92,21 @@ export function PaymentMethodForm({
     },
   })
   const kind = useController({ control: form.control, name: "kind" }).field
+  const edits = useEdits(
+    method,
+    form.formState.dirtyFields,
+    byLabel({
+      label: t("settings.label"),
+      bank_name: t("settings.bank"),
+      account_name: t("settings.accountName"),
+      account_number: t("settings.accountNumber"),
+      promptpay_id: t("settings.promptPayId"),
+    }),
+  )
   const save = useSavePaymentMethod({
     form,
     inline: true,
+    onFailure: edits.onFailure,
     onDone: finishing(() => leave(onDone)),
   })
 
@@ -99,9 +114,9 @@ export function PaymentMethodForm({
     <FormScreen
       title={title}
       dirty={form.formState.isDirty && !leaving}
-      write={save}
+      write={edits.showing(save)}
       onSubmit={form.handleSubmit((fields) =>
-        save.run({ id: method?.id, ...fields }),
+        save.run(method ? { id: method.id, ...edits.patchOf(fields) } : fields),
       )}
     >
       {!method && (
@@ -118,6 +133,9 @@ export function PaymentMethodForm({
       )}
       {kind.value === "online" && !server.takes_online_payment && (
         <Notice message={t("settings.noProvider")} />
+      )}
+      {kind.value === "cash_on_delivery" && (
+        <Notice kind="info" message={t("settings.cashHint")} />
       )}
       <SectionCard>
         <Field

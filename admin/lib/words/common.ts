@@ -49,6 +49,10 @@ export const commonWords = defineWords({
     en: "Discard your changes?",
     th: "ทิ้งข้อมูลที่แก้ไขไว้หรือไม่",
   },
+  overrule: {
+    en: "Save again to replace it with yours.",
+    th: "กดบันทึกอีกครั้งเพื่อใช้ข้อมูลของคุณแทน",
+  },
   discard: { en: "Discard", th: "ทิ้งข้อมูล" },
   keepEditing: { en: "Keep editing", th: "แก้ไขต่อ" },
   facebook: { en: "Facebook", th: "Facebook" },

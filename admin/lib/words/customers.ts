@@ -17,6 +17,17 @@ export const customersWords = defineWords({
   email: { en: "Email", th: "อีเมล" },
   noEmail: { en: "No email", th: "ไม่มีอีเมล" },
   addresses: { en: "Addresses", th: "ที่อยู่" },
+  editAddress: { en: "Edit address", th: "แก้ไขที่อยู่" },
+  removeAddress: { en: "Remove address", th: "ลบที่อยู่" },
+  addressRemoved: { en: "Address removed", th: "ลบที่อยู่แล้ว" },
+  ordersKeepAddress: {
+    en: "Orders already placed keep their own address.",
+    th: "ออเดอร์ที่สร้างไปแล้วยังใช้ที่อยู่เดิมของออเดอร์",
+  },
+  undeletable: {
+    en: "A customer who has orders cannot be deleted.",
+    th: "ลูกค้าที่มีออเดอร์แล้วจะลบไม่ได้",
+  },
   pastOrders: { en: "Past orders", th: "ประวัติออเดอร์" },
   noOrders: { en: "This customer has no orders.", th: "ลูกค้ารายนี้ไม่มีออเดอร์" },
   delete: { en: "Delete customer", th: "ลบลูกค้า" },

@@ -12,6 +12,8 @@ export const methodWords = defineWords({
   },
   fee: { en: "Fee ({{currency}})", th: "ค่าส่ง ({{currency}})" },
   feeHint: { en: "Enter 0 for free delivery", th: "กรอก 0 หากส่งฟรี" },
+  pickup: { en: "Customer picks up", th: "ลูกค้ามารับเอง" },
+  pickupHint: { en: "Orders need no address", th: "ออเดอร์ไม่ต้องมีที่อยู่จัดส่ง" },
   methodsPurpose: {
     en: "Staff choose from the active methods when they place an order.",
     th: "พนักงานจะเลือกได้เฉพาะวิธีที่เปิดใช้งานเมื่อสร้างออเดอร์",
@@ -29,8 +31,8 @@ export const methodWords = defineWords({
   methodDeleted: { en: "Method deleted", th: "ลบแล้ว" },
   payment: { en: "Payment methods", th: "วิธีชำระเงิน" },
   paymentCaption: {
-    en: "Bank transfer, PromptPay, online",
-    th: "โอนเงิน พร้อมเพย์ ออนไลน์",
+    en: "Transfer, PromptPay, online, cash on delivery",
+    th: "โอนเงิน พร้อมเพย์ ออนไลน์ ปลายทาง",
   },
   noPayment: { en: "No payment methods yet", th: "ยังไม่มีวิธีชำระเงิน" },
   addPayment: { en: "Add payment method", th: "เพิ่มวิธีชำระเงิน" },
@@ -38,6 +40,18 @@ export const methodWords = defineWords({
   kind: { en: "Kind of payment", th: "ประเภทการชำระเงิน" },
   bank_transfer: { en: "Bank transfer", th: "โอนเงินผ่านธนาคาร" },
   online: { en: "Online card or wallet", th: "บัตรหรือวอลเล็ตออนไลน์" },
+  cash_on_delivery: { en: "Cash on delivery", th: "เก็บเงินปลายทาง" },
+  cashHint: {
+    en: "These orders ship before they are paid. Mark each as collected when the courier pays you.",
+    th: "ออเดอร์จะส่งได้ก่อนชำระเงิน เมื่อขนส่งโอนเงินให้ร้านแล้ว ให้บันทึกรับเงินที่ออเดอร์นั้น",
+  },
+  retireQuestion: { en: "Switch off {{name}}?", th: "ปิดใช้ {{name}} หรือไม่" },
+  retire: { en: "Switch off", th: "ปิดใช้งาน" },
+  noReplacement: { en: "None for now", th: "ยังไม่เลือก" },
+  noReplacementHint: {
+    en: "Their invoices tell the customer to ask the shop how to pay",
+    th: "ใบแจ้งหนี้จะแจ้งให้ลูกค้าสอบถามวิธีชำระเงินจากร้าน",
+  },
   notOffered: { en: "Not offered", th: "ยังใช้ไม่ได้" },
   noProvider: {
     en: "Online payment is not offered, because no payment provider is connected. Whoever runs your server can connect one.",

@@ -1,10 +1,13 @@
 import {
+  addressParams,
+  addressPatchSchema,
   contactPatchSchema,
   customerQuery,
   customerSchema,
 } from "@chat-orders/common/schemas/customer"
 import { idParams, pageOf } from "@chat-orders/common/schemas/envelope"
 import * as customers from "../services/customers/customer.service"
+import * as addresses from "../services/customers/saved-address.service"
 import { action } from "./action"
 
 export const list = action(
@@ -24,4 +27,15 @@ export const edit = action(
 
 export const remove = action({ params: idParams }, ({ shopId, params }) =>
   customers.deleteCustomer(shopId, params.id),
+)
+
+export const editAddress = action(
+  { params: addressParams, body: addressPatchSchema, returns: customerSchema },
+  ({ caller, params, body, language }) =>
+    addresses.editAddress(caller.shop, params, body, language),
+)
+
+export const removeAddress = action(
+  { params: addressParams },
+  ({ shopId, params }) => addresses.deleteAddress(shopId, params),
 )

@@ -57,7 +57,7 @@ export const editPayment = action(
     returns: paymentMethodSchema,
   },
   ({ caller, params, body, language }) =>
-    methods.editPaymentMethod(caller.shop, params.id, body, language),
+    methods.editPaymentMethod(caller, params.id, body, language),
 )
 
 export const removePayment = action(

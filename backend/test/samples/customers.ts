@@ -5,7 +5,20 @@ const newPhone = () => `0${++lastPhone}`
 const firstOrder = (shop) =>
   shop.newOrder({ customer: { name: shop.mark, phone: newPhone() } })
 
+async function savedAddress(shop) {
+  const { customer_id: id } = await firstOrder(shop)
+  const { addresses } = await ok(shop.owner.get(`/customers/${id}`))
+  return { id, address_id: addresses[0].id }
+}
+
 export default {
+  "PATCH /customers/:id/addresses/:address_id": async (shop) => ({
+    params: await savedAddress(shop),
+    body: shop.orderBody().address,
+  }),
+  "DELETE /customers/:id/addresses/:address_id": async (shop) => ({
+    params: await savedAddress(shop),
+  }),
   "GET /customers": () => ({}),
   "GET /customers/:id": (shop) => ({
     params: { id: shop.someOrder.customer_id },

@@ -23,7 +23,7 @@ export default {
     bank_name: "B",
     account_name: "A",
     account_number: "1",
-    promptpay_id: "0000000000",
+    promptpay_id: "0812223333",
   }),
   "GET /payment-methods/:id/promptpay.png": (shop) => ({
     params: { id: shop.payment.id },

@@ -43,7 +43,7 @@ export async function furnishedShop(mark) {
   const shop = await openShop({ name: mark })
   await ok(
     shop.owner.patch(`/payment-methods/${shop.payment.id}`, {
-      promptpay_id: "0000000000",
+      promptpay_id: "0812223333",
     }),
   )
   const newProduct = () =>

@@ -31,7 +31,6 @@ const orderMoves = {
   edited: { from: ["awaiting_payment"] },
   corrected: { from: any },
   details_given: { from: open, when: (order) => order.lacks_details },
-  method_replaced: { from: open, when: (order) => order.balance_minor > 0 },
 
   transfer_reported: { from: any },
   payment_confirmed: { from: any, when: slipWaits, money: "in" },

@@ -2,6 +2,7 @@ import { z } from "zod"
 import { limits } from "../rules/limits"
 import type { Country } from "../rules/phone"
 import { toAsciiDigits } from "../rules/text"
+import { wasShape } from "./edits"
 import { pageQuery } from "./envelope"
 import {
   blankable,
@@ -29,8 +30,9 @@ export const contactInputSchema = schemaPer((country: Country) =>
 export type ContactInput = z.output<ReturnType<typeof contactInputSchema>>
 
 export const contactPatchSchema = schemaPer((country: Country) =>
-  contactInputSchema(country).partial(),
+  contactInputSchema(country).partial().extend(wasShape),
 )
+export type ContactPatch = z.output<ReturnType<typeof contactPatchSchema>>
 
 export const addressInputSchema = schemaPer((country: Country) => {
   const optionalName = blankable(textField(limits.nameLength)).default(null)
@@ -66,6 +68,12 @@ export const addressSchema = z.object({
 })
 export type Address = z.infer<typeof addressSchema>
 
+/** Checked as a whole, once it is laid over the saved address. */
+export const addressPatchSchema = addressSchema.partial().extend(wasShape)
+export type AddressPatch = z.output<typeof addressPatchSchema>
+
+export const addressParams = z.object({ id: idField, address_id: idField })
+
 export const orderSources = ["facebook", "line", "instagram", "other"] as const
 export type OrderSource = (typeof orderSources)[number]
 
@@ -86,7 +94,7 @@ export const contactSchema = z.object({
 
 export const customerSchema = contactSchema.extend({
   shop_id: idField,
-  /** The last used comes first. */
+  /** Their own come before those of a gift's recipient, and then the last used first. */
   addresses: z.array(addressSchema.extend({ id: idField })),
   /** Null for a customer with no orders, who can be deleted. */
   last_choices: choicesSchema.nullable(),

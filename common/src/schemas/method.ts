@@ -3,6 +3,8 @@ import { limits } from "../rules/limits"
 import { paymentKinds } from "../rules/order-status"
 import { normalisePromptPayId } from "../rules/promptpay"
 import { toAsciiDigits } from "../rules/text"
+import type { Wording } from "../words/language"
+import { wasShape } from "./edits"
 import {
   blankable,
   fail,
@@ -28,7 +30,10 @@ export const deliveryMethodInputSchema = z.object({
 })
 export type DeliveryMethodInput = z.output<typeof deliveryMethodInputSchema>
 
-export const deliveryMethodPatchSchema = deliveryMethodInputSchema.partial()
+export const deliveryMethodPatchSchema = deliveryMethodInputSchema
+  .partial()
+  .extend(wasShape)
+export type DeliveryMethodPatch = z.output<typeof deliveryMethodPatchSchema>
 
 export const deliveryMethodSchema = methodRecord.extend({
   name: z.string(),
@@ -37,6 +42,11 @@ export const deliveryMethodSchema = methodRecord.extend({
   pickup: z.boolean(),
 })
 export type DeliveryMethod = z.infer<typeof deliveryMethodSchema>
+
+export const promptPayIdWords: Wording = {
+  en: "Use a mobile number, a 13-digit national or tax ID, or a 15-digit e-wallet ID. Check each digit",
+  th: "ใช้เบอร์มือถือ เลขบัตรประชาชนหรือเลขผู้เสียภาษี 13 หลัก หรือเลข e-Wallet 15 หลัก โปรดตรวจสอบตัวเลขอีกครั้ง",
+}
 
 const paymentFields = z.object({
   kind: z.enum(paymentKinds),
@@ -47,11 +57,7 @@ const paymentFields = z.object({
   promptpay_id: blankable(
     textField(40).transform(
       (typed, context) =>
-        normalisePromptPayId(typed) ??
-        fail(context, {
-          en: "Use a mobile number, a 13-digit ID or a 15-digit e-wallet ID",
-          th: "ใช้เบอร์มือถือ เลขประจำตัว 13 หลัก หรือเลข e-Wallet 15 หลัก",
-        }),
+        normalisePromptPayId(typed) ?? fail(context, promptPayIdWords),
     ),
   ),
   active: z.boolean().optional(),
@@ -80,6 +86,11 @@ export type PaymentMethodInput = z.output<typeof paymentMethodInputSchema>
 export const paymentMethodPatchSchema = paymentFields
   .omit({ kind: true })
   .partial()
+  .extend({
+    ...wasShape,
+    /** On deactivating: where its unpaid orders go. With null they show no way to pay. */
+    replacement_id: idField.nullish(),
+  })
 export type PaymentMethodPatch = z.output<typeof paymentMethodPatchSchema>
 
 export const paymentMethodSchema = methodRecord.extend({

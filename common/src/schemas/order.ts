@@ -29,6 +29,7 @@ export const orderEventSchema = z.object({
   kind: z.enum([
     "placed",
     ...orderMoveNames,
+    "method_replaced",
     // These three change nothing that a revision stands for.
     "email_resent",
     "payment_declined",

@@ -2,6 +2,7 @@ import { z } from "zod"
 import { limits } from "../rules/limits"
 import { currencies } from "../rules/money"
 import { languages } from "../words/language"
+import { wasShape } from "./edits"
 import {
   blankable,
   countryField,
@@ -43,7 +44,7 @@ export const shopInputSchema = z.object({
 })
 export type ShopInput = z.output<typeof shopInputSchema>
 
-export const shopPatchSchema = shopInputSchema.partial()
+export const shopPatchSchema = shopInputSchema.partial().extend(wasShape)
 export type ShopPatch = z.output<typeof shopPatchSchema>
 
 export const shopSchema = shopInputSchema.extend({

@@ -22,9 +22,12 @@ export default function DeliveryMethodsScreen(): ReactNode {
         <MethodRow
           key={method.id}
           method={method}
-          icon="bicycle-outline"
+          icon={method.pickup ? "storefront-outline" : "bicycle-outline"}
           name={method.name}
-          details={[money(method.fee_minor)]}
+          details={[
+            money(method.fee_minor),
+            method.pickup && t("settings.pickup"),
+          ]}
           useSave={useSaveDeliveryMethod}
           onPress={() =>
             navigation.navigate("EditDeliveryMethod", { id: method.id })

@@ -1,6 +1,7 @@
 // Statements whose columns are the keys of a typed object, so that no list of
 // columns is kept by hand. The keys are the program's own, never a request's.
-import { raw, type Sql, sql } from "./sql"
+import type { Tx } from "./connection"
+import { prepared, raw, type Sql, sql } from "./sql"
 
 export function columnsOf(row: object): Sql {
   const given = Object.entries(row).filter(([, value]) => value !== undefined)
@@ -24,4 +25,16 @@ export function insertRows(table: string, rows: object[]): Sql {
   return sql`
     INSERT INTO ${raw(table)} (${columns})
     SELECT ${columns} FROM ${asRowsOf(table, rows)}`
+}
+
+/** Until the transaction ends. Rows that refer to it can still be written. */
+export async function lockRow(
+  tx: Tx,
+  table: string,
+  id: string,
+): Promise<void> {
+  await prepared(
+    tx,
+    sql`SELECT 1 FROM ${raw(table)} WHERE id = ${id}::uuid FOR NO KEY UPDATE`,
+  )
 }

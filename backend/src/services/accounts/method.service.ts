@@ -1,21 +1,31 @@
 import type { PaymentKind } from "@chat-orders/common/rules/order-status"
+import { isLikelyPromptPayId } from "@chat-orders/common/rules/promptpay"
 import {
   type DeliveryMethod,
   type DeliveryMethodInput,
+  type DeliveryMethodPatch,
   type PaymentMethod,
   type PaymentMethodInput,
   paymentMethodInputSchema,
   type PaymentMethodPatch,
+  promptPayIdWords,
 } from "@chat-orders/common/schemas/method"
 import type { Shop } from "@chat-orders/common/schemas/shop"
 import type { Language } from "@chat-orders/common/words/language"
 import { announce } from "../../lib/changes"
+import { withoutClash } from "../../lib/clash"
 import { db } from "../../lib/database/connection"
 import { violates } from "../../lib/database/errors"
+import { lockRow } from "../../lib/database/rows"
 import { select, type Sql, sql } from "../../lib/database/sql"
 import { parseInput } from "../../lib/parse"
 import { badField, found, notFound, Refusal } from "../../lib/refusal"
 import { settings } from "../../lib/settings"
+import {
+  moveUnpaidOrders,
+  requireNoUnpaidOrders,
+} from "../payments/method-retiring.service"
+import type { Caller } from "./session.service"
 
 export function isOffered(method: {
   kind: PaymentKind
@@ -82,15 +92,28 @@ export async function addDeliveryMethod(
 export async function editDeliveryMethod(
   shop_id: string,
   id: string,
-  data: Partial<DeliveryMethodInput>,
+  patch: DeliveryMethodPatch,
 ): Promise<DeliveryMethod> {
-  await db.deliveryMethod.updateMany({ where: { id, shop_id }, data })
+  await db.$transaction(async (tx) => {
+    await lockRow(tx, "delivery_methods", id)
+    const where = { id, shop_id }
+    const stored = found(await tx.deliveryMethod.findFirst({ where }))
+    await tx.deliveryMethod.update({ where, data: withoutClash(stored, patch) })
+  })
   announce(shop_id, "settings")
   return readDeliveryMethod(shop_id, id)
 }
 
-function checkPromptPay(shop: Shop, method: PaymentMethodInput): void {
-  if (!method.promptpay_id) return
+/** An ID that is stored already keeps working, whatever its digits. */
+function checkPromptPay(
+  shop: Shop,
+  method: PaymentMethodInput,
+  stored?: string | null,
+): void {
+  const id = method.promptpay_id
+  if (!id) return
+  if (id !== stored && !isLikelyPromptPayId(id))
+    throw badField("promptpay_id", promptPayIdWords)
   if (shop.currency === "THB" && method.kind === "bank_transfer") return
   throw badField("promptpay_id", {
     en: "PromptPay is only for bank transfers in Thai baht",
@@ -111,15 +134,36 @@ export async function addPaymentMethod(
 }
 
 export async function editPaymentMethod(
-  shop: Shop,
+  caller: Caller,
   id: string,
-  patch: PaymentMethodPatch,
+  { replacement_id, ...patch }: PaymentMethodPatch,
   language: Language,
 ): Promise<PaymentMethod> {
-  const patched = { ...(await readPaymentMethod(shop.id, id)), ...patch }
-  checkPromptPay(shop, parseInput(paymentMethodInputSchema, patched, language))
-  await db.paymentMethod.updateMany({ where: { id }, data: patch })
-  announce(shop.id, "settings")
+  const { shop } = caller
+  const replacement = replacement_id
+    ? await readPaymentMethod(shop.id, replacement_id)
+    : undefined
+  if (replacement && (!replacement.offered || replacement.id === id)) {
+    throw badField("replacement_id", {
+      en: "Choose another method that is offered",
+      th: "โปรดเลือกวิธีอื่นที่เปิดใช้งานอยู่",
+    })
+  }
+  await db.$transaction(async (tx) => {
+    await lockRow(tx, "payment_methods", id)
+    const where = { id, shop_id: shop.id }
+    const stored = found(await tx.paymentMethod.findFirst({ where }))
+    const data = withoutClash(stored, patch)
+    const patched = { ...stored, ...data }
+    parseInput(paymentMethodInputSchema, patched, language)
+    checkPromptPay(shop, patched, stored.promptpay_id)
+    await tx.paymentMethod.update({ where, data })
+    if (patched.active) return
+    if (replacement) await moveUnpaidOrders(tx, caller, id, replacement)
+    else if (stored.active && replacement_id === undefined)
+      await requireNoUnpaidOrders(tx, shop.id, id)
+  })
+  announce(shop.id, "settings", "orders")
   return readPaymentMethod(shop.id, id)
 }
 

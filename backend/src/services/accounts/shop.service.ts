@@ -1,6 +1,8 @@
 import type { Shop, ShopPatch } from "@chat-orders/common/schemas/shop"
 import { announce } from "../../lib/changes"
+import { withoutClash } from "../../lib/clash"
 import { db, type Tx } from "../../lib/database/connection"
+import { lockRow } from "../../lib/database/rows"
 import { prepared, select, sql } from "../../lib/database/sql"
 import { found, Refusal } from "../../lib/refusal"
 
@@ -52,7 +54,9 @@ export async function editShop(shop: Shop, patch: ShopPatch): Promise<Shop> {
     if (patch.currency && patch.currency !== shop.currency) {
       await requireNoAmounts(tx, shop.id)
     }
-    await tx.shop.update({ where: { id: shop.id }, data: patch })
+    await lockRow(tx, "shops", shop.id)
+    const data = withoutClash(await readShop(shop.id, tx), patch)
+    await tx.shop.update({ where: { id: shop.id }, data })
     // A new limit binds only new orders. Lifting it frees the old ones too.
     if (patch.unpaid_limit_minutes === null) {
       await tx.order.updateMany({

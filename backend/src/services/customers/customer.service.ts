@@ -2,7 +2,7 @@ import { z } from "zod"
 import { limits } from "@chat-orders/common/rules/limits"
 import { normalisePhone } from "@chat-orders/common/rules/phone"
 import type {
-  ContactInput,
+  ContactPatch,
   Customer,
   CustomerQuery,
 } from "@chat-orders/common/schemas/customer"
@@ -10,8 +10,10 @@ import type { Page } from "@chat-orders/common/schemas/envelope"
 import { idField, textField } from "@chat-orders/common/schemas/fields"
 import type { Shop } from "@chat-orders/common/schemas/shop"
 import { announce } from "../../lib/changes"
-import { db } from "../../lib/database/connection"
+import { withoutClash } from "../../lib/clash"
+import { db, type Tx } from "../../lib/database/connection"
 import { violates } from "../../lib/database/errors"
+import { lockRow } from "../../lib/database/rows"
 import { contactSearch, matchingRows } from "../../lib/database/search"
 import {
   allOf,
@@ -32,7 +34,8 @@ const COLUMNS = sql`
     SELECT id, line1, subdistrict, district, province, postcode, country,
       recipient_name, recipient_phone
     FROM addresses WHERE customer_id = c.id
-    ORDER BY last_used_at DESC LIMIT 100`)} AS addresses,
+    ORDER BY recipient_name IS NOT NULL, last_used_at DESC
+    LIMIT 100`)} AS addresses,
   ${jsonRow(sql`
     SELECT source, delivery_method_id, payment_method_id
     FROM orders WHERE customer_id = c.id
@@ -69,28 +72,44 @@ export async function listCustomers(
 export async function readCustomer(
   shopId: string,
   id: string,
+  tx: Tx = db,
 ): Promise<Customer> {
   const [customer] = await prepared<Customer>(
-    db,
+    tx,
     sql`SELECT ${COLUMNS} FROM customers c
         WHERE id = ${id}::uuid AND shop_id = ${shopId}::uuid`,
   )
   return found(customer)
 }
 
+/** Runs `work` in a transaction that has the record to itself. */
+export function withLockedCustomer(
+  shopId: string,
+  id: string,
+  work: (tx: Tx, customer: Customer) => Promise<unknown>,
+): Promise<unknown> {
+  return db.$transaction(async (tx) => {
+    await lockRow(tx, "customers", id)
+    return work(tx, await readCustomer(shopId, id, tx))
+  })
+}
+
 export async function editCustomer(
   shop_id: string,
   id: string,
-  data: Partial<ContactInput>,
+  patch: ContactPatch,
 ): Promise<Customer> {
   try {
-    await db.customer.updateMany({ where: { id, shop_id }, data })
+    await withLockedCustomer(shop_id, id, (tx, customer) =>
+      tx.customer.updateMany({
+        where: { id },
+        data: withoutClash(customer, patch),
+      }),
+    )
   } catch (error) {
     if (!violates(error, "unique")) throw error
-    const holder = await db.customer.findFirst({
-      where: { shop_id, phone: data.phone },
-    })
-    throw phoneTaken("phone", holder)
+    const where = { shop_id, phone: patch.phone }
+    throw phoneTaken("phone", await db.customer.findFirst({ where }))
   }
   announce(shop_id, "customers", "orders")
   return readCustomer(shop_id, id)

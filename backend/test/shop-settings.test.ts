@@ -22,7 +22,9 @@ test("a method that orders use can only be deactivated", async () => {
     `/payment-methods/${shop.payment.id}`,
   ]) {
     expect((await owner.delete(path)).body.code).toBe("method_in_use")
-    expect(await ok(owner.patch(path, { active: false }))).toMatchObject({
+    expect(
+      await ok(owner.patch(path, { active: false, replacement_id: null })),
+    ).toMatchObject({
       active: false,
       in_use: true,
     })

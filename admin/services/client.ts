@@ -59,8 +59,11 @@ export const api = {
   ): Promise<Answer> => call({ method: "POST", url, data, ...options }),
   put: <Answer>(url: string, data: object): Promise<Answer> =>
     call({ method: "PUT", url, data }),
-  patch: <Answer>(url: string, data: object): Promise<Answer> =>
-    call({ method: "PATCH", url, data }),
+  patch: <Answer>(
+    url: string,
+    data: object,
+    options?: Options,
+  ): Promise<Answer> => call({ method: "PATCH", url, data, ...options }),
   delete: (url: string): Promise<void> => call({ method: "DELETE", url }),
   upload: <Answer>(url: string, data: FormData): Promise<Answer> =>
     call({

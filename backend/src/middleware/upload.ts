@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import { createWriteStream, readFileSync, rm } from "node:fs"
+import { createWriteStream, rm } from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { finished } from "node:stream"
@@ -93,11 +93,6 @@ export function readUpload({ field, maxBytes }: Upload): RequestHandler {
     read(req, res, (error?: unknown) => {
       const cutOff = (error as multer.MulterError)?.code === "LIMIT_FILE_SIZE"
       if (cutOff || (req.file?.size ?? 0) > maxBytes) return next(tooLarge())
-      const { file } = req
-      if (file)
-        Object.defineProperty(file, "buffer", {
-          get: () => readFileSync(file.path),
-        })
       // A file that could not be written is our fault, and not the form's.
       const ours = (error as NodeJS.ErrnoException)?.syscall
       next(error && !ours ? unreadable() : error)

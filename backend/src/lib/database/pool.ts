@@ -1,5 +1,6 @@
 import pg from "pg"
 import { sha256 } from "../secrets"
+import { redeemTickets } from "./bytes"
 
 /** Marks a statement to be parsed and planned once for each connection. */
 export const PREPARED = "/* prepared */"
@@ -34,7 +35,7 @@ class PreparingClient extends pg.Client {
 
   override query = ((statement: Statement, values?: unknown[]) => {
     this.statements++
-    return super.query(named(statement), values)
+    return super.query(named(statement), redeemTickets(values))
   }) as pg.Client["query"]
 }
 

@@ -42,7 +42,7 @@ function openAccount(url: string): Account {
   const transport = createTransport({
     url,
     // A password never crosses a network unencrypted, unless the URL says so.
-    requireTLS: requireTLS ?? (Boolean(auth) && !THIS_COMPUTER.test(host)),
+    requireTLS: Boolean(requireTLS ?? (auth && !THIS_COMPUTER.test(host))),
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,
     socketTimeout: 60_000,

@@ -1,5 +1,5 @@
 /** Works out each text's answer once. Make one per message, as it keeps all. */
-export function memoise<Answer extends object | number | boolean>(
+export function memoise<Answer extends object | string | number | boolean>(
   answerFor: (text: string) => Answer,
 ): (text: string) => Answer {
   const answers = new Map<string, Answer>()

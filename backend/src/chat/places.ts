@@ -1,5 +1,5 @@
 import type { Place } from "@chat-orders/common/schemas/chat"
-import { tidyMessage } from "./details/text"
+import { normalise } from "./text/normalise"
 import {
   type Area,
   lineage,
@@ -59,7 +59,7 @@ export async function completePlace(
   limit: number,
 ): Promise<Place[]> {
   const { areas, byPostcode } = await loadGazetteer()
-  const typed = tidyMessage(query).replace(PREFIXES, " ")
+  const typed = normalise(query).text.replace(PREFIXES, " ")
   const typedTerms: string[] = typed.match(TERM) ?? []
   const digits = typedTerms.find((term) => /^\d/.test(term)) ?? ""
   const terms = typedTerms

@@ -10,7 +10,7 @@ import { action } from "./action"
 
 export const read = action(
   { body: chatRequestSchema, returns: chatReadingSchema },
-  ({ caller, body }) => chat.readMessage(caller, body.text),
+  ({ caller, body }) => chat.readConversation(caller, body),
 )
 
 export const places = action(

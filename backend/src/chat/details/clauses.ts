@@ -1,5 +1,5 @@
 import { PARTICLE, QUANTITY } from "./patterns"
-import { anyOf, type Span, spanOf, TAKEN, textOf } from "./text"
+import { anyOf, type Span, spanOf, TAKEN, textOf } from "../text/spans"
 import {
   ADDRESS_LABELS,
   ASIDE_LABELS,

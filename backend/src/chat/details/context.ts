@@ -1,6 +1,6 @@
 import { type Clause, splitClauses } from "./clauses"
 import { type GoodsHint, withoutLeadingGoods } from "./goods-talk"
-import type { Span } from "./text"
+import type { Span } from "../text/spans"
 
 /** What is left of a message for the name and the street to be found in. */
 export type Context = {

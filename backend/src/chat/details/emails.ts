@@ -1,5 +1,5 @@
 import { emailField } from "@chat-orders/common/schemas/fields"
-import { anyOf, before, type Span } from "./text"
+import { anyOf, before, type Span } from "../text/spans"
 import { EMAIL_LABELS } from "./words"
 
 /** Its span includes its label. */

@@ -1,7 +1,7 @@
 import type { Clause } from "./clauses"
 import { HOUSE, STREET_OPENER, STREET_START } from "./patterns"
 import { isSmallTalk } from "./small-talk"
-import { anyOf } from "./text"
+import { anyOf } from "../text/spans"
 import { COUNTING_WORDS, NAME_LINKS } from "./words"
 
 /** Whether a fragment names something that the shop sells. */

@@ -1,6 +1,7 @@
 import { STREET_CLOSER } from "./patterns"
 import { isSmallTalk } from "./small-talk"
-import { anyOf, type Span, spansOf, textOf } from "./text"
+import { anyOf, type Span, spansOf, textOf } from "../text/spans"
+import { roles } from "../words/lexicon"
 import { NAME_LINKS, SURNAME_LABELS } from "./words"
 
 /** Words in a row that could be a person's name. */
@@ -51,6 +52,7 @@ function continues(text: string, run: Word[], word: Word): boolean {
   if (!last || !/^[\s.:]*$/.test(text.slice(last.end, word.start))) return false
   if (word.script !== last.script) return false
   if (!word.text || LINKS.has(word.text)) return true
+  if (/^[A-Z][a-z]/.test(last.text) && roles.has(word.text)) return false
   const hasRoom = partsIn(run) < MOST_PARTS[word.script] || LINKS.has(last.text)
   return hasRoom && isNamePart(word.text, true)
 }
@@ -60,7 +62,12 @@ function capitalise(name: string): string {
 }
 
 function toRun(words: Word[]): NameRun[] {
-  const run = words.slice(0, words.findLastIndex((word) => partsIn([word])) + 1)
+  // In "under Ben Price", the capitals show where the name starts.
+  const from = words.findIndex(({ text }) => /^[A-Z]/.test(text))
+  const run = words.slice(
+    Math.max(from, 0),
+    words.findLastIndex((word) => partsIn([word])) + 1,
+  )
   const [first, last] = [run[0], run.at(-1)]
   if (!first || !last) return []
   const name = run
@@ -79,7 +86,13 @@ function toRun(words: Word[]): NameRun[] {
 export function nameRuns(text: string, isLabelled: boolean): NameRun[] {
   const runs: Word[][] = []
   let run: Word[] = []
-  for (const word of wordsOf(text)) {
+  const words = wordsOf(text)
+  // Of three words, a first that is common speech is not the first name.
+  const isTalkFirst =
+    words.length > 2 &&
+    roles.has(words[0]!.text.replace(/ๆ$/, "")) &&
+    words[0]!.script === "thai"
+  for (const word of words.slice(Number(isTalkFirst && !isLabelled))) {
     if (continues(text, run, word)) {
       run.push(word)
       continue

@@ -1,11 +1,13 @@
 import { type Clause, isAside } from "./clauses"
 import { type Context, leadsToPlaces } from "./context"
 import { type NameRun, nameRuns } from "./name-words"
+import { isCommonSpeech } from "./small-talk"
 import { PARTICLE, STREET_SIGN, STREET_START } from "./patterns"
-import { after, before, overlaps, type Span, TAKEN } from "./text"
+import { after, before, overlaps, type Span, TAKEN } from "../text/spans"
+import { roles } from "../words/lexicon"
 
 /** Its span includes its label and title. */
-export type Name = Span & { name: string }
+export type Name = Span & { name: string; isLabelled?: boolean }
 type Candidate = Name & { score: number }
 
 const POINTS = {
@@ -16,6 +18,9 @@ const POINTS = {
   afterDeliveryLabel: 2,
   afterAddressLabel: -2,
   amidOtherWords: -1,
+  endsInGrammar: -1,
+  opensWithTalk: -3,
+  inLowerCase: -1,
   afterStreet: -5,
 }
 
@@ -38,6 +43,17 @@ function headAndTail({ text }: Clause): [string, string] {
 
 function labelledNames(clause: Clause, hasDetails: boolean): Candidate[] {
   const [run] = nameRuns(headAndTail(clause)[0], true)
+  // A nickname may be any word, as หน่อย is.
+  if (
+    !run &&
+    clause.label === "name" &&
+    hasDetails &&
+    /^(?!.*เดิม|นี้|ด้วย|อะไร|ไหน|ผิด|กับ|และ)[ก-๛]{2,6}$/.test(clause.text)
+  ) {
+    return [
+      { name: clause.text, start: clause.from, end: clause.end, score: 1 },
+    ]
+  }
   if (run?.start !== 0) return []
   if (clause.label === "name") return [candidate(clause, run, POINTS.labelled)]
   // คุณ also means "you", so a title alone is not enough.
@@ -74,6 +90,13 @@ function bareNames(context: Context, clause: Clause): Candidate[] {
         const score =
           (run.isFull ? POINTS.full : 0) +
           (isBesideDetails ? POINTS.besideDetails : 0) +
+          (roles.has(run.name.split(" ").at(-1)!) ? POINTS.endsInGrammar : 0) +
+          (run.isFull && isCommonSpeech(run.name.split(" ")[0]!)
+            ? POINTS.opensWithTalk
+            : 0) +
+          (/(?:^| )[a-z]/.test(head.slice(run.start, run.end))
+            ? POINTS.inLowerCase
+            : 0) +
           (isAmidWords ? POINTS.amidOtherWords : 0) +
           (clause.label === "delivery" ? POINTS.afterDeliveryLabel : 0) +
           (clause.label === "address" ? POINTS.afterAddressLabel : 0)
@@ -100,6 +123,23 @@ function namesAfterStreet(context: Context, clause: Clause): Candidate[] {
     }))
 }
 
+/** "ร้านแอน (อัญชลี พรมมา) 416 ถ.ธนาลัย" */
+function namesInBrackets({ text, start }: Clause): Candidate[] {
+  const found = /^\D*?\((\S+ \S+)\)/.exec(text)
+  const [run] =
+    found && !STREET_START.test(found[1]!) ? nameRuns(found[1]!, false) : []
+  if (!found || !run?.isFull) return []
+  const end = start + found[0].length
+  return [
+    {
+      name: run.name,
+      start: end - found[1]!.length - 2,
+      end,
+      score: POINTS.full,
+    },
+  ]
+}
+
 /** With no phone or email, only a full name beside a street address counts. */
 function isBesideAddress(context: Context, name: Candidate): boolean {
   const hasStreet = context.clauses.some(
@@ -110,7 +150,13 @@ function isBesideAddress(context: Context, name: Candidate): boolean {
   const isPlaceName =
     leadsToPlaces(context, name) ||
     (context.places !== undefined && overlaps(context.places, name))
-  return name.score >= POINTS.full && hasStreet && !isPlaceName
+  const opensAddress =
+    name.start === 0 &&
+    name.score >= POINTS.besideDetails &&
+    context.places !== undefined
+  return (
+    (name.score >= POINTS.full || opensAddress) && hasStreet && !isPlaceName
+  )
 }
 
 /** The likeliest name. With no label, it needs a phone or an address too. */
@@ -121,13 +167,23 @@ export function findName(
   const hasDetails = hasContact || context.places !== undefined
   const candidates = context.clauses.flatMap((clause) => {
     if (clause.label === "name" || clause.label === "title") {
-      return labelledNames(clause, hasDetails)
+      const labelled = labelledNames(clause, hasDetails)
+      if (labelled.length || clause.label === "title") return labelled
     }
     if (isAside(clause) || context.needsLabels || !hasDetails) return []
     return [
       ...bareNames(context, clause),
       ...namesAfterStreet(context, clause),
+      ...namesInBrackets(clause),
     ].filter((each) => hasContact || isBesideAddress(context, each))
   })
-  return candidates.sort((a, b) => b.score - a.score)[0]
+  const [first, ...others] = candidates.sort((a, b) => b.score - a.score)
+  // "หนูชื่อเมย์" gives way to a full name that stands with the phone or street.
+  const isNickname = first && !first.name.includes(" ")
+  const fuller = others.find(
+    ({ name, score }) =>
+      name.includes(" ") && score >= POINTS.full + POINTS.besideDetails,
+  )
+  const best = (isNickname && fuller) || first
+  return best && { ...best, isLabelled: best.score >= POINTS.titled }
 }

@@ -1,4 +1,4 @@
-import { anyOf } from "./text"
+import { anyOf } from "../text/spans"
 import {
   COUNTING_WORDS,
   LANDMARK_WORDS,
@@ -47,3 +47,6 @@ export const STREET_START = new RegExp(
   `#?\\d|${STREET_OPENER}|${LANDMARK}|(?<![ก-๛])(?:[ตอจ]\\.|ตำบล|อำเภอ|แขวง|จังหวัด)`,
   "i",
 )
+
+/** Looks like a phone number, at a glance. */
+export const PHONE = /(?<![\d-])(?:0|\+\d\d)(?:[ -]?\d){8,9}(?!\d)/g

@@ -1,6 +1,6 @@
 import { type Country, normalisePhone } from "@chat-orders/common/rules/phone"
 import { isValidPhoneNumber } from "libphonenumber-js/min"
-import { after, anyOf, before, type Span, spansOf } from "./text"
+import { after, anyOf, before, type Span, spansOf } from "../text/spans"
 import {
   ACCOUNT_LABELS,
   PHONE_LABELS,

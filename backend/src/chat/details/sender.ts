@@ -1,6 +1,6 @@
 import type { GoodsHint } from "./goods-talk"
-import { QUANTITY, STREET_SIGN } from "./patterns"
-import { anyOf, type Span, spansOf, textOf } from "./text"
+import { PHONE, QUANTITY, STREET_SIGN } from "./patterns"
+import { anyOf, type Span, spansOf, textOf } from "../text/spans"
 import { BUYER_LABELS, RECIPIENT_LABELS, SENDER_LABELS } from "./words"
 
 const MOST_PARTS = 10
@@ -21,7 +21,7 @@ function partFrom(text: string, label: Span, recipients: Span[]): Span {
   const recipient = recipients.find((each) => each.start >= end)
   if (recipient) return { start, end: recipient.start }
   // With no label to end it, it takes its paragraph, or its line if it leads.
-  const isLast = recipients.length > 0 || /\d/.test(text.slice(0, start))
+  const isLast = recipients.length > 0 || /\d{3}/.test(text.slice(0, start))
   const stop = text.indexOf(isLast ? "\n\n" : "\n", end + " :\n".length)
   return { start, end: stop < 0 ? text.length : stop }
 }
@@ -37,7 +37,12 @@ export function findSenderLines(
   mentionsGoods: GoodsHint,
 ): Span[] {
   const recipients = spansOf(text, RECIPIENTS)
-  return spansOf(text, recipients.length ? SENDERS_AND_BUYERS : SENDERS)
+  return spansOf(
+    text,
+    recipients.length || spansOf(text, PHONE).length > 1
+      ? SENDERS_AND_BUYERS
+      : SENDERS,
+  )
     .slice(0, MOST_PARTS)
     .map((label) => partFrom(text, label, recipients))
     .flatMap((part) =>

@@ -8,7 +8,7 @@ import {
   STREET_START,
 } from "./patterns"
 import { isSmallTalk } from "./small-talk"
-import type { Span } from "./text"
+import type { Span } from "../text/spans"
 
 /** The address line, and where in the text it and its label were read. */
 export type Street = { line1?: string; spans: Span[] }

@@ -1,4 +1,4 @@
-import { words } from "./text"
+import { words } from "../text/spans"
 
 export const PARTICLES = words(`
   ค่ะ คะ ค่า ค้าา คร้า ค๊ะ ครับ ครับผม คับ ค้าบ คร้าบ งับ จ้า จ้ะ จ๊ะ ฮะ`)
@@ -11,7 +11,7 @@ export const RELATIONS = words("แม่ พ่อ แฟน เพื่อน
 
 export const NAME_LABELS = words(`
   ชื่อ ชื่อ_นามสกุล ชื่อ_สกุล ชื่อจริง ชื่อผู้รับ ชื่อคนรับ ชื่อลูกค้า ผู้รับ คนรับ
-  ผู้รับสินค้า ผู้รับของ ผู้รับพัสดุ ชื่อผู้รับสินค้า my_name_is name_is full_name name recipient receiver recipient_name attn`)
+  ผู้รับสินค้า ผู้รับของ ผู้รับพัสดุ ชื่อผู้รับสินค้า my_name_is name_is name's full_name name recipient receiver recipient_name attn`)
 
 export const SURNAME_LABELS = words("นามสกุล surname last_name")
 
@@ -28,7 +28,7 @@ export const DELIVERY_LABELS = words(`
 
 /** What follows is neither the name nor the address. */
 export const ASIDE_LABELS = words(`
-  หมายเหตุ ชื่อเล่น ชื่อเฟส ชื่อเฟซ ชื่อไลน์ ชื่อบัญชี ชื่อสินค้า ไอดีไลน์ ไลน์ไอดี
+  หมายเหตุ ปักชื่อ สลักชื่อ สกรีนชื่อ เขียนชื่อ พิมพ์ชื่อ ป้ายชื่อ เขียนว่า ปักว่า สลักว่า ชื่อเล่น ชื่อเฟส ชื่อเฟซ ชื่อไลน์ ชื่อบัญชี ชื่อสินค้า ไอดีไลน์ ไลน์ไอดี
   เลขพัสดุ เลขบัญชี เลขผู้เสียภาษี เลขประจำตัว line_id id_line line: fb: ig: ไลน์:
   facebook note: remark tax_id สินค้า: รายการ:`)
 
@@ -39,7 +39,7 @@ export const BUYER_LABELS = words(
   "ผู้สั่ง คนสั่ง ผู้ซื้อ ผู้โอน จาก: จากคุณ ที่อยู่เก่า ที่อยู่เดิม from old_address",
 )
 export const RECIPIENT_LABELS = words(`
-  ผู้รับ คนรับ ส่งถึง ส่งให้ ที่อยู่ใหม่ recipient receiver ship_to send_to
+  ผู้รับ คนรับ ส่งถึง ส่งให้ ส่งไปให้ ที่อยู่ใหม่ recipient receiver ship_to send_to
   deliver_to new_address`)
 
 export const PHONE_LABELS = words(`
@@ -52,14 +52,14 @@ export const EMAIL_LABELS = words("อีเมล อีเมล์ อีเ�
 
 /** These may be written against the name. */
 export const TITLES = words(`
-  คุณ นาย นาง นางสาว น.ส. น.ส นส. ด.ช. ด.ญ. เด็กชาย เด็กหญิง ดร. นพ. พญ. ทพ. ทพญ.
+  คุณ คุณแม่ คุณพ่อ คุณยาย คุณย่า คุณปู่ คุณป้า คุณลุง คุณน้า คุณครู ครู อาจารย์ นาย นาง นางสาว น.ส. น.ส นส. ด.ช. ด.ญ. เด็กชาย เด็กหญิง ดร. นพ. พญ. ทพ. ทพญ.
   ผศ. รศ. ว่าที่_ร.ต. ว่าที่ร้อยตรี ร.ต. ร.ท. ร.อ. พ.ต. พ.ท. พ.อ. ด.ต. ส.อ. จ.ส.อ.
   ส.ต.ต. ส.ต.ท. ส.ต.อ. ร.ต.ต. ร.ต.ท. ร.ต.อ. พ.ต.ต. พ.ต.ท. พ.ต.อ.
   mr mrs ms miss dr khun k.`)
 
 /** Words that start like a title. */
 export const NOT_TITLES = words(`
-  คุณภาพ คุณลูกค้า คุณแม่ คุณพ่อ คุณพี่ นางแบบ นายแบบ นางรอง นางเลิ้ง`)
+  คุณภาพ คุณลูกค้า คุณพี่ นางแบบ นายแบบ นางรอง นางเลิ้ง`)
 
 /** Parts of a surname that stand as words of their own. */
 export const NAME_LINKS = words("ณ แซ่ บิน บินติ na van von de bin")
@@ -86,7 +86,7 @@ export const NUMBERED_WORDS = words(`
 /** These close the name of a road or a building. */
 export const STREET_CLOSERS = words(`
   road rd street st avenue ave alley lane building bldg tower condo condominium
-  village ville hotel resort apartment residence residences mansion villa court
+  bungalow bungalows guesthouse guest_house lodge suites towers garden gardens heights clinic cafe village ville hotel resort apartment residence residences mansion villa court
   place plaza square centre center complex mall park estate hostel co. ltd company school university hospital
   อพาร์ทเม้นท์ อพาร์ทเมนท์ อพาร์ตเมนต์ แมนชั่น เรสซิเดนซ์ วิลล์ วิลล่า วิลเลจ เพลส
   ทาวเวอร์ พลาซ่า พาร์ค รีสอร์ท คอร์ท จำกัด`)

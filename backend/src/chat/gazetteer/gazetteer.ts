@@ -1,3 +1,4 @@
+import { isThai } from "../text/spelling"
 import {
   CAPITAL_ALIASES,
   DISTRICT_ALIASES,
@@ -6,7 +7,7 @@ import {
 } from "./aliases"
 import { FALSE_ROWS, MISSING_ROWS, RESPELLED, type Row } from "./corrections"
 import { romanise, withoutSilentLetters } from "./romanise"
-import { isThai, spellingKey } from "./spelling"
+import { spellingKey } from "./spelling"
 
 /** From the smallest, as an address is written. */
 export const LEVELS = ["subdistrict", "district", "province"] as const

@@ -1,3 +1,5 @@
+import { isThai } from "../text/spelling"
+
 // A name's key is what its likely spellings have in common. Thai and Latin
 // keys share no letters, so one index holds both.
 
@@ -41,10 +43,6 @@ const LATIN_RULES: readonly (readonly [RegExp, string])[] = [
   [/ie/g, "ia"],
   [/(.)\1+/g, "$1"],
 ]
-
-export function isThai(text: string): boolean {
-  return /[ก-๛]/.test(text)
-}
 
 export function spellingKey(name: string): string {
   if (isThai(name)) return Array.from(name, thaiLetterKey).join("")

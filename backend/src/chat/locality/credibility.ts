@@ -1,5 +1,5 @@
 import { PARTICLE, STREET_SIGN } from "../details/patterns"
-import { after, anyOf, before, overlaps, type Span } from "../details/text"
+import { after, anyOf, before, overlaps, type Span } from "../text/spans"
 import { isAnyCapital, type Mention } from "./mentions"
 import type { Postcode } from "./postcodes"
 import { EVERYDAY_NAMES, WHEREABOUTS } from "./words"

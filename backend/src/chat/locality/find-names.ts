@@ -1,7 +1,7 @@
 import { BANGKOK } from "@chat-orders/common/rules/address"
 
 import { PARTICLE } from "../details/patterns"
-import { anyOf, cover, type Span, spansOf, textOf } from "../details/text"
+import { anyOf, cover, type Span, spansOf, textOf } from "../text/spans"
 import { type Area, type Gazetteer, provinceOf } from "../gazetteer/gazetteer"
 import { spellingKey, thaiLetterKey } from "../gazetteer/spelling"
 import {

@@ -1,13 +1,13 @@
 import { BANGKOK } from "@chat-orders/common/rules/address"
 import { PARTICLE } from "../details/patterns"
-import { after, anyOf, before, type Span } from "../details/text"
+import { after, anyOf, before, type Span } from "../text/spans"
 import {
   type Area,
   type Level,
   LEVELS,
   provinceOf,
 } from "../gazetteer/gazetteer"
-import { isThai } from "../gazetteer/spelling"
+import { isThai } from "../text/spelling"
 import {
   LEVEL_LETTERS,
   LEVEL_PREFIXES,

@@ -1,6 +1,7 @@
 import { distance } from "fastest-levenshtein"
 import type { Area } from "../gazetteer/gazetteer"
-import { isThai, skeletonOf } from "../gazetteer/spelling"
+import { skeletonOf } from "../gazetteer/spelling"
+import { isThai } from "../text/spelling"
 import { isAnyCapital, type Mention, type Phrase } from "./mentions"
 
 type Guess = Phrase & { key: string; isRealName: boolean }

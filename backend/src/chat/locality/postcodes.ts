@@ -1,4 +1,4 @@
-import { after, anyOf, before, type Span } from "../details/text"
+import { after, anyOf, before, type Span } from "../text/spans"
 import type { Area, Gazetteer } from "../gazetteer/gazetteer"
 import { AMOUNT_LABELS, CURRENCY_WORDS, POSTCODE_LABELS } from "./words"
 

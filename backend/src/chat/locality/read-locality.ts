@@ -1,5 +1,5 @@
 import type { Place } from "@chat-orders/common/schemas/chat"
-import { anyOf, overlaps, type Span, spansOf } from "../details/text"
+import { anyOf, overlaps, type Span, spansOf } from "../text/spans"
 import {
   type Area,
   type Gazetteer,
@@ -17,7 +17,12 @@ import { rankReadings, type Reading } from "./readings"
 import { COUNTRY_NAMES } from "./words"
 
 /** The four place fields, and where in the text they were read. */
-export type Locality = { place: Place; spans: Span[] }
+export type Locality = {
+  place: Place
+  spans: Span[]
+  /** A written postcode that the named place lacks, and those that it has. */
+  misfit?: { written: string; postcodes: string[] }
+}
 
 /** Readings this close to the best are as likely, and must agree with it. */
 const TIE = 0.15
@@ -121,15 +126,20 @@ export function readLocality(text: string, gazetteer: Gazetteer): Locality {
   const settled = mentions.filter(({ area }) => place[area.level] === area.name)
   const used = best.mentions.filter((mention) => settled.includes(mention))
   const spans = spansRead(text, { ...best, mentions: used }, settled, postcodes)
+  const written = postcodes.filter((each) => spans.includes(each))
+  const own = [...new Set(candidates.flatMap((each) => each.postcodes))]
   const postcode =
     only(likely.map((reading) => reading.postcode?.code)) ??
-    writtenPostcode(
-      best.area,
-      postcodes.filter((each) => spans.includes(each)),
-    ) ??
-    only(candidates.flatMap((each) => each.postcodes))
+    writtenPostcode(best.area, written) ??
+    only(own) ??
+    written[0]?.code
   if (postcode) place.postcode = postcode
+  const fits = !written[0] || written.some(({ code }) => own.includes(code))
   const isInPassing =
     spans.length === 1 && spans.every((span) => isWhereabouts(text, span))
-  return { place, spans: isInPassing ? [] : spans }
+  return {
+    place,
+    spans: isInPassing ? [] : spans,
+    misfit: fits ? undefined : { written: written[0]!.code, postcodes: own },
+  }
 }

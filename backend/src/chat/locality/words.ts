@@ -1,9 +1,9 @@
-import { words } from "../details/text"
+import { words } from "../text/spans"
 import type { Level } from "../gazetteer/gazetteer"
 
 export const LEVEL_PREFIXES: Record<Level, string[]> = {
   subdistrict: words(`
-    ตำบล/แขวง แขวง/ตำบล ต./แขวง แขวง/ต. ตำบล แขวง ตําบล ตำบน ตําบน แขวน ต. ข.
+    แขวง/เขต ตำบล/อำเภอ ต./อ. ตำบล/แขวง แขวง/ตำบล ต./แขวง แขวง/ต. ตำบล แขวง ตําบล ตำบน ตําบน แขวน ต. ข.
     tambon tambol tumbon tumbol thambon khwaeng kwaeng khwang kwang
     sub_district t.`),
   district: words(`

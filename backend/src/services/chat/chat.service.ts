@@ -1,17 +1,22 @@
-import type { ChatReading, Place } from "@chat-orders/common/schemas/chat"
+import type {
+  ChatReading,
+  chatRequestSchema,
+  Place,
+} from "@chat-orders/common/schemas/chat"
 import type { Customer } from "@chat-orders/common/schemas/customer"
 import type { Page } from "@chat-orders/common/schemas/envelope"
 import type { Shop } from "@chat-orders/common/schemas/shop"
-import type { Goods } from "../../chat/goods/read-goods"
+import type { z } from "zod"
 import { completePlace } from "../../chat/places"
-import { readChat } from "../../chat/read-chat"
+import { readChat, type Reading } from "../../chat/read-chat"
 import { findSavedAddress } from "../../chat/saved-address"
-import { catalogueIndex } from "./catalogue-index.service"
-import { listCustomers } from "../customers/customer.service"
-import { readProducts } from "../catalogue/product.service"
 import type { Caller } from "../accounts/session.service"
+import { readProducts } from "../catalogue/product.service"
+import { listCustomers } from "../customers/customer.service"
+import { shopFactsOf } from "./shop-facts.service"
 
-const SUGGESTED_PLACES = 30
+const SUGGESTED_PLACES = 40
+const SHOWN_CANDIDATES = 8
 
 /** A phone decides alone: one email may serve a household. */
 async function findReturning(
@@ -24,60 +29,83 @@ async function findReturning(
   return items.length === 1 ? items[0] : undefined
 }
 
+function savedAddressOf(
+  { addresses }: Customer,
+  { address, wantsSameAddress }: Reading,
+): string | undefined {
+  const isUnstated = !address.line1 && !address.province
+  return wantsSameAddress && isUnstated
+    ? addresses.find((each) => !each.recipient_name)?.id
+    : findSavedAddress(addresses, address)
+}
+
 /** Holds what was asked for against the stock of this moment. */
 async function withinStock(
   shopId: string,
-  { lines, choices }: Goods,
+  reading: Reading,
 ): Promise<Pick<ChatReading, "lines" | "shortages" | "choices" | "products">> {
+  const named = [
+    ...reading.lines.map((line) => line.product_id),
+    ...reading.doubts.flatMap((doubt) =>
+      doubt.kind === "recap" ? doubt.product_id : [],
+    ),
+  ]
   const ids = [
-    ...lines.map((line) => line.product_id),
-    ...choices.flatMap((choice) => choice.product_ids),
+    ...named,
+    ...reading.choices.flatMap((choice) => choice.product_ids),
   ]
   const products = ids.length > 0 ? await readProducts(shopId, ids) : []
   const stock = new Map(products.map(({ id, available }) => [id, available]))
-  const asked = lines.map(({ product_id, qty }) => ({
-    product_id,
+  const isSoldOut = (id: string): number => Number(!stock.get(id))
+  const choices = reading.choices.map((choice) => ({
+    ...choice,
+    product_ids: choice.product_ids
+      .toSorted((a, b) => isSoldOut(a) - isSoldOut(b))
+      .slice(0, SHOWN_CANDIDATES),
+  }))
+  const shown = new Set([
+    ...named,
+    ...choices.flatMap((choice) => choice.product_ids),
+  ])
+  const asked = reading.lines.map(({ qty, ...line }) => ({
+    ...line,
     wanted: qty,
-    quotes: [],
-    available: stock.get(product_id) ?? 0,
+    available: stock.get(line.product_id) ?? 0,
   }))
   return {
     lines: asked
       .filter(({ available }) => available > 0)
-      .map(({ product_id, wanted, available }) => ({
-        product_id,
+      .map(({ wanted, available, ...line }) => ({
+        ...line,
         qty: Math.min(wanted, available),
-        quotes: [],
       })),
     shortages: asked.filter(({ wanted, available }) => wanted > available),
-    choices: choices.map((each) => ({ ...each, paste: 0, start: 0, end: 0 })),
-    products,
+    choices,
+    products: products.filter(({ id }) => shown.has(id)),
   }
 }
 
-export async function readMessage(
-  { shop, catalogue_version }: Caller,
-  text: string,
+export async function readConversation(
+  caller: Caller,
+  { text, earlier, shop_names }: z.output<typeof chatRequestSchema>,
 ): Promise<ChatReading> {
-  const catalogue = await catalogueIndex(shop.id, catalogue_version)
-  const { contact, address, goods } = await readChat(
-    text,
-    shop.country,
-    catalogue,
+  const reading = await readChat(
+    [...earlier, text],
+    await shopFactsOf(caller),
+    shop_names,
   )
   const [customer, inStock] = await Promise.all([
-    findReturning(shop, contact),
-    withinStock(shop.id, goods),
+    findReturning(caller.shop, reading.contact),
+    withinStock(caller.shop.id, reading),
   ])
-  const address_id = customer && findSavedAddress(customer.addresses, address)
-  const { truncated } = goods
-  const marks = { unread: [], doubts: [], used: [], truncated }
-  return { contact, address, customer, address_id, ...marks, ...inStock }
+  const { wantsSameAddress, ...told } = reading
+  const address_id = customer && savedAddressOf(customer, reading)
+  return { ...told, ...inStock, customer, address_id }
 }
 
 /** The gazetteer covers Thailand alone. */
 export async function suggestPlaces(
-  shop: Shop,
+  shop: Pick<Shop, "country">,
   query: string,
 ): Promise<Page<Place>> {
   const items =

@@ -67,7 +67,7 @@ test("from an empty folder to a first order, paid and shipped", async ({
     await expect(shown(owner, /no payment provider is connected/)).toBeVisible()
     await expectAccessible(owner)
     await button(owner, "Add payment method").click()
-    await fillIn(owner, { Label: "PromptPay", "PromptPay ID": "000-000-0000" })
+    await fillIn(owner, { Label: "PromptPay", "PromptPay ID": "081-222-3333" })
     await button(owner, "Save").click()
     await expect(button(owner, "Test QR, PromptPay")).toBeVisible()
     await button(owner, "Back").click()

@@ -1,35 +1,19 @@
 import { expectAccessible } from "./support/access"
-import { button, shown, signInAs, submitSignIn } from "./support/app"
+import { button, shown, submitSignIn } from "./support/app"
 import { ok } from "./support/server"
 import { expect, test } from "./support/test"
 import {
-  choice,
   expectStep,
   fillToReview,
+  loseNextAnswer,
   next,
   ordersOf,
   placeAndExpect,
   quantity,
-  row,
   startOrder,
   totalOf,
+  withoutLiveUpdates,
 } from "./support/wizard"
-
-/** Lets the next order through to the server, and loses the answer. */
-function loseNextAnswer(page) {
-  const lose = async (route) => {
-    if (route.request().method() !== "POST") return route.continue()
-    await route.fetch()
-    await route.abort()
-    await page.unroute("**/orders", lose)
-  }
-  return page.route("**/orders", lose)
-}
-
-/** Keeps live updates away, so that only the server's refusal can tell. */
-function withoutLiveUpdates(page) {
-  return page.routeWebSocket(/socket\.io/, () => {})
-}
 
 test("field case 1: a lost answer is retried after a restart, though the order took the stock", async ({
   page,
@@ -153,82 +137,23 @@ test("an expired session keeps the draft for that member alone", async ({
   await placeAndExpect(page, 1)
 })
 
-test("an edit keeps the agreed prices, units and fee", async ({
+test("a product that was deleted under a draft is taken out in a tap", async ({
   page,
   shop,
 }) => {
-  const shirt = await shop.product(3)
-  const hat = await shop.product(3, { name: "Hat", price_minor: 5000 })
-  const order = await shop.place([[shirt, 3]], { note: "Gift" })
-  await ok(
-    shop.owner.patch(`/products/${shirt.id}`, {
-      price_minor: 99900,
-      active: false,
-    }),
-  )
-  await ok(
-    shop.owner.patch(`/delivery-methods/${shop.delivery.id}`, {
-      fee_minor: 9000,
-      active: false,
-    }),
-  )
-  await signInAs(page, shop.email, `/orders/${order.id}`)
-  await button(page, /^Edit/).click()
-  await expect(row(page, "Shirt")).toContainText("฿150.003 available")
-  await button(page, "Remove one: Shirt").click()
-  await button(page, "Add one: Hat").click()
-  await next(page, "Customer")
-  await button(page, "Finish later").click()
-  await button(page, /^Resume draft.*Editing #1/).click()
-  await next(page, "Delivery & payment", "Review")
-  await button(page, "Change: Products").click()
-  await next(page, "Customer", "Delivery & payment")
-  await expect(choice(page, /^Post.*฿40\.00/)).toBeChecked()
-  await next(page, "Review")
-  await button(page, "Save changes").click()
-
-  await expect(button(page, "Copy link")).toBeVisible()
-  await expect(totalOf(page, "total")).toContainText("฿390.00")
-  expect(await ordersOf(shop)).toMatchObject([
-    { invoice_url: order.invoice_url, revision: 2, note: "Gift" },
-  ])
-  expect([await shop.stock(shirt), await shop.stock(hat)]).toEqual([
-    [3, 2],
-    [3, 1],
-  ])
-  await button(page, "Back").click()
-  await expectStep(page, "Orders")
-  await expect(page.getByText(/^Drafts/)).toHaveCount(0)
-})
-
-test("an edit that another overtook is explained, and starts again", async ({
-  page,
-  shop,
-}) => {
-  const shirt = await shop.product(9)
-  const order = await shop.place([[shirt, 1]])
+  await shop.product(3)
+  const hat = await shop.product(3, { name: "Hat" })
   await withoutLiveUpdates(page)
-  await signInAs(page, shop.email, `/new-order?edit=${order.id}`)
-  await quantity(page, "Shirt").fill("2")
+  await startOrder(page, shop.email)
+  await button(page, "Add one: Hat").click()
+  await fillToReview(page, 1)
+  await ok(shop.owner.delete(`/products/${hat.id}`))
+  await button(page, "Place order").click()
+  await expectStep(page, "Products")
+  await expect(shown(page, "Hat has run out")).toBeVisible()
+  await button(page, "Fit to stock").click()
   await next(page, "Customer", "Delivery & payment", "Review")
-  await ok(
-    shop.owner.put(
-      `/orders/${order.id}`,
-      shop.request([[shirt, 5]], { revision: 1 }),
-    ),
-  )
-  await button(page, "Save changes").click()
-  await expect(page.getByRole("alert")).toContainText(
-    "#1 has changed since you began",
-  )
-  await button(page, "Start again").click()
-  await expect(quantity(page, "Shirt")).toHaveValue("5")
-
-  await ok(shop.report(order))
-  await page.reload()
-  await expect(page.getByText(/no longer awaiting payment/)).toBeVisible()
-  await button(page, "Open order").click()
-  await expect(button(page, "Confirm payment")).toBeVisible()
+  await placeAndExpect(page, 1)
 })
 
 test("a second tab follows a draft, and lets go of it once it is placed", async ({

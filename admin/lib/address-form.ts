@@ -11,6 +11,14 @@ export const placeParts = [
 export type AddressPart = keyof Address
 export type AddressValues = Record<AddressPart, string>
 
+/** A stored phone as a form shows it. */
+export function phoneValue(
+  e164: string | null | undefined,
+  country: Country,
+): string {
+  return e164 ? displayPhone(e164, country) : ""
+}
+
 /** An address as a form shows it. Without one, an empty form for the shop's country. */
 export function addressValues(
   address: Partial<Address> | null,
@@ -24,6 +32,6 @@ export function addressValues(
     postcode: address?.postcode ?? "",
     country: address?.country ?? country,
     recipient_name: address?.recipient_name ?? "",
-    recipient_phone: displayPhone(address?.recipient_phone ?? "", country),
+    recipient_phone: phoneValue(address?.recipient_phone, country),
   }
 }

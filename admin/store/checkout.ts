@@ -59,6 +59,8 @@ export function requestOf(draft: Draft, totals: Totals): Request | null {
   const { source, delivery, payment } = draft
   if (!source || !delivery || !payment) return null
   const { discount_minor, delivery_fee_minor, total_minor } = totals
+  // With a further discount, the order has the two as one amount.
+  const free = draft.free_delivery && discount_minor === delivery_fee_minor
   return {
     ...partyOf(draft),
     source,
@@ -66,9 +68,8 @@ export function requestOf(draft: Draft, totals: Totals): Request | null {
     delivery_method_id: delivery.id,
     payment_method_id: payment.id,
     discount_minor,
-    // With a further discount, the order has the two as one amount.
-    free_delivery: draft.free_delivery && discount_minor === delivery_fee_minor,
-    details_later: draft.details_later,
+    free_delivery: free || undefined,
+    details_later: draft.details_later || undefined,
     note: draft.note,
     expected_total_minor: total_minor,
   }

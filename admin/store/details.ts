@@ -1,15 +1,16 @@
 // Who a draft is for and where it goes, as the form shows it: what staff typed,
 // over what the chat says, over a record. The layers are kept apart, so each
 // field knows where it came from. `buyer.ts` has the rules that change them.
-import { displayPhone, normalisePhone } from "@chat-orders/common/rules/phone"
+import { normalisePhone } from "@chat-orders/common/rules/phone"
 import type { Address } from "@chat-orders/common/schemas/customer"
-import { addressValues, placeParts } from "@/lib/address-form"
+import { addressValues, phoneValue, placeParts } from "@/lib/address-form"
 import {
   type Agreed,
   type Detail,
   type Details,
   type Draft,
   type Known,
+  perDraft,
   without,
 } from "./draft"
 
@@ -45,14 +46,14 @@ export function isSameName(a?: string | null, b?: string | null): boolean {
 }
 
 function phoneShown({ typed, agreed, heard, country }: Draft): string {
-  const given = agreed?.customer.phone ?? heard?.contact.phone ?? ""
-  return typed.phone ?? displayPhone(given, country)
+  const given = agreed?.customer.phone ?? heard?.contact.phone
+  return typed.phone ?? phoneValue(given, country)
 }
 
 /** The form's phone in E.164, once it is a whole number. */
-export function phoneOf(draft: Draft): string | null {
+export const phoneOf = perDraft((draft: Draft): string | null => {
   return normalisePhone(phoneShown(draft), draft.country)
-}
+})
 
 /** The order being edited, unless staff have given it to someone else. */
 function keptOrder({ agreed, same_customer }: Draft): Agreed | null {
@@ -122,18 +123,18 @@ export function recordLayer(draft: Draft): Details {
 }
 
 /** All that the chat says, whether or not the form shows it. */
-export function toldInChat({ heard, country }: Draft): Layer {
+export const toldInChat = perDraft(({ heard, country }: Draft): Layer => {
   if (!heard) return {}
   const { contact, recipient, address } = heard
   const told = {
     ...contact,
     ...address,
-    phone: displayPhone(contact.phone ?? "", country),
+    phone: phoneValue(contact.phone, country),
     recipient_name: recipient?.name,
-    recipient_phone: displayPhone(recipient?.phone ?? "", country),
+    recipient_phone: phoneValue(recipient?.phone, country),
   }
   return Object.fromEntries(Object.entries(told).filter(([, text]) => text))
-}
+})
 
 /** What the chat says of a topic, on one line. */
 export function toldOf(draft: Draft, topic: Topic): string {
@@ -157,9 +158,9 @@ function chatLayer(draft: Draft): Layer {
   ])
 }
 
-export function detailsOf(draft: Draft): Details {
+export const detailsOf = perDraft((draft: Draft): Details => {
   return { ...recordLayer(draft), ...chatLayer(draft), ...draft.typed }
-}
+})
 
 /** The fields that show what the chat says. */
 export function filledFromChat(draft: Draft): Detail[] {

@@ -11,7 +11,7 @@ type Format1 = {
   country: Country
   lines: (Goods & { set_by: "staff" | "chat" | "order" })[]
   questions: { text: string; qty: number; options: { product_id: string }[] }[]
-  news: { kind: string; label: string; from: number; to: number }[]
+  news: { kind: string; id: string; label: string; from: number; to: number }[]
   messages: string[]
   heard: Texts
   typed: Texts
@@ -54,8 +54,12 @@ function peopleOf({ heard, customer }: Format1): object {
 function readingOf(old: Format1): object {
   // Format 1 kept no positions. These mark nothing, and still key an answer each.
   const nowhere = (at: number): object => ({ paste: -1, start: at, end: at })
-  const warnings = old.news.filter(({ kind }) =>
-    ["capped", "full", "doubted"].includes(kind),
+  const capOf = ({ product_id }: Goods): Format1["news"][number] | undefined =>
+    old.news.find(({ kind, id }) => kind === "capped" && id === product_id)
+  const caps = old.lines.map(capOf)
+  const warnings = old.news.filter(
+    (item) =>
+      ["capped", "full", "doubted"].includes(item.kind) && !caps.includes(item),
   )
   return {
     turn: 0,
@@ -63,7 +67,11 @@ function readingOf(old: Format1): object {
     address: old.heard,
     goods: old.lines
       .filter(({ set_by }) => set_by !== "staff")
-      .map((line) => ({ ...line, quotes: [] })),
+      .map((line) => ({
+        ...line,
+        qty: capOf(line)?.from ?? line.qty,
+        quotes: [],
+      })),
     choices: old.questions.map(({ text, qty, options }, at) => ({
       ...nowhere(at),
       text,

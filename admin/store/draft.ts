@@ -259,6 +259,17 @@ export function withNews(draft: Draft, item: News): Draft {
   }
 }
 
+/** Works something out once for each state of a draft, however many parts of a screen ask. */
+export function perDraft<Result>(
+  work: (draft: Draft) => Result,
+): (draft: Draft) => Result {
+  const results = new WeakMap<Draft, Result>()
+  return (draft) => {
+    if (!results.has(draft)) results.set(draft, work(draft))
+    return results.get(draft) as Result
+  }
+}
+
 export function without<Fields extends object>(
   fields: Fields,
   keys: readonly string[],

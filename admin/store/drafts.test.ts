@@ -5,6 +5,7 @@ import edit from "@/test/fixtures/format-1/draft-edit.json"
 import pasted from "@/test/fixtures/format-1/draft-pasted.json"
 import placing from "@/test/fixtures/format-1/draft-placing.json"
 import { billOf, requestOf } from "./checkout"
+import { detailsOf } from "./details"
 import { readDraft, writeDraft } from "./draft-format"
 import {
   discardUnreadable,
@@ -13,6 +14,7 @@ import {
   useDrafts,
   useDraftsLoaded,
 } from "./drafts"
+import { questionsOf } from "./questions"
 
 const { member_id } = pasted
 const released = [placing, edit, pasted]
@@ -30,7 +32,34 @@ async function restartWith(entries) {
 
 test("format 1 drafts open whole, and again once this release has stored them", async () => {
   const drafts = await restartWith(released.map(entryOf))
-  expect(drafts).toMatchObject(released)
+  expect(drafts).toMatchObject(
+    released.map(
+      ({ id, step, lines, messages, source, delivery, payment, note }) => ({
+        ...{ id, step, source, delivery, payment, note },
+        lines: lines.map(({ set_by: _, ...line }) => line),
+        pastes: messages,
+      }),
+    ),
+  )
+  const [, edited, asking] = drafts
+  expect(requestOf(edited, billOf(edited, "THB").totals)).toMatchObject({
+    customer: {
+      id: edit.customer.id,
+      name: "Malee Test",
+      phone: "081 234 5678",
+    },
+    address: { line1: edit.saved_address.line1 },
+    expected_total_minor: 39000,
+  })
+  expect(edited.agreed).toMatchObject({ revision: 1, lines: edit.agreed.lines })
+  expect(detailsOf(asking)).toMatchObject({
+    ...pasted.heard,
+    phone: "089 111 2233",
+  })
+  expect(questionsOf(asking)).toMatchObject([
+    { kind: "choice", ...pasted.questions[0] },
+    { kind: "short", wanted: 5, qty: 3 },
+  ])
   expect(drafts.map((draft) => readDraft(writeDraft(draft)))).toEqual(drafts)
 })
 

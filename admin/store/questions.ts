@@ -19,7 +19,13 @@ import {
   toldOf,
   type Topic,
 } from "./details"
-import type { Draft, Heard, Offer, Step } from "./draft"
+import {
+  type Draft,
+  type Heard,
+  type Offer,
+  perDraft,
+  type Step,
+} from "./draft"
 
 type About =
   | { kind: "too_long"; end: string }
@@ -123,7 +129,7 @@ function aboutChat(draft: Draft, heard: Heard): Question[] {
   ]
 }
 
-export function questionsOf(draft: Draft): Question[] {
+export const questionsOf = perDraft((draft: Draft): Question[] => {
   const { heard, long_paste_end: end } = draft
   const questions: Question[] = heard ? aboutChat(draft, heard) : []
   if (isMatchUnseen(draft)) {
@@ -133,7 +139,7 @@ export function questionsOf(draft: Draft): Question[] {
   }
   if (end) questions.unshift({ kind: "too_long", key: "too_long", end })
   return questions.filter(({ key }) => !(key in draft.answers))
-}
+})
 
 export function dismiss(draft: Draft, key: string): Draft {
   return { ...draft, answers: { ...draft.answers, [key]: null } }

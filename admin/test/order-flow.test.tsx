@@ -52,7 +52,7 @@ beforeAll(async () => {
   await api.post("/payment-methods", {
     kind: "bank_transfer",
     label: "PromptPay",
-    promptpay_id: "0000000000",
+    promptpay_id: "0812223333",
   })
 }, 180_000)
 

@@ -49,6 +49,45 @@ export async function paste(page, text) {
   await expect(button(page, "Paste from chat")).toBeEnabled()
 }
 
+export const questions = (page) =>
+  page.getByTestId("question").filter({ visible: true })
+
+/** From Orders, which opens `step`. */
+export async function pasteOrder(page, text, step) {
+  await copyFromChat(page, text)
+  await button(page, "Paste from chat").click()
+  await expectStep(page, step)
+}
+
+/** Returns what tells the taps since, and the fields that were typed in. */
+export async function watchEffort(page) {
+  await page.evaluate(() => {
+    const typed = new Set()
+    let taps = 0
+    addEventListener("pointerdown", () => taps++, true)
+    addEventListener("input", ({ target }) => typed.add(target.ariaLabel), true)
+    window.effort = () => ({ taps, typed: [...typed] })
+  })
+  return () => page.evaluate(() => window.effort())
+}
+
+/** Lets the next order or edit through to the server, and loses the answer. */
+export function loseNextAnswer(page) {
+  const isOrder = ({ pathname }) => pathname.startsWith("/orders")
+  const lose = async (route) => {
+    if (route.request().method() === "GET") return route.continue()
+    await route.fetch()
+    await route.abort()
+    await page.unroute(isOrder, lose)
+  }
+  return page.route(isOrder, lose)
+}
+
+/** Keeps live updates away, so that only the server's refusal can tell. */
+export function withoutLiveUpdates(page) {
+  return page.routeWebSocket(/socket\.io/, () => {})
+}
+
 /** From step 1 to Review, with `qty` of the shop's Shirt for a new customer. */
 export async function fillToReview(page, qty) {
   await quantity(page, "Shirt").fill(String(qty))

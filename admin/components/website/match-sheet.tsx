@@ -49,6 +49,14 @@ function Question({ item, answer, onAnswer }: QuestionProps): ReactNode {
   )
 }
 
+/** For a shop whose codes are sound, and whose names only differ in wording. */
+function byCode(items: ItemProblem[]): [string, string][] {
+  return items.flatMap(({ id, sku, candidates }) => {
+    const [product, other] = candidates.filter((one) => sku && one.sku === sku)
+    return product && !other ? [[id, product.id]] : []
+  })
+}
+
 type MatchSheetProps = { items: ItemProblem[]; onClose: () => void }
 
 /** Nothing is chosen at first: a wrong match would sell one product's stock as another's. */
@@ -62,6 +70,7 @@ export function MatchSheet({ items, onClose }: MatchSheetProps): ReactNode {
     id,
     product_id,
   }))
+  const sameCode = byCode(items)
   const handleSave = (): void => match.run({ matches })
 
   const footer = (
@@ -83,6 +92,16 @@ export function MatchSheet({ items, onClose }: MatchSheetProps): ReactNode {
       onClose={onClose}
     >
       <Text variant="caption">{t("settings.matchEffect")}</Text>
+      {sameCode.length > 1 && (
+        <Button
+          compact
+          look="soft"
+          label={t("settings.chooseByCode")}
+          onPress={() =>
+            setAnswers({ ...Object.fromEntries(sameCode), ...answers })
+          }
+        />
+      )}
       {items.map((item) => (
         <Question
           key={item.id}

@@ -10,7 +10,7 @@ export const websiteWords = defineWords({
   download: { en: "Download", th: "ดาวน์โหลด" },
   copyPluginLink: { en: "Copy link", th: "คัดลอกลิงก์" },
   installPlugin: {
-    en: "In WordPress, upload it under Plugins › Add New, and activate it.",
+    en: "In WordPress, upload it under Plugins\u00A0›\u00A0Add New, and activate it.",
     th: "ใน WordPress อัปโหลดที่ ปลั๊กอิน › เพิ่มใหม่ แล้วเปิดใช้งาน",
   },
   enterAddress: {
@@ -65,8 +65,12 @@ export const websiteWords = defineWords({
   },
   matchItems: { en: "Match products", th: "จับคู่สินค้า" },
   matchEffect: {
-    en: "Which of yours is each of the website's products? Yours keeps its stock, and takes the website's name and price.",
+    en: "Choose the product that each one is. It keeps its stock, and takes the website's name and price.",
     th: "สินค้าของเว็บไซต์แต่ละรายการคือสินค้าใดในแอป สินค้าที่เลือกจะใช้สต็อกเดิม และเปลี่ยนชื่อกับราคาตามเว็บไซต์",
+  },
+  chooseByCode: {
+    en: "Choose all with the same SKU",
+    th: "เลือกทุกรายการที่ SKU ตรงกัน",
   },
   addAsNew: { en: "Add as a new product", th: "เพิ่มเป็นสินค้าใหม่" },
   itemsMatched: { en: "Products linked", th: "เชื่อมสินค้าแล้ว" },

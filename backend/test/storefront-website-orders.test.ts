@@ -251,6 +251,15 @@ describe("a sale that could not take its stock", () => {
     expect(await shortSale()).toBeUndefined()
   })
 
+  test("is settled by refunding what was missing", async () => {
+    const lines = [[item, 2, { refunded: 1 }]]
+    await site.report(order("processing", { lines }))
+    expect(await shortSale()).toBeUndefined()
+    await restock(3)
+    await site.report(order("processing", { lines }))
+    expect(await counts()).toEqual([3, 4, 1])
+  })
+
   test("is also what a backorder becomes", async () => {
     order = siteOrder([[item, 3, { backorders: true }]])
     await ok(site.checkout(order("pending")))

@@ -41,6 +41,7 @@ export function siteOrder(ordered, always = {}) {
     lines: lines.map(([item, qty, more]) => ({
       id: item.id,
       qty,
+      refunded: 0,
       restocked: 0,
       backorders: false,
       ...more,

@@ -81,6 +81,7 @@ export const orderReportSchema = siteSchema.extend({
       z.object({
         id: postIdField,
         qty: unitsField,
+        refunded: unitsField.default(0),
         restocked: unitsField.default(0),
         backorders: z.boolean().default(false),
       }),

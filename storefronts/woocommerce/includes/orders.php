@@ -64,6 +64,7 @@ function describe_line( \WC_Order_Item_Product $item ): array {
 	return array(
 		'id'         => item_id( $item ),
 		'qty'        => max( (float) apply_filters( 'woocommerce_order_item_quantity', $item->get_quantity(), $item->get_order(), $item ), 0 ),
+		'refunded'   => abs( $item->get_order()->get_qty_refunded_for_item( $item->get_id() ) ),
 		'restocked'  => (float) $item->get_meta( '_restock_refunded_items' ),
 		'backorders' => $product && $product->backorders_allowed(),
 	);

@@ -98,15 +98,22 @@ function demandFor(situation: Situation, product: StockedProduct): Demand {
     earlier > 0 && has === 0
       ? { stage: "shipped", qty: earlier }
       : { stage: known.stage, qty: has }
+  const lines = report.lines.filter(({ id }) =>
+    items.some((item) => item.id === id),
+  )
+  const ordered = sum(items.map((item) => orderedUnits(report, item)))
+  // Units that were short and then refunded are no longer owed.
+  const owed =
+    known.stage === "on_sale"
+      ? ordered
+      : sum(lines.map(({ qty, refunded }) => qty - refunded))
   return {
     product,
     from,
     wanted: isDiscarded(report.status)
       ? from.qty
-      : sum(items.map((item) => orderedUnits(report, item))),
-    backorders: report.lines.some(
-      (line) => line.backorders && items.some(({ id }) => id === line.id),
-    ),
+      : Math.min(ordered, Math.max(owed, from.qty)),
+    backorders: lines.some(({ backorders }) => backorders),
   }
 }
 

@@ -63,18 +63,18 @@ export const payingStyles = css`
     left: 0;
     display: grid;
     grid-template-columns: minmax(0, 340px);
-    align-content: start;
+    grid-auto-rows: max-content;
     justify-content: center;
     gap: 16px;
     width: 100%;
     height: 100%;
-    padding: 5vh 24px;
+    padding: 3vh 24px;
     overflow: auto;
     background: ${palette.card};
     text-align: center;
   }
   #qr:target .qr {
-    width: 50vh;
+    width: 42vh;
   }
   .enlarged strong {
     display: block;

@@ -115,3 +115,4 @@ ALTER TABLE orders ALTER payment_kind SET NOT NULL, ALTER balance_minor SET NOT 
 CREATE INDEX orders_owing ON orders (shop_id, number) WHERE balance_minor > 0;
 CREATE INDEX orders_owed ON orders (shop_id, number) WHERE balance_minor < 0;
 CREATE INDEX orders_with_slips ON orders (shop_id, number) WHERE waiting_notices > 0;
+CREATE INDEX orders_by_time ON orders (shop_id, created_at, number);

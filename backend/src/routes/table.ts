@@ -6,6 +6,7 @@ import { methodRoutes } from "./method.routes"
 import { orderRoutes } from "./order.routes"
 import { productImportRoutes } from "./product-import.routes"
 import { productRoutes } from "./product.routes"
+import { reportRoutes } from "./report.routes"
 import type { Route } from "./route"
 import { setupRoutes } from "./setup.routes"
 import { shopRoutes } from "./shop.routes"
@@ -21,6 +22,7 @@ export const routeTable: Route[] = [
   ...storefrontRoutes,
   ...methodRoutes,
   ...productImportRoutes,
+  ...reportRoutes,
   ...accountRoutes,
   ...shopRoutes,
   ...setupRoutes,

@@ -18,6 +18,7 @@ export default {
   "GET /orders/:id": (shop) => ({ params: { id: shop.someOrder.id } }),
   "PUT /orders/:id": async (shop) =>
     on(await shop.newOrder(), shop.orderBody()),
+  "GET /orders/overview": () => ({}),
   "GET /orders/whole": (shop) => ({ query: { ids: shop.someOrder.id } }),
   "PATCH /orders/:id": async (shop) => {
     const { customer, address } = shop.orderBody()

@@ -19,6 +19,8 @@ export default defineConfig({
     // Far from the shop's, so that a time shown in the device's zone is noticed.
     timezoneId: "America/New_York",
     permissions: ["clipboard-read", "clipboard-write"],
+    // The tests of the installed app allow it. In the rest it would hide requests from `route`.
+    serviceWorkers: "block",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
   },

@@ -52,7 +52,6 @@ function CustomerRecord({ customer }: { customer: Customer }): ReactNode {
       </SectionCard>
       <SavedAddresses customer={customer} />
       <View>
-        {" "}
         <Text variant="cardTitle" heading={2}>
           {t("customers.pastOrders")}
         </Text>

@@ -4,10 +4,10 @@ import { limits } from "@chat-orders/common/rules/limits"
 import { idParams } from "@chat-orders/common/schemas/envelope"
 import { orderSchema } from "@chat-orders/common/schemas/order"
 import type { Language } from "@chat-orders/common/words/language"
+import { readSlipImage } from "../services/payments/slip.service"
 import {
   enterTransfer,
   type PostedTransfer,
-  readSlipImage,
 } from "../services/payments/transfer-notice.service"
 import { action } from "./action"
 

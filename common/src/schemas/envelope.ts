@@ -40,6 +40,8 @@ export const failureSchema = z.object({
   order: z.object({ id: idField, number: z.int() }).optional(),
   /** With `total_changed`: the total as it is now. */
   total_minor: z.int().optional(),
+  /** With `signed_out` or `no_shop`: the caller's memberships that a shop has ended. */
+  removed_members: z.array(idField).optional(),
   /** With `edit_clash`: those fields as they are now. */
   current: fieldValuesSchema.optional(),
 })

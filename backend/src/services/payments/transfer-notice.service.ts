@@ -9,7 +9,7 @@ import { db, type Tx } from "../../lib/database/connection"
 import type { ImageUpload } from "../../lib/images"
 import { parseInput } from "../../lib/parse"
 import { found, Refusal } from "../../lib/refusal"
-import { readSlip, type Slip } from "./slip-reference"
+import { readSlip, type Slip, storeSlip } from "./slip.service"
 import { fromWallClock } from "../../lib/wall-clock"
 import type { Actor } from "../orders/order-events"
 import { readOrder } from "../orders/order-query.service"
@@ -96,16 +96,16 @@ async function fileNotice(
     })
   }
   const { slip, ...fields } = notice
-  await tx.transferNotice.create({
+  const { id } = await tx.transferNotice.create({
     data: {
       ...fields,
       order_id: order.id,
       order_revision: order.revision,
       due_minor: order.balance_minor,
-      slip: { create: slip },
     },
     select: { id: true },
   })
+  if (slip) await storeSlip(tx, id, slip)
   await moveOrder(tx, order, {
     move: "transfer_reported",
     actor,
@@ -137,16 +137,5 @@ export async function reportTransfer(
   const notice = await readNotice(shop, posted)
   await withLockedOrder({ invoice_token }, (tx, order) =>
     fileNotice(tx, order, notice, "customer"),
-  )
-}
-
-export async function readSlipImage(
-  shop_id: string,
-  notice_id: string,
-): Promise<{ content_type: string; bytes: Uint8Array }> {
-  return found(
-    await db.slip.findFirst({
-      where: { notice_id, notice: { order: { shop_id } } },
-    }),
   )
 }

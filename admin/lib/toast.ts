@@ -1,23 +1,29 @@
 import Toast, { type ToastShowParams } from "react-native-toast-message"
+import { t } from "./i18n"
 
-export type ToastDetails = { failed: boolean; onRetry?: () => void }
+export type ToastAction = { label: string; onPress: () => void }
+export type ToastDetails = { failed: boolean; action?: ToastAction }
+
+/** Long enough to read the message and reach its action. */
+const WITH_ACTION_MS = 10_000
 
 let latest: { params: ToastShowParams; until: number } | null = null
 
 function present(message: string, details: ToastDetails, ms: number): void {
   latest = {
     params: { text1: message, props: details },
-    until: Date.now() + ms,
+    until: Date.now() + (details.action ? WITH_ACTION_MS : ms),
   }
   resumeToast()
 }
 
-export function showToast(message: string): void {
-  present(message, { failed: false }, 3000)
+export function showToast(message: string, action?: ToastAction): void {
+  present(message, { failed: false, action }, 3000)
 }
 
 export function showProblem(message: string, onRetry?: () => void): void {
-  present(message, { failed: true, onRetry }, onRetry ? 10_000 : 5000)
+  const action = onRetry && { label: t("common.retry"), onPress: onRetry }
+  present(message, { failed: true, action }, 5000)
 }
 
 export function hideToast(): void {

@@ -3,18 +3,21 @@ import type {
   OrderOverview,
   OrderSummary,
 } from "@chat-orders/common/schemas/order"
+import type { Correction } from "@chat-orders/common/schemas/order-request"
 import {
   useQuery,
   useQueryClient,
   type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query"
+import { useMember } from "@/providers/member"
 import {
-  type OrderAction,
+  type MoveTarget,
   type OrderEditing,
   type OrderFilter,
   type OrderPlacing,
   ordersApi,
+  type StaffDeed,
   type TransferEntry,
 } from "@/services/orders"
 import { type Paged, tidyFilter, usePaged } from "./paged"
@@ -77,11 +80,48 @@ export function useEditOrder(
   return useOrderWrite(ordersApi.edit, options)
 }
 
-export function useOrderAction(
-  id: string,
-  options?: WriteOptions<Order, OrderAction>,
-): Write<OrderAction> {
-  return useOrderWrite((action) => ordersApi.act(id, action), options)
+/**
+ * A member's request against one revision can only be meant once. So its key
+ * needs no storing, and outlasts a retry, a reopened sheet and a restart.
+ */
+function useMoveTarget(): (order: OrderSummary) => MoveTarget {
+  const member = useMember()
+  return ({ id, revision }) => ({
+    id,
+    revision,
+    key: `${member.id} ${revision}`,
+  })
+}
+
+/** `order` is as staff saw it. The server refuses the move if it has changed. */
+export type Moving = { order: OrderSummary; deed: StaffDeed }
+
+export function useMoveOrder(
+  options?: WriteOptions<Order, Moving>,
+): Write<Moving> {
+  const targetOf = useMoveTarget()
+  return useOrderWrite(
+    ({ order, deed }) => ordersApi.move(targetOf(order), deed),
+    options,
+  )
+}
+
+type Correcting = { order: OrderSummary; correction: Correction }
+
+export function useCorrectOrder(
+  options?: WriteOptions<Order, Correcting>,
+): Write<Correcting> {
+  const targetOf = useMoveTarget()
+  return useOrderWrite(
+    ({ order, correction }) => ordersApi.correct(targetOf(order), correction),
+    options,
+  )
+}
+
+export function useResendEmail(
+  options?: WriteOptions<Order, string>,
+): Write<string> {
+  return useOrderWrite(ordersApi.resendEmail, options)
 }
 
 export function useEnterTransfer(

@@ -16,7 +16,7 @@ jest.mock("expo-haptics", () => ({
 const WAIT = { timeout: 30_000 }
 const user = userEvent.setup()
 const tap = async (name) =>
-  user.press((await screen.findAllByRole("button", { name }, WAIT)).at(-1))
+  user.press((await screen.findAllByRole("button", { name, disabled: false }, WAIT)).at(-1))
 
 let demo
 beforeAll(async () => (demo = await startDemo()), 180_000)
@@ -51,6 +51,7 @@ test("a phone is told its server, keeps the token in the keychain and shares a l
   await tap("Enter a slip from chat")
   expect(screen.getByLabelText(/^Transfer time/)).toBeOnTheScreen()
   await tap("Close")
+  await tap("More")
   await tap("Cancel order")
   await tap("Cancel order")
   await screen.findByText("Order cancelled", {}, WAIT)

@@ -2,6 +2,9 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Text } from "@/components/ui/text"
 
+/** For buttons that wrap, two to a row on most phones. */
+export const TILE = "grow basis-[150px]"
+
 type BandProps = { title?: string; action?: ReactNode; children: ReactNode }
 
 /** One full-width white part of Order detail. */

@@ -5,11 +5,12 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/ui/button"
 import { Icon, type IconName } from "@/components/ui/icon"
+import { Notice } from "@/components/ui/notice"
 import { Text } from "@/components/ui/text"
 import { t } from "@/lib/i18n"
 import { showToast } from "@/lib/toast"
 import { useProfile } from "@/providers/member"
-import { useOrderAction } from "@/queries/orders"
+import { useResendEmail } from "@/queries/orders"
 
 const MARKS: Record<EmailLog["state"], { name: IconName; tone: Colour }> = {
   queued: { name: "time-outline", tone: "muted" },
@@ -20,7 +21,7 @@ const MARKS: Record<EmailLog["state"], { name: IconName; tone: Colour }> = {
 /** What became of the order's latest email, or why there is none. */
 export function EmailRow({ order }: { order: Order }): ReactNode {
   const { server } = useProfile()
-  const resend = useOrderAction(order.id, {
+  const resend = useResendEmail({
     onDone: () => showToast(t("order.resent")),
   })
   const { email } = order.customer
@@ -35,6 +36,18 @@ export function EmailRow({ order }: { order: Order }): ReactNode {
   }
 
   if (!emailKindFor(order)) return null
+  if (latest?.outdated) {
+    return (
+      <Notice
+        icon="mail-outline"
+        message={t("order.emailOutdated")}
+        action={{
+          label: t("order.sendNewEmail"),
+          onPress: () => resend.run(order.id),
+        }}
+      />
+    )
+  }
   return (
     <View className="flex-row items-center gap-2 border-t border-inset pt-3">
       <Icon {...(latest ? MARKS[latest.state] : { name: "mail-outline" })} />
@@ -54,7 +67,7 @@ export function EmailRow({ order }: { order: Order }): ReactNode {
           look="plain"
           label={t("order.resend")}
           busy={resend.pending}
-          onPress={() => resend.run({ action: "resend-email" })}
+          onPress={() => resend.run(order.id)}
           className="-mr-3"
         />
       )}

@@ -1,4 +1,5 @@
 import { plainAmount } from "@chat-orders/common/rules/money"
+import { amountAsked } from "@chat-orders/common/rules/order-status"
 import { transferFormSchema } from "@chat-orders/common/schemas/transfer-notice"
 import { Image } from "expo-image"
 import { type ReactNode, useState } from "react"
@@ -15,10 +16,11 @@ import type { PickedFile } from "@/lib/picked-file"
 import { wallClock } from "@/lib/wall-clock"
 import { useDisplay, useShop } from "@/providers/member"
 import { useEnterTransfer } from "@/queries/orders"
-import type { OrderSheetProps } from "./move-sheets"
+import type { OrderSheetProps } from "./deed-sheet"
+import { dueWords } from "./doubts"
 import { closeOnConflict } from "./use-move"
 
-/** For a slip that the customer sent in the chat. The order then goes to review as usual. */
+/** For a slip that the customer sent in the chat. It then waits for review as any other. */
 export function EnterTransferSheet({
   order,
   onClose,
@@ -26,9 +28,10 @@ export function EnterTransferSheet({
   const { currency, time_zone } = useShop()
   const { money } = useDisplay()
   const [slip, setSlip] = useState<PickedFile | null>(null)
+  const asked = amountAsked(order)
   const form = useSchemaForm(transferFormSchema(currency), {
     defaultValues: {
-      amount: plainAmount(order.total_minor, currency),
+      amount: asked ? plainAmount(asked, currency) : "",
       paid_at: wallClock(new Date(), time_zone),
       note: "",
     },
@@ -82,7 +85,7 @@ export function EnterTransferSheet({
         name="amount"
         kind="amount"
         label={t("order.amount")}
-        hint={t("order.orderTotal", { total: money(order.total_minor) })}
+        hint={dueWords(order, money)}
       />
       <Controller
         control={form.control}

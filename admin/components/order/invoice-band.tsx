@@ -1,5 +1,4 @@
-import { canMove } from "@chat-orders/common/rules/order-moves"
-import type { Order } from "@chat-orders/common/schemas/order"
+import { amountAsked } from "@chat-orders/common/rules/order-status"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/ui/button"
@@ -14,22 +13,15 @@ import { openOutside } from "@/lib/open-outside"
 import { shareLink } from "@/lib/share-link"
 import { useProfile } from "@/providers/member"
 import { useSharePicture } from "@/queries/pictures"
-import { Band } from "./band"
+import { ActionButton, type ActionProps } from "./actions"
+import { Band, TILE } from "./band"
 import { EmailRow } from "./email-row"
+import { mainAction } from "./main-action"
 
-/** Two to a row on most phones. */
-const TILE = "grow basis-[150px]"
-
-type InvoiceBandProps = { order: Order; onEnterTransfer: () => void }
-
-export function InvoiceBand({
-  order,
-  onEnterTransfer,
-}: InvoiceBandProps): ReactNode {
+export function InvoiceBand({ order, onAction }: ActionProps): ReactNode {
   const { shop, server } = useProfile()
   const shareQr = useSharePicture(`promptpay-${order.number}.png`)
   const { invoice_url, promptpay_qr_url } = order
-  const due = canMove(order, "paid_online")
 
   return (
     <Band title={t("order.invoiceLink")}>
@@ -51,7 +43,7 @@ export function InvoiceBand({
       <View className="flex-row flex-wrap gap-2">
         <Button
           compact
-          look={due ? "filled" : "soft"}
+          look={mainAction(order) === "copyLink" ? "filled" : "soft"}
           icon="link-outline"
           label={t("order.copyLink")}
           onPress={() => copyText(invoice_url, t("order.linkCopied"))}
@@ -89,14 +81,13 @@ export function InvoiceBand({
           />
         )}
       </View>
-      {due && order.payment_kind === "bank_transfer" && (
-        <Button
+      {amountAsked(order) > 0 && order.payment_kind === "bank_transfer" && (
+        <ActionButton
           compact
           look="outlined"
-          icon="receipt-outline"
-          label={t("order.enterSlip")}
-          onPress={onEnterTransfer}
+          name="enterSlip"
           className="-mt-1"
+          {...{ order, onAction }}
         />
       )}
       {!server.has_public_url && <Notice message={t("order.localLink")} />}

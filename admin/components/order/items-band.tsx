@@ -1,5 +1,6 @@
 import { canMove } from "@chat-orders/common/rules/order-moves"
 import type { Order } from "@chat-orders/common/schemas/order"
+import { balanceRows } from "@chat-orders/common/words/order"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
@@ -7,11 +8,39 @@ import { Button } from "@/components/ui/button"
 import { Text } from "@/components/ui/text"
 import { Thumbnail } from "@/components/ui/thumbnail"
 import { TotalsTable } from "@/components/ui/totals-table"
-import { t } from "@/lib/i18n"
+import { language, t } from "@/lib/i18n"
 import { showProblem } from "@/lib/toast"
 import { useDisplay } from "@/providers/member"
 import { useOnline } from "@/providers/online"
 import { Band } from "./band"
+
+/** From the total to what is left, where that takes any working out. */
+function BalanceTable({ order }: { order: Order }): ReactNode {
+  const { money } = useDisplay()
+  const rows = balanceRows(order, language)
+  if (rows.length === 0) return null
+  return (
+    <View className="-mt-1 gap-1">
+      {rows.map((row) => {
+        const sum = row === rows.at(-1)
+        const variant = sum ? "total" : "body"
+        return (
+          <View
+            key={row.key}
+            accessible
+            testID={row.key}
+            className={`flex-row justify-between gap-4 ${sum ? "mt-2 border-t border-rule pt-3" : ""}`}
+          >
+            <Text variant={variant} tone={sum ? "ink" : "muted"}>
+              {row.label}
+            </Text>
+            <Text variant={variant}>{money(row.minor)}</Text>
+          </View>
+        )
+      })}
+    </View>
+  )
+}
 
 export function ItemsBand({ order }: { order: Order }): ReactNode {
   const navigation = useNavigation()
@@ -59,11 +88,17 @@ export function ItemsBand({ order }: { order: Order }): ReactNode {
                 </Text>
                 <Text variant="row">{money(line.line_total_minor)}</Text>
               </View>
+              {line.returned_qty > 0 && (
+                <Text variant="caption" weight="medium" tone="notice">
+                  {t("order.cameBack", { count: line.returned_qty })}
+                </Text>
+              )}
             </View>
           </View>
         )
       })}
       <TotalsTable totals={order} />
+      <BalanceTable order={order} />
     </Band>
   )
 }

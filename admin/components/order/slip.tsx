@@ -8,7 +8,7 @@ import { Tappable } from "@/components/ui/tappable"
 import { Text } from "@/components/ui/text"
 import { t } from "@/lib/i18n"
 
-const PREVIEW = { width: 96, height: 132 }
+const PREVIEW = { width: 128, height: 176 }
 const BAR_HEIGHT = 56
 const ZOOM = 2
 
@@ -64,6 +64,21 @@ function SlipViewer({ path, onClose }: SlipViewerProps): ReactNode {
   )
 }
 
+function Preview({ path }: { path: string }): ReactNode {
+  return (
+    <PrivatePicture shrink path={path} label={t("order.slip")} {...PREVIEW} />
+  )
+}
+
+/** Fetches and shrinks a slip out of sight, so that its preview is ready. */
+export function SlipAhead({ path }: { path: string }): ReactNode {
+  return (
+    <View aria-hidden className="hidden">
+      <Preview path={path} />
+    </View>
+  )
+}
+
 /** A slip's preview, which opens it at full size. */
 export function Slip({ path }: { path: string | null }): ReactNode {
   const [enlarged, setEnlarged] = useState(false)
@@ -87,12 +102,7 @@ export function Slip({ path }: { path: string | null }): ReactNode {
         onPress={() => setEnlarged(true)}
         className="self-start overflow-hidden rounded-lg border border-rule bg-inset"
       >
-        <PrivatePicture
-          shrink
-          path={path}
-          label={t("order.slip")}
-          {...PREVIEW}
-        />
+        <Preview path={path} />
         <View className="absolute bottom-1 right-1 rounded-full bg-black/60 p-1.5">
           <Icon name="expand-outline" size={14} tone="card" />
         </View>

@@ -1,27 +1,48 @@
 import { canMove } from "@chat-orders/common/rules/order-moves"
-import type { Order } from "@chat-orders/common/schemas/order"
+import {
+  awaitsConfirmation,
+  cashToCollect,
+  isUnpaid,
+  paysOnDelivery,
+} from "@chat-orders/common/rules/order-status"
+import type { OrderSummary } from "@chat-orders/common/schemas/order"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { SourceIcon } from "@/components/orders/source-icon"
-import { Button, IconButton } from "@/components/ui/button"
+import { StatusPill } from "@/components/orders/status-pill"
 import { Notice } from "@/components/ui/notice"
 import { Text } from "@/components/ui/text"
-import { copyText } from "@/lib/clipboard"
 import { t } from "@/lib/i18n"
 import { useDisplay } from "@/providers/member"
-import { Band, Fact } from "./band"
+import { ActionButton, type ActionProps, LEADING_ACTIONS } from "./actions"
+import { Band } from "./band"
+import type { Money } from "./effects"
+import { mainAction } from "./main-action"
 
-type SummaryBandProps = { order: Order; onShip: () => void }
+/** Nothing, where the status and the total already tell. */
+function owedWords(order: OrderSummary, money: Money): string | undefined {
+  const { balance_minor, total_minor } = order
+  const amount = money(Math.abs(balance_minor))
+  if (balance_minor < 0) return t("order.toRefund", { amount })
+  if (cashToCollect(order) > 0) return t("order.toCollect", { amount })
+  const simplyUnpaid = isUnpaid(order) && balance_minor === total_minor
+  return balance_minor > 0 && !simplyUnpaid
+    ? t("order.remaining", { amount })
+    : undefined
+}
 
-export function SummaryBand({ order, onShip }: SummaryBandProps): ReactNode {
-  const { money, moment } = useDisplay()
-  const { tracking_no, expires_at } = order
+type SummaryBandProps = { order: OrderSummary; children?: ReactNode }
+
+/** It needs only the order's row in a list, so it shows before the rest has come. */
+export function SummaryBand({ order, children }: SummaryBandProps): ReactNode {
+  const { money } = useDisplay()
+  const owed = owedWords(order, money)
   return (
     <Band>
       <View className="flex-row items-center gap-3">
         <SourceIcon source={order.source} size={28} />
         <View className="flex-1">
-          <Text variant="row" numberOfLines={2}>
+          <Text variant="row" numberOfLines={1}>
             {order.customer.name}
           </Text>
           <Text variant="caption">
@@ -29,44 +50,81 @@ export function SummaryBand({ order, onShip }: SummaryBandProps): ReactNode {
             {t("common.items", { count: order.item_count })}
           </Text>
         </View>
-        <Text variant="title">{money(order.total_minor)}</Text>
+        <View className="items-end">
+          <Text variant="title">{money(order.total_minor)}</Text>
+          <StatusPill status={order.status} />
+        </View>
       </View>
+      {owed && (
+        <Notice
+          kind={order.balance_minor < 0 ? "warning" : "info"}
+          icon="cash-outline"
+          message={owed}
+        />
+      )}
+      {children}
+    </Band>
+  )
+}
+
+/** What stands in the order's way, and the buttons that move it on. */
+export function NextSteps(props: ActionProps): ReactNode {
+  const { order, onAction } = props
+  const { money, moment } = useDisplay()
+  const { expires_at, balance_minor, payment_method_label: method } = order
+  const main = mainAction(order)
+  const addDetails = {
+    label: t("order.addDetails"),
+    onPress: () => onAction("correct"),
+  }
+  return (
+    <>
       {order.payment_attempts
         .filter((attempt) => attempt.stray)
         .map(({ id, amount_minor, provider_ref }) => (
           <Notice
             key={id}
-            kind="danger"
+            kind={balance_minor < 0 ? "danger" : "info"}
             message={t("order.stray", {
               amount: money(amount_minor),
               reference: provider_ref,
             })}
           />
         ))}
+      {order.payment_method_retired &&
+        balance_minor > 0 &&
+        !paysOnDelivery(order) && (
+          <Notice kind="danger" message={t("order.retired", { method })} />
+        )}
+      {canMove(order, "details_given") && (
+        <Notice
+          icon="location-outline"
+          message={t(
+            order.lacks_address ? "order.lacksAddress" : "order.lacksPhone",
+          )}
+          action={main === "correct" ? undefined : addDetails}
+        />
+      )}
       {expires_at && canMove(order, "expired") && (
         <Notice
           icon="time-outline"
           message={t("order.expires", { moment: moment(expires_at) })}
         />
       )}
-      {canMove(order, "shipped") && (
-        <Button icon="cube-outline" label={t("order.ship")} onPress={onShip} />
+      {awaitsConfirmation(order) && (
+        <Text variant="caption">{t("order.unconfirmed")}</Text>
       )}
-      {tracking_no && (
-        <Fact
-          label={t("order.tracking")}
-          action={
-            <IconButton
-              look="soft"
-              icon="copy-outline"
-              label={t("order.copyTracking")}
-              onPress={() => copyText(tracking_no, t("order.trackingCopied"))}
-            />
-          }
-        >
-          {tracking_no}
-        </Fact>
+      {(main === "refund" || main === "correct") && (
+        <ActionButton name={main} {...props} />
       )}
-    </Band>
+      {LEADING_ACTIONS.map((name) => (
+        <ActionButton
+          key={name}
+          name={name}
+          look={name === main ? "filled" : "soft"}
+          {...props}
+        />
+      ))}
+    </>
   )
 }

@@ -1,18 +1,48 @@
-import type { OrderEvent } from "@chat-orders/common/schemas/order"
+import type { Correctable } from "@chat-orders/common/rules/order-moves"
+import type { Order, OrderEvent } from "@chat-orders/common/schemas/order"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Text } from "@/components/ui/text"
 import { t } from "@/lib/i18n"
 import { useDisplay } from "@/providers/member"
 import { Band } from "./band"
+import { type Money, writeOffWords } from "./effects"
 
-export function TimelineBand({ events }: { events: OrderEvent[] }): ReactNode {
-  const { moment } = useDisplay()
+function titleOf({ pickup }: Order, { kind }: OrderEvent): string {
+  return pickup && kind === "shipped"
+    ? t("order.handedOver")
+    : t(`order.event.${kind}`)
+}
+
+function detailOf({ kind, detail }: OrderEvent): string | null {
+  if (kind !== "corrected" || !detail) return detail
+  const parts = detail.split(",") as Correctable[]
+  return parts.map((part) => t(`order.part.${part}`)).join(", ")
+}
+
+function writeOffOf(
+  { payments }: Order,
+  { id }: OrderEvent,
+  money: Money,
+): string | undefined {
+  const upTo = (eventId: number): number =>
+    payments
+      .filter((row) => row.kind === "written_off" && row.event_id <= eventId)
+      .reduce((sum, row) => sum + row.amount_minor, 0)
+  return writeOffWords(upTo(id - 1), upTo(id), money)
+}
+
+export function TimelineBand({ order }: { order: Order }): ReactNode {
+  const { moment, money } = useDisplay()
   return (
     <Band title={t("order.timeline")}>
       <View role="list" aria-label={t("order.timeline")}>
-        {events.map((event, index) => {
-          const latest = index === events.length - 1
+        {order.events.map((event) => {
+          const latest = event === order.events.at(-1)
+          const details = [
+            detailOf(event),
+            writeOffOf(order, event, money),
+          ].filter(Boolean)
           return (
             <View key={event.id} role="listitem" className="flex-row gap-3">
               <View className="items-center">
@@ -22,10 +52,19 @@ export function TimelineBand({ events }: { events: OrderEvent[] }): ReactNode {
                 {!latest && <View className="-mb-1.5 w-0.5 flex-1 bg-rule" />}
               </View>
               <View className={`flex-1 ${latest ? "" : "pb-4"}`}>
-                <Text variant="row">{t(`order.event.${event.kind}`)}</Text>
-                {event.detail && (
+                <View className="flex-row gap-3">
+                  <Text variant="row" className="flex-1">
+                    {titleOf(order, event)}
+                  </Text>
+                  {event.amount_minor !== null && (
+                    <Text variant="row">
+                      {money(Math.abs(event.amount_minor))}
+                    </Text>
+                  )}
+                </View>
+                {details.length > 0 && (
                   <Text variant="caption" tone="body">
-                    {event.detail}
+                    {details.join("\n")}
                   </Text>
                 )}
                 <Text variant="caption">

@@ -1,9 +1,9 @@
 import type { Order } from "@chat-orders/common/schemas/order"
-import { showProblem, showToast } from "@/lib/toast"
-import { useOrderAction } from "@/queries/orders"
+import { showProblem } from "@/lib/toast"
+import { useMoveOrder } from "@/queries/orders"
 import type { Write } from "@/queries/write"
 import type { CallFailure } from "@/services/failure"
-import type { OrderAction } from "@/services/orders"
+import type { StaffDeed } from "@/services/orders"
 
 /** The order moved on meanwhile, so trying again is no use: staff must look at it. */
 export function closeOnConflict(
@@ -17,22 +17,21 @@ export function closeOnConflict(
   }
 }
 
-/** A status move against the revision of `order`, which is the one staff saw. */
+export type OnMoved = (moved: Order, deed: StaffDeed) => void
+
+/** A move against the revision of `order`, which is the one staff saw. */
 export function useMove(
   order: Order,
-  done: string,
+  onDone: OnMoved,
   onClose?: () => void,
-): Write<OrderAction> {
-  const write = useOrderAction(order.id, {
+): Write<StaffDeed> {
+  const write = useMoveOrder({
     inline: true,
     onFailure: closeOnConflict(onClose),
-    onDone: () => {
+    onDone: (moved, { deed }) => {
       onClose?.()
-      showToast(done)
+      onDone(moved, deed)
     },
   })
-  return {
-    ...write,
-    run: (action) => write.run({ ...action, revision: order.revision }),
-  }
+  return { ...write, run: (deed) => write.run({ order, deed }) }
 }

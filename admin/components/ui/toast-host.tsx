@@ -2,14 +2,30 @@ import { type ReactNode, useEffect } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfigParams } from "react-native-toast-message"
-import { t } from "@/lib/i18n"
-import { resumeToast, type ToastDetails } from "@/lib/toast"
+import { useArmed } from "@/lib/armed"
+import { resumeToast, type ToastAction, type ToastDetails } from "@/lib/toast"
 import { Icon } from "./icon"
 import { Tappable } from "./tappable"
 import { Text } from "./text"
 
 /** Clears the tab bar and a footer's button. */
 const LIFT = 88
+
+function ActionButton({ action }: { action: ToastAction }): ReactNode {
+  const armed = useArmed(action)
+  return (
+    <Tappable
+      label={action.label}
+      disabled={!armed}
+      onPress={() => action.onPress()}
+      className="justify-center pl-2"
+    >
+      <Text variant="caption" weight="bold" tone="peach">
+        {action.label}
+      </Text>
+    </Tappable>
+  )
+}
 
 function ToastBar({
   text1,
@@ -35,17 +51,7 @@ function ToastBar({
       >
         {text1}
       </Text>
-      {props.onRetry && (
-        <Tappable
-          label={t("common.retry")}
-          onPress={props.onRetry}
-          className="justify-center pl-2"
-        >
-          <Text variant="caption" weight="bold" tone="peach">
-            {t("common.retry")}
-          </Text>
-        </Tappable>
-      )}
+      {props.action && <ActionButton action={props.action} />}
     </View>
   )
 }

@@ -28,8 +28,8 @@ beforeAll(async () => {
       label: "COD",
     }),
   )
-  const move = (order, path) =>
-    ok(shop.owner.post(`/orders/${order.id}/${path}`, {}))
+  const move = (order, path, body = {}) =>
+    ok(shop.owner.post(`/orders/${order.id}/${path}`, body))
   const reported = async (changed = {}) => {
     const order = await shop.place(lines, changed)
     await ok(shop.report(order))
@@ -42,12 +42,9 @@ beforeAll(async () => {
   })
   await reported({ customer: { name: "Wei Ling", phone: "+6581234567" } })
   await paid()
-  await move(await paid(), "cancel")
-  await ok(
-    shop.owner.post(`/orders/${(await paid()).id}/ship`, {
-      tracking_no: "KEX9090",
-    }),
-  )
+  const shipped = await move(await paid(), "ship", { tracking_no: "KEX9090" })
+  await move(shipped, "return", { ...shop.request(lines), restock: true })
+  await move(await shop.place(lines), "cancel")
   await shop.place(lines, {
     payment_method_id: cod.id,
     address: {

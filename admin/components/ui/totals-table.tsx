@@ -6,27 +6,36 @@ import { language } from "@/lib/i18n"
 import { useDisplay } from "@/providers/member"
 import { Text } from "./text"
 
-export function TotalsTable({ totals }: { totals: Totals }): ReactNode {
+type Row = { key: string; label: string; minor: number }
+
+/** Amounts, with a rule above the last. */
+export function RuledRows({ rows }: { rows: Row[] }): ReactNode {
   const { money } = useDisplay()
   return (
     <View className="gap-1">
-      {totalsRows(totals, language).map(({ key, label, minor }) => {
-        const last = key === "total_minor"
+      {rows.map(({ key, label, minor }, index) => {
+        const last = index === rows.length - 1
         const variant = last ? "total" : "body"
         return (
           <View
             key={key}
             accessible
             testID={key}
-            className={`flex-row justify-between gap-4 ${last ? "mt-2 border-t border-rule pt-3" : ""}`}
+            className={`flex-row flex-wrap gap-x-4 ${last ? "mt-2 border-t border-rule pt-3" : ""}`}
           >
             <Text variant={variant} tone={last ? "ink" : "muted"}>
               {label}
             </Text>
-            <Text variant={variant}>{money(minor)}</Text>
+            <Text variant={variant} className="grow text-right">
+              {money(minor)}
+            </Text>
           </View>
         )
       })}
     </View>
   )
+}
+
+export function TotalsTable({ totals }: { totals: Totals }): ReactNode {
+  return <RuledRows rows={totalsRows(totals, language)} />
 }

@@ -1,16 +1,15 @@
 import type {
+  NewProduct,
   Product,
+  ProductPatch,
   StockAdjustment,
+  StockCount,
   StockMovement,
 } from "@chat-orders/common/schemas/product"
 import type { ImportReport } from "@chat-orders/common/schemas/product-import"
 import { useState } from "react"
 import { randomKey } from "@/lib/random-key"
-import {
-  catalogueApi,
-  type FileImport,
-  type ProductSaving,
-} from "@/services/catalogue"
+import { catalogueApi, type FileImport } from "@/services/catalogue"
 import { type Paged, usePaged } from "./paged"
 import { useWrite, type Write, type WriteOptions } from "./write"
 
@@ -23,21 +22,61 @@ export function useStockLedger(id: string): Paged<StockMovement> {
   })
 }
 
-export function useSaveProduct(
+/** One key while the form is open, so that Retry cannot do it twice. */
+function useWriteOnce<Input>(
+  send: (input: Input, key: string) => Promise<Product>,
   options?: WriteOptions<Product>,
-): Write<ProductSaving> {
-  return useWrite({ send: catalogueApi.save, changes }, options)
+): Write<Input> {
+  const [key] = useState(randomKey)
+  return useWrite(
+    { send: (input: Input) => send(input, key), changes },
+    options,
+  )
+}
+
+export function useAddProduct(
+  options?: WriteOptions<Product>,
+): Write<NewProduct> {
+  return useWriteOnce(catalogueApi.add, options)
+}
+
+export function useEditProduct(
+  id: string,
+  options?: WriteOptions<Product>,
+): Write<ProductPatch> {
+  const send = (patch: ProductPatch): Promise<Product> =>
+    catalogueApi.edit(id, patch)
+  return useWrite({ send, changes }, options)
+}
+
+export function useDeleteProduct(options?: WriteOptions<void>): Write<string> {
+  return useWrite({ send: catalogueApi.remove, changes }, options)
 }
 
 export function useAdjustStock(
   id: string,
   options?: WriteOptions<Product>,
 ): Write<StockAdjustment> {
-  // One key while the sheet is open, so that Retry cannot count twice.
-  const [key] = useState(randomKey)
-  const send = (adjustment: StockAdjustment): Promise<Product> =>
-    catalogueApi.adjust(id, adjustment, key)
-  return useWrite({ send, changes }, options)
+  return useWriteOnce(
+    (adjustment, key) => catalogueApi.adjust(id, adjustment, key),
+    options,
+  )
+}
+
+export function useCountStock(
+  id: string,
+  options?: WriteOptions<Product>,
+): Write<StockCount> {
+  return useWriteOnce(
+    (count, key) => catalogueApi.count(id, count, key),
+    options,
+  )
+}
+
+export function usePreviewFile(
+  options?: WriteOptions<ImportReport, FileImport>,
+): Write<FileImport> {
+  return useWrite({ send: catalogueApi.importFile, changes: [] }, options)
 }
 
 export function useImportFile(

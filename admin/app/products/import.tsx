@@ -4,10 +4,7 @@ import type { ImportReport } from "@chat-orders/common/schemas/product-import"
 import { type ReactNode, useState } from "react"
 import { z } from "zod"
 import { SubmitFooter } from "@/components/forms/form-frames"
-import {
-  changesIn,
-  ImportReportList,
-} from "@/components/products/import-report"
+import { changesIn, ReportList } from "@/components/products/import/report-list"
 import { Button } from "@/components/ui/button"
 import { Field } from "@/components/ui/field"
 import { Notice, WriteNotice } from "@/components/ui/notice"
@@ -19,8 +16,9 @@ import { pickFile } from "@/lib/files"
 import { useSchemaForm } from "@/lib/form"
 import { t } from "@/lib/i18n"
 import { useStack } from "@/lib/navigation"
-import type { PickedFile } from "@/lib/picked-file"
-import { useImportFile } from "@/queries/catalogue"
+import { useImportFile, usePreviewFile } from "@/queries/catalogue"
+import type { Write } from "@/queries/write"
+import type { FileImport } from "@/services/catalogue"
 
 const MEGABYTES = String(limits.importBytes / 2 ** 20)
 
@@ -28,16 +26,21 @@ const openingSchema = z.object({
   opening_stock: typedCountField(stockCountField).optional(),
 })
 
-type Reading = { file: PickedFile; report: ImportReport; applied: boolean }
+const PLATFORMS = {
+  shopify: "Shopify",
+  woocommerce: "WooCommerce",
+  shopee: "Shopee",
+  lazada: "Lazada",
+  tiktok: "TikTok Shop",
+  loyverse: "Loyverse",
+  sheet: "",
+}
 
-type StepProps = { onRead: (reading: Reading) => void }
+/** A request, and what the server made of it. */
+type Reading = FileImport & { report: ImportReport }
 
-function ChooseFile({ onRead }: StepProps): ReactNode {
+function ChooseFile({ preview }: { preview: Write<FileImport> }): ReactNode {
   const [tooLarge, setTooLarge] = useState(false)
-  const preview = useImportFile({
-    inline: true,
-    onDone: (report, { file }) => onRead({ file, report, applied: false }),
-  })
 
   async function handleChoose(): Promise<void> {
     const file = await pickFile()
@@ -45,7 +48,7 @@ function ChooseFile({ onRead }: StepProps): ReactNode {
     const oversized = (file.size ?? 0) > limits.importBytes
     setTooLarge(oversized)
     if (oversized) preview.reset()
-    else preview.run({ file, apply: false })
+    else preview.run({ file, answers: {} })
   }
 
   return (
@@ -80,6 +83,11 @@ function ChooseFile({ onRead }: StepProps): ReactNode {
           title={t("products.sheet")}
           caption={t("products.sheetCaption")}
         />
+        <SettingsRow
+          icon="clipboard-outline"
+          title={t("products.countFile")}
+          caption={t("products.countFileCaption")}
+        />
       </SectionCard>
       <Text variant="caption">
         {t("products.importPromise", {
@@ -91,10 +99,15 @@ function ChooseFile({ onRead }: StepProps): ReactNode {
   )
 }
 
+type ApplyFooterProps = {
+  reading: Reading
+  onApplied: (reading: Reading) => void
+}
+
 function ApplyFooter({
-  reading: { file, report },
-  onRead,
-}: StepProps & { reading: Reading }): ReactNode {
+  reading: { file, answers, report },
+  onApplied,
+}: ApplyFooterProps): ReactNode {
   const asksForCount = report.without_stock > 0
   const form = useSchemaForm(openingSchema, {
     defaultValues: asksForCount ? { opening_stock: "" } : {},
@@ -102,7 +115,7 @@ function ApplyFooter({
   const apply = useImportFile({
     form,
     inline: true,
-    onDone: (outcome) => onRead({ file, report: outcome, applied: true }),
+    onDone: (outcome, request) => onApplied({ ...request, report: outcome }),
   })
   const count = changesIn(report)
 
@@ -125,7 +138,7 @@ function ApplyFooter({
         write={apply}
         submitLabel={t("products.apply", { count })}
         onSubmit={form.handleSubmit((options) =>
-          apply.run({ file, apply: true, ...options }),
+          apply.run({ file, answers, apply: true, ...options }),
         )}
       />
     </>
@@ -135,33 +148,70 @@ function ApplyFooter({
 export default function ImportScreen(): ReactNode {
   const navigation = useStack()
   const [reading, setReading] = useState<Reading>()
-  if (!reading) return <ChooseFile onRead={setReading} />
+  const preview = usePreviewFile({
+    inline: true,
+    onDone: (report, request) => setReading({ ...request, report }),
+  })
+  if (!reading) return <ChooseFile preview={preview} />
 
-  const { file, report, applied } = reading
-  const handleRestart = (): void => setReading(undefined)
-  const footer = applied ? (
-    <Button
-      label={t("products.seeProducts")}
-      onPress={() => navigation.popTo("Products")}
-    />
-  ) : changesIn(report) > 0 ? (
-    <ApplyFooter reading={reading} onRead={setReading} />
-  ) : (
-    <Button label={t("products.chooseAnother")} onPress={handleRestart} />
-  )
+  const { file, answers, report, apply: applied = false } = reading
+
+  function handleRestart(): void {
+    preview.reset()
+    setReading(undefined)
+  }
+
+  function nextStep(current: Reading): ReactNode {
+    if (applied) {
+      return (
+        <Button
+          label={t("products.seeProducts")}
+          onPress={() => navigation.popTo("Products")}
+        />
+      )
+    }
+    if (report.questions.length === 0 && changesIn(report) > 0) {
+      return (
+        <ApplyFooter
+          key={report.without_stock}
+          reading={current}
+          onApplied={setReading}
+        />
+      )
+    }
+    return (
+      <Button
+        look="outlined"
+        busy={preview.pending}
+        label={t(
+          preview.pending ? "products.reading" : "products.chooseAnother",
+        )}
+        onPress={handleRestart}
+      />
+    )
+  }
 
   return (
     <Screen
       title={t("products.importTitle")}
+      subtitle={[PLATFORMS[report.source], file.name]
+        .filter(Boolean)
+        .join(" · ")}
       layout="fixed"
       onBack={applied ? undefined : handleRestart}
-      footer={footer}
+      footer={
+        <>
+          <WriteNotice write={preview} />
+          {nextStep(reading)}
+        </>
+      }
     >
-      <ImportReportList
+      <ReportList
         key={String(applied)}
-        fileName={file.name}
         report={report}
+        answers={answers}
         applied={applied}
+        onAnswer={(next) => preview.run({ file, answers: next })}
       />
     </Screen>
   )

@@ -1,42 +1,42 @@
-import { plainAmount } from "@chat-orders/common/rules/money"
-import { typedAmountField } from "@chat-orders/common/schemas/fields"
+import { type Currency, plainAmount } from "@chat-orders/common/rules/money"
+import { schemaPer, typedAmountField } from "@chat-orders/common/schemas/fields"
 import {
+  type NewProduct,
   newProductSchema,
   type Product,
   stockCountField,
+  typedAliasesField,
 } from "@chat-orders/common/schemas/product"
 import type { ReactNode } from "react"
-import { useController } from "react-hook-form"
-import { editedFields } from "@/components/forms/edited-fields"
-import { FormScreen, useExit } from "@/components/forms/form-frames"
+import { useController, type UseFormReturn } from "react-hook-form"
+import type { z } from "zod"
 import { PictureField } from "@/components/forms/picture-field"
 import { Field } from "@/components/ui/field"
+import { Notice } from "@/components/ui/notice"
 import { SectionCard } from "@/components/ui/section"
 import { typedCountField } from "@/lib/counts"
 import { useSchemaForm } from "@/lib/form"
 import { t } from "@/lib/i18n"
-import { showToast } from "@/lib/toast"
 import { useShop } from "@/providers/member"
-import { useSaveProduct } from "@/queries/catalogue"
 
-type ProductFormProps = {
-  title: string
-  product?: Product
-  onSaved: (id: string) => void
-}
+const formSchema = schemaPer((currency: Currency) =>
+  newProductSchema.extend({
+    price_minor: typedAmountField(currency),
+    stock_on_hand: typedCountField(stockCountField).default(0),
+    aliases: typedAliasesField,
+  }),
+)
 
-export function ProductForm({
-  title,
-  product,
-  onSaved,
-}: ProductFormProps): ReactNode {
+type ProductForm = UseFormReturn<
+  z.input<ReturnType<typeof formSchema>>,
+  unknown,
+  NewProduct
+>
+
+export function useProductForm(product?: Product): ProductForm {
   const { currency } = useShop()
-  const { leaving, leave } = useExit()
-  const form = useSchemaForm(
-    newProductSchema.extend({
-      price_minor: typedAmountField(currency),
-      stock_on_hand: typedCountField(stockCountField).default(0),
-    }),
+  return useSchemaForm<z.input<ReturnType<typeof formSchema>>, NewProduct>(
+    formSchema(currency),
     {
       defaultValues: {
         name: product?.name ?? "",
@@ -44,74 +44,82 @@ export function ProductForm({
         sku: product?.sku ?? "",
         price_minor: product ? plainAmount(product.price_minor, currency) : "",
         image_url: product?.image_url ?? null,
-        // Only a new product's form has stock: later it changes by adjustment.
+        aliases: product?.aliases.join("\n") ?? "",
+        // Only a new product's form has stock: later it is counted or adjusted.
         ...(!product && { stock_on_hand: "" }),
       },
     },
   )
-  const { control } = form
-  const { isDirty, dirtyFields } = form.formState
+}
+
+type ProductFieldsProps = { form: ProductForm; product?: Product }
+
+export function ProductFields({
+  form: { control },
+  product,
+}: ProductFieldsProps): ReactNode {
+  const { currency } = useShop()
   const picture = useController({ control, name: "image_url" }).field
-  const save = useSaveProduct({
-    form,
-    inline: true,
-    onDone: ({ id }) => {
-      showToast(t("common.saved"))
-      leave(() => onSaved(id))
-    },
-  })
+  const editable = !product?.linked
 
   return (
-    <FormScreen
-      title={title}
-      dirty={isDirty && !leaving}
-      write={save}
-      onSubmit={form.handleSubmit((fields) =>
-        save.run(
-          product
-            ? { id: product.id, ...editedFields(fields, dirtyFields) }
-            : fields,
-        ),
-      )}
-    >
-      <SectionCard>
+    <SectionCard>
+      {editable ? (
         <PictureField
           label={t("products.picture")}
           url={picture.value}
           onChange={picture.onChange}
         />
-        <Field control={control} name="name" label={t("products.name")} />
-        <Field
-          optional
-          control={control}
-          name="variant"
-          label={t("products.variant")}
-          hint={t("products.variantHint")}
+      ) : (
+        <Notice
+          kind="info"
+          icon="globe-outline"
+          message={t("products.linked")}
         />
+      )}
+      <Field
+        {...{ control, editable }}
+        name="name"
+        label={t("products.name")}
+      />
+      <Field
+        {...{ control, editable }}
+        optional={editable}
+        name="variant"
+        label={t("products.variant")}
+        hint={editable ? t("products.variantHint") : undefined}
+      />
+      <Field
+        {...{ control, editable }}
+        optional={editable}
+        name="sku"
+        kind="code"
+        label={t("products.sku")}
+      />
+      <Field
+        {...{ control, editable }}
+        name="price_minor"
+        kind="amount"
+        label={t("products.price", { currency })}
+        hint={product && editable ? t("products.priceHint") : undefined}
+      />
+      {!product && (
         <Field
-          optional
           control={control}
-          name="sku"
-          kind="code"
-          label={t("products.sku")}
+          name="stock_on_hand"
+          kind="digits"
+          label={t("products.openingStock")}
+          hint={t("products.openingStockHint")}
         />
-        <Field
-          control={control}
-          name="price_minor"
-          kind="amount"
-          label={t("products.price", { currency })}
-          hint={product && t("products.priceHint")}
-        />
-        {!product && (
-          <Field
-            control={control}
-            name="stock_on_hand"
-            kind="digits"
-            label={t("products.openingStock")}
-            hint={t("products.openingStockHint")}
-          />
-        )}
-      </SectionCard>
-    </FormScreen>
+      )}
+      <Field
+        optional
+        control={control}
+        name="aliases"
+        kind="note"
+        label={t("products.aliases")}
+        hint={t("products.aliasesHint")}
+      />
+    </SectionCard>
   )
 }

@@ -1,4 +1,5 @@
 import { defineWords } from "./define"
+import { importWords } from "./products-import"
 
 export const productsWords = defineWords({
   title: { en: "Products", th: "สินค้า" },
@@ -23,6 +24,15 @@ export const productsWords = defineWords({
   variant: { en: "Variant", th: "ตัวเลือก" },
   variantHint: { en: "Such as a colour or size", th: "เช่น สี หรือไซซ์" },
   sku: { en: "SKU", th: "รหัสสินค้า" },
+  aliases: { en: "Other names", th: "ชื่อเรียกอื่น" },
+  aliasesHint: {
+    en: "What customers call it in chats, one on each line",
+    th: "ชื่อที่ลูกค้าใช้เรียกในแชต บรรทัดละหนึ่งชื่อ",
+  },
+  linked: {
+    en: "Edited on your website. Changes made there arrive here.",
+    th: "ข้อมูลสินค้านี้แก้ไขที่เว็บไซต์ของร้าน แล้วจะอัปเดตมาที่นี่",
+  },
   price: { en: "Price ({{currency}})", th: "ราคา ({{currency}})" },
   priceHint: {
     en: "Orders already placed keep their price",
@@ -40,6 +50,13 @@ export const productsWords = defineWords({
   onHand: { en: "On hand", th: "ในคลัง" },
   reserved: { en: "Reserved", th: "ติดจอง" },
   available: { en: "Available", th: "พร้อมขาย" },
+  toShip: { en: "To ship", th: "รอส่ง" },
+  onShelf: { en: "On the shelf", th: "ของบนชั้น" },
+  shelfSum: {
+    en: "{{shelf}} on the shelf: {{onHand}} on hand, and {{toShip}} paid for",
+    th: "บนชั้นมี {{shelf}} ชิ้น: ในคลัง {{onHand}} และชำระแล้วรอส่ง {{toShip}}",
+  },
+  shelfCount: { en: "{{shelf}} on the shelf", th: "บนชั้นมี {{shelf}} ชิ้น" },
   heldBy: { en: "Reserved by", th: "รายการที่จองอยู่" },
   order: { en: "Order #{{number}}", th: "ออเดอร์ #{{number}}" },
   storefront: { en: "Storefront {{reference}}", th: "เว็บร้าน {{reference}}" },
@@ -54,6 +71,9 @@ export const productsWords = defineWords({
   moved_reserve: { en: "Reserved", th: "จอง" },
   moved_release: { en: "Released", th: "คืนการจอง" },
   moved_sell: { en: "Sold", th: "ขายแล้ว" },
+  moved_unsell: { en: "Payment undone", th: "ยกเลิกการรับเงิน" },
+  moved_unpack: { en: "Back on sale, unshipped", th: "นำกลับมาขาย (ยังไม่ได้ส่ง)" },
+  moved_return: { en: "Returned", th: "รับคืน" },
   adjust: { en: "Adjust stock", th: "ปรับสต็อก" },
   addStock: { en: "Add", th: "เพิ่ม" },
   removeStock: { en: "Remove", th: "ลด" },
@@ -65,68 +85,37 @@ export const productsWords = defineWords({
   },
   reason: { en: "Reason", th: "เหตุผล" },
   addedWhy: { en: "New delivery, returned…", th: "รับของเข้า ลูกค้าคืนของ…" },
-  removedWhy: { en: "Damaged, recounted…", th: "ชำรุด นับสต็อกใหม่…" },
+  removedWhy: { en: "Damaged, lost…", th: "ชำรุด สูญหาย…" },
   adjusted: { en: "Stock adjusted", th: "ปรับสต็อกแล้ว" },
-  import: { en: "Import", th: "นำเข้า" },
-  importTitle: { en: "Import products", th: "นำเข้าสินค้า" },
-  accepted: { en: "Files you can import", th: "ไฟล์ที่นำเข้าได้" },
-  exports: {
-    en: "Shopify or WooCommerce export",
-    th: "ไฟล์จาก Shopify หรือ WooCommerce",
+  count: { en: "Count the shelf", th: "นับของบนชั้น" },
+  countAll: {
+    en: "Count the {{promised}} set aside for orders too, packed or not.",
+    th: "นับรวมของที่กันไว้ให้ออเดอร์ {{promised}} ชิ้นด้วย แม้จะแพ็กแล้ว",
   },
-  exportsCaption: {
-    en: "The product CSV, just as it was exported",
-    th: "ใช้ไฟล์ CSV สินค้าที่ส่งออกมาได้เลย",
+  countExpected: {
+    en: "There should be {{expected}}",
+    th: "ควรมี {{expected}} ชิ้น",
   },
-  sheet: {
-    en: "Your own sheet, CSV or .xlsx",
-    th: "ตารางของร้านเอง (CSV หรือ .xlsx)",
+  countAgrees: { en: "That agrees with the records", th: "ตรงกับที่บันทึกไว้" },
+  countShort: {
+    en: "{{short}} too few for the orders already taken",
+    th: "ขาดอีก {{short}} ชิ้นสำหรับออเดอร์ที่รับไว้แล้ว",
   },
-  sheetCaption: {
-    en: "With columns such as SKU, Name, Variant, Price and Stock, in English or Thai",
-    th: "มีคอลัมน์ เช่น รหัสสินค้า ชื่อสินค้า ราคา คงเหลือ เป็นภาษาไทยหรืออังกฤษ",
+  availableAfter: {
+    en: "Available goes from {{now}} to {{after}}",
+    th: "พร้อมขายจะเปลี่ยนจาก {{now}} เป็น {{after}}",
   },
-  importPromise: {
-    en: "You see a preview before anything changes. Importing again updates names and prices, and never resets stock. Up to {{megabytes}} MB and {{rows}} rows.",
-    th: "คุณจะได้ตรวจดูก่อนบันทึก การนำเข้าซ้ำจะอัปเดตชื่อและราคาโดยไม่เปลี่ยนสต็อก รองรับไม่เกิน {{megabytes}} MB และ {{rows}} แถว",
+  counted: { en: "Count saved", th: "บันทึกการนับแล้ว" },
+  overrule: {
+    en: "Save again to replace it with yours",
+    th: "กดบันทึกอีกครั้งหากต้องการใช้ข้อมูลของคุณแทน",
   },
-  chooseFile: { en: "Choose a file", th: "เลือกไฟล์" },
-  chooseAnother: { en: "Choose another file", th: "เลือกไฟล์อื่น" },
-  tooLarge: {
-    en: "This file is over {{megabytes}} MB. Split it into smaller files",
-    th: "ไฟล์ใหญ่เกิน {{megabytes}} MB โปรดแบ่งเป็นหลายไฟล์",
+  delete: { en: "Delete product", th: "ลบสินค้า" },
+  deleteQuestion: { en: "Delete this product?", th: "ลบสินค้านี้หรือไม่" },
+  deleteWarning: {
+    en: "{{name}} and its stock history go for good. A product that was ever ordered can only be deactivated.",
+    th: "{{name}} และประวัติสต็อกจะถูกลบถาวร สินค้าที่เคยมีออเดอร์จะทำได้เพียงปิดการขาย",
   },
-  previewOnly: {
-    en: "This is a preview. Nothing has changed yet.",
-    th: "นี่คือตัวอย่างผลการนำเข้า ยังไม่ได้บันทึก",
-  },
-  nothingToImport: {
-    en: "This file has nothing to add or update.",
-    th: "ไฟล์นี้ไม่มีสินค้าให้เพิ่มหรืออัปเดต",
-  },
-  imported: { en: "Import complete", th: "นำเข้าเรียบร้อยแล้ว" },
-  created: { en: "New", th: "เพิ่มใหม่" },
-  updated: { en: "Updated", th: "อัปเดต" },
-  unchanged: { en: "Unchanged", th: "เหมือนเดิม" },
-  skipped: { en: "Skipped", th: "ข้าม" },
-  warnings: { en: "Warnings", th: "คำเตือน" },
-  remarks: { en: "Rows to check", th: "แถวที่ควรตรวจ" },
-  row: { en: "Row {{row}}", th: "แถว {{row}}" },
-  withoutStock_one: {
-    en: "{{count, number}} new product has no count in the file. How many do you have?",
-    th: "สินค้าใหม่ {{count, number}} รายการไม่มีจำนวนในไฟล์ ตอนนี้มีกี่ชิ้น",
-  },
-  withoutStock_other: {
-    en: "{{count, number}} new products have no count in the file. How many of each do you have?",
-    th: "สินค้าใหม่ {{count, number}} รายการไม่มีจำนวนในไฟล์ ให้เริ่มต้นรายการละกี่ชิ้น",
-  },
-  apply_one: {
-    en: "Import {{count, number}} product",
-    th: "นำเข้าสินค้า {{count, number}} รายการ",
-  },
-  apply_other: {
-    en: "Import {{count, number}} products",
-    th: "นำเข้าสินค้า {{count, number}} รายการ",
-  },
-  seeProducts: { en: "See products", th: "ดูสินค้า" },
+  deleted: { en: "Product deleted", th: "ลบสินค้าแล้ว" },
+  ...importWords,
 })

@@ -56,10 +56,10 @@ const jsonField = z.string().transform((text, context): unknown => {
 })
 
 /**
- * For a known code under another name: rename the product, add the row as a
- * new one, update all but the name, or leave the row out.
+ * For a known code under another name: rename the product, update all but the
+ * name, add the row as a new product, or leave the row out.
  */
-export const renameAnswers = ["true", "new", "keep", "false"] as const
+export const renameAnswers = ["true", "keep", "new", "false"] as const
 export type RenameAnswer = (typeof renameAnswers)[number]
 
 /** The form fields beside the multipart `file`. */

@@ -26,9 +26,29 @@ export function distinctAliases(aliases: string[]): string[] {
   return aliases.filter((alias, at) => keys.indexOf(alias.toLowerCase()) === at)
 }
 
-export const aliasField = textField(limits.productTextLength)
+const aliasField = textField(limits.productTextLength)
   .overwrite((alias) => stripInvisible(alias).replace(/\s+/g, " ").trim())
   .min(1)
+
+/** Aliases as they are typed in a form or a cell: on lines, or with commas. */
+export function splitAliases(typed: string): string[] {
+  return typed
+    .split(/[,;|\n]/)
+    .map((alias) => stripInvisible(alias).trim())
+    .filter(Boolean)
+}
+
+export const typedAliasesField = z
+  .string()
+  .transform(splitAliases)
+  .refine(
+    (aliases) =>
+      z.array(aliasField).max(limits.productAliases).safeParse(aliases).success,
+    saying({
+      en: `At most ${limits.productAliases} names, of ${limits.productTextLength} characters each`,
+      th: `ไม่เกิน ${limits.productAliases} ชื่อ ชื่อละ ${limits.productTextLength} ตัวอักษร`,
+    }),
+  )
 
 export const newAliasSchema = z.object({ alias: aliasField })
 

@@ -1,31 +1,106 @@
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
-import type { ReactNode } from "react"
-import { ProductForm } from "@/components/products/product-form"
+import type { Product } from "@chat-orders/common/schemas/product"
+import type { StaticScreenProps } from "@react-navigation/native"
+import { type ReactNode, useState } from "react"
+import { finishing, FormScreen, useExit } from "@/components/forms/form-frames"
+import { RemovalSheet } from "@/components/forms/removal-sheet"
+import {
+  ProductFields,
+  useProductForm,
+} from "@/components/products/product-form"
+import { FIELD_LABELS, inWords } from "@/components/products/product-values"
+import { useEdits } from "@/components/products/use-edits"
+import { Button } from "@/components/ui/button"
 import { Screen } from "@/components/ui/screen"
 import { Unloaded } from "@/components/ui/states"
 import { t } from "@/lib/i18n"
+import { useStack } from "@/lib/navigation"
+import { useDisplay } from "@/providers/member"
+import { useDeleteProduct, useEditProduct } from "@/queries/catalogue"
 import { useProduct } from "@/queries/products"
+
+type EditProps = { product: Product }
+
+function DeleteButton({
+  product,
+  onDeleted,
+}: EditProps & { onDeleted: () => void }): ReactNode {
+  const [asking, setAsking] = useState(false)
+  const remove = useDeleteProduct({
+    inline: true,
+    onDone: finishing(onDeleted, t("products.deleted")),
+  })
+  if (product.linked || product.stock_reserved + product.to_ship > 0)
+    return null
+  return (
+    <>
+      <Button
+        look="danger"
+        label={t("products.delete")}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <RemovalSheet
+          title={t("products.deleteQuestion")}
+          message={t("products.deleteWarning", { name: product.name })}
+          write={remove}
+          id={product.id}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  )
+}
+
+function EditForm({ product }: EditProps): ReactNode {
+  const navigation = useStack()
+  const { money } = useDisplay()
+  const { leaving, leave } = useExit()
+  const form = useProductForm(product)
+  const { isDirty, dirtyFields } = form.formState
+  const { clash, patchOf, onFailure } = useEdits(product, (current) => {
+    const theirs = inWords({ ...product, ...current }, money)
+    return FIELD_LABELS.filter(([field]) => field in current).map(
+      ([field, label]) =>
+        field === "image_url"
+          ? t(label)
+          : `${t(label)}: ${theirs[field] || "–"}`,
+    )
+  })
+  const save = useEditProduct(product.id, {
+    form,
+    inline: true,
+    onFailure,
+    onDone: finishing(() => leave(navigation.goBack)),
+  })
+
+  return (
+    <FormScreen
+      title={t("products.edit")}
+      dirty={isDirty && !leaving}
+      write={{ ...save, failure: save.failure ?? clash }}
+      onSubmit={form.handleSubmit((fields) =>
+        save.run(patchOf(fields, dirtyFields)),
+      )}
+    >
+      <ProductFields form={form} product={product} />
+      <DeleteButton
+        product={product}
+        onDeleted={() => leave(() => navigation.popTo("Products"))}
+      />
+    </FormScreen>
+  )
+}
 
 type EditProductProps = StaticScreenProps<{ id: string }>
 
 export default function EditProductScreen({
   route,
 }: EditProductProps): ReactNode {
-  const navigation = useNavigation()
   const query = useProduct(route.params.id)
-  const title = t("products.edit")
-  if (!query.data) {
-    return (
-      <Screen title={title}>
-        <Unloaded query={query} />
-      </Screen>
-    )
-  }
+  if (query.data) return <EditForm product={query.data} />
   return (
-    <ProductForm
-      title={title}
-      product={query.data}
-      onSaved={navigation.goBack}
-    />
+    <Screen title={t("products.edit")}>
+      <Unloaded query={query} />
+    </Screen>
   )
 }

@@ -1,7 +1,10 @@
 import { limits } from "@chat-orders/common/rules/limits"
 import { currencies, type Currency } from "@chat-orders/common/rules/money"
 import { pictureUrlField, UNSTORABLE } from "@chat-orders/common/schemas/fields"
-import { distinctAliases } from "@chat-orders/common/schemas/product"
+import {
+  distinctAliases,
+  splitAliases,
+} from "@chat-orders/common/schemas/product"
 import type { Wording } from "@chat-orders/common/words/language"
 import {
   codeOf,
@@ -140,8 +143,8 @@ function aliasesOf(
 ): string[] | undefined {
   const written = String(cellOf(entry, "aliases") ?? "")
   if (saysNothing(written)) return undefined
-  const aliases = written.split(/[,;|\n]/, limits.productAliases).map(textOf)
-  return distinctAliases(aliases.filter(Boolean))
+  const aliases = splitAliases(written).slice(0, limits.productAliases)
+  return distinctAliases(aliases.map(textOf))
 }
 
 /** "Red / M". */

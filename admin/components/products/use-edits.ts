@@ -36,7 +36,7 @@ export function useEdits(
         ...describe(current),
         t("products.overrule"),
       ].join("\n")
-      setClash(new CallFailure(status, { ...body, message }))
+      setClash(new CallFailure({ ...body, message }, status))
       setSeen({ ...seen, ...current })
       return true
     },

@@ -125,3 +125,10 @@ test("every row is counted, keys stay unique, and a repeat does nothing", async 
     { seed: 4, numRuns: 400 },
   )
 })
+
+test("a file leaves what the linked website says of a product", async () => {
+  const cap = { sku: "A", name: "Cap", price_minor: 100, linked: true }
+  const shop = byHand(cap)
+  expect(await load(shop, SHEET, "A,Hat,Red,5")).toEqual([0, 0, 1, 0])
+  expect(shop).toMatchObject([{ ...cap, variant: null, import_key: null }])
+})

@@ -151,3 +151,8 @@ test.each([
   ])
   expect(created.slice(1).map(({ stock }) => stock)).toEqual(expected)
 })
+
+test("a full price holds where the selling price is left out", async () => {
+  const { prices } = await read(["ชื่อ,ราคาเต็ม,ราคาขาย", "ก,50,40", "ข,60,-"])
+  expect(prices).toEqual([4000, 6000])
+})

@@ -5,6 +5,7 @@ import {
   importFields,
   repeatableFields,
 } from "@chat-orders/common/schemas/product-import"
+import { type Cell, saysNothing, textOf } from "../cells"
 import { columnQuestion, type Question } from "../questions"
 import { otherCurrency } from "../refusals"
 import type { Column, Table } from "../table"
@@ -135,8 +136,11 @@ function mapPrices(mapper: Mapper, currency: Currency): void {
   const doubtful = usable("maybe_price").filter(hasFigures)
 
   // Beside a full price, a sheet may give a selling price only where it is lower.
-  const gaps =
-    (selling[0]?.values.length ?? Infinity) < (list[0]?.values.length ?? 0)
+  const filled = (cells: Cell[], columns: Column[]): boolean =>
+    columns.some(({ index }) => !saysNothing(textOf(cells[index])))
+  const gaps = mapper.table.rows.some(
+    ({ cells }) => filled(cells, list) && !filled(cells, selling),
+  )
   const reduced = preset.source === "sheet" && gaps && sale.length === 0
   mapper.decide("sale_price", reduced ? selling : sale)
   const likely = selling.length > 0 && !reduced ? selling : list
@@ -233,7 +237,8 @@ export function mapColumns(
   mapper.nameEmptyColumns()
   for (const field of repeatableFields) {
     if (field === "variant_stock") continue
-    mapper.give(field, ofOneStore(mapper.free(mapper.titled(field)), mapper))
+    const titled = mapper.free(mapper.titled(field))
+    mapper.give(field, field === "active" ? ofOneStore(titled, mapper) : titled)
     mapper.columns.get(field)?.sort(inReadingOrder)
   }
   for (const role of supportingRoles) {

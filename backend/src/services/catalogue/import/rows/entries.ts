@@ -73,7 +73,7 @@ export function readEntries(table: Table, mapping: Mapping): Entry[] {
   function toEntry(row: SheetRow): Entry {
     const written = textsOf(row, "variant")
     const options = table.header.preset.joinedOptions
-      ? written?.flatMap((option) => option.split(/ ?,(?!\d{3}\b) ?/))
+      ? written?.flatMap((option) => option.split(/ ?,(?!(?<=\d,)\d{3}\b) ?/))
       : written
     const entry: Entry = {
       row: row.row,

@@ -27,8 +27,10 @@ test("a product is added once, found by an alias, deactivated and deleted", asyn
     SKU: "007",
     "Price (THB)": "1,290.50",
     "Opening stock": "2.5",
-    "Other names": "งอบ, straw hat",
   })
+  await page
+    .getByRole("textbox", { name: "Other names" })
+    .fill("งอบ, straw hat")
   await button(page, "Save").click()
   await expect(shown(page, /^Enter a whole number/)).toBeVisible()
   await expectAccessible(page)
@@ -205,9 +207,9 @@ test("an import asks which price and before renaming, and takes a column as a co
   await expect(shown(page, "Shirt → Tee")).toBeVisible()
 
   await choose("Columns (6)")
-  await button(page, /^Brand: Not read/).click()
+  await button(page, /^Brand, Mali, Not read/).click()
   await choose("Variant")
-  await expect(button(page, /^Brand: Variant/)).toBeVisible()
+  await expect(button(page, /^Brand, Mali, Variant/)).toBeVisible()
   await choose("The same: use the file's names")
   await expect(button(page, "Import 1 product")).toBeVisible()
   await page.getByRole("switch", { name: "This file is a stock count" }).click()

@@ -36,7 +36,7 @@ export const importWords = defineWords({
     th: "ไฟล์ใหญ่เกิน {{megabytes}} MB โปรดแบ่งเป็นหลายไฟล์",
   },
   previewOnly: {
-    en: "This is a preview. Nothing has changed yet.",
+    en: "A preview: nothing has changed yet",
     th: "นี่คือตัวอย่างผลการนำเข้า ยังไม่ได้บันทึก",
   },
   nothingToImport: {

@@ -22,7 +22,7 @@ export function ColumnRow({ column, onPress }: ColumnRowProps): ReactNode {
   )
   return (
     <Tappable
-      label={`${title}: ${meaning}, ${samplesOf(column)}`}
+      label={[title, samplesOf(column), meaning].join(", ")}
       onPress={onPress}
       className="flex-row items-center gap-2 border-b border-rule py-2.5"
     >

@@ -14,7 +14,8 @@ export function FileSettings({
   const [choosingSheet, setChoosingSheet] = useState(false)
   const { rename, skip_repeats, set_stock = false } = answers
   const hasSheets = report.sheets.length > 1
-  const hasCounts = report.other_counts > 0 || set_stock
+  const hasCounts =
+    set_stock || (report.other_counts > 0 && report.questions.length === 0)
   if (!hasSheets && !hasCounts && !rename && !skip_repeats) return null
 
   return (

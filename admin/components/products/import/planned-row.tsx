@@ -15,7 +15,7 @@ export function PlannedRow({ planned }: { planned: ImportRow }): ReactNode {
   const details = [
     t("products.row", { row: String(row) }),
     before.variant,
-    before.sku,
+    before.sku && `${t("products.sku")} ${before.sku}`,
   ]
 
   return (

@@ -167,7 +167,7 @@ describe("the PromptPay QR, decoded again", () => {
 
   test.each([
     ["+66 81-222-3333", "01", "0066812223333"],
-    ["0-1234-56789-01-2", "02", "0123456789012"],
+    ["0-1234-56789-01-6", "02", "0123456789016"],
     ["004 9990 0028 8505", "03", "004999000288505"],
   ])("carries %s and the exact amount", async (promptpay_id, tag, target) => {
     const { shop, customer, edit } = await invoiced()

@@ -29,6 +29,33 @@ test("ten failures lock that account from that address, and no other", async () 
   expect((await attempt(other.email, PASSWORD)).status).toBe(200)
 })
 
+test("a new password from the owner lifts the lock, and is guarded in its turn", async () => {
+  const shop = await openShop()
+  const { id, email } = (await shop.hire()).member
+  const lockOut = async (password) => {
+    for (let i = 0; i < 10; i++) await attempt(email, "wrong")
+    expect((await attempt(email, password)).status).toBe(429)
+  }
+  await lockOut(PASSWORD)
+  const password = "a-fresh-one"
+  await ok(shop.owner.post(`/members/${id}/password`, { password }))
+  expect((await attempt(email, password)).status).toBe(200)
+  await lockOut(password)
+})
+
+test("only a removal is told as one, to an old token or the right password", async () => {
+  const shop = await openShop()
+  const staff = await shop.hire()
+  const { id, email } = staff.member
+  const told = async (call) => (await call).body.removed_members
+  await ok(staff.post("/auth/sign-out"))
+  expect(await told(staff.get("/me"))).toBeUndefined()
+  await ok(shop.owner.delete(`/members/${id}`))
+  expect(await told(staff.get("/me"))).toEqual([id])
+  expect(await told(attempt(email, PASSWORD))).toEqual([id])
+  expect(await told(attempt(email, "wrong"))).toBeUndefined()
+})
+
 test("a session ends on sign-out and on expiry, and cannot be made up", async () => {
   const shop = await openShop()
   const second = await signIn(shop.email)

@@ -1,4 +1,6 @@
+import type { Request } from "express"
 import {
+  appLinkSchema,
   memberPasswordSchema,
   memberSchema,
   newMemberSchema,
@@ -8,10 +10,19 @@ import {
   signInSchema,
 } from "@chat-orders/common/schemas/account"
 import { idParams, pageOf } from "@chat-orders/common/schemas/envelope"
+import { emailKeyField } from "@chat-orders/common/schemas/fields"
 import { onePage } from "../lib/paging"
+import { qrPicture } from "../lib/qr"
+import { settings } from "../lib/settings"
 import * as members from "../services/accounts/member.service"
 import * as sessions from "../services/accounts/session.service"
 import { action } from "./action"
+
+/** What a failed sign-in counts against. A new password starts a new count. */
+export function guessedAt(req: Request): Promise<string> {
+  const email = emailKeyField.safeParse(req.body?.email).data ?? ""
+  return sessions.passwordStamp(email)
+}
 
 export const signIn = action(
   { body: signInSchema, returns: sessionSchema },
@@ -23,6 +34,13 @@ export const signOut = action({}, ({ caller }) => sessions.signOut(caller))
 export const profile = action({ returns: profileSchema }, ({ caller }) =>
   sessions.profileOf(caller),
 )
+
+export const appLink = action({ returns: appLinkSchema }, async () => {
+  // Staff scan and send it with LINE, whose own browser cannot install an app.
+  const url = `${settings.publicUrl}/app?openExternalBrowser=1`
+  const png = await qrPicture(url)
+  return { url, qr: `data:image/png;base64,${png.toString("base64")}` }
+})
 
 export const changePassword = action(
   { body: passwordChangeSchema, returns: sessionSchema },

@@ -6,7 +6,7 @@ type Allowance = {
   limit: number
   minutes: number
   /** What is counted apart. By default, the network address. */
-  key?: (req: Request) => string
+  key?: (req: Request) => string | Promise<string>
   /** Count only the requests that were answered with this status. */
   countOnly?: number
 }

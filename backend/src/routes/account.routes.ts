@@ -1,24 +1,18 @@
-import type { Request } from "express"
-import { emailKeyField } from "@chat-orders/common/schemas/fields"
 import * as account from "../controllers/account.controller"
 import { addressOf, allowAtMost } from "../middleware/rate-limit"
 import { type Route, route } from "./route"
 
-function emailOf(req: Request): string {
-  return emailKeyField.safeParse(req.body?.email).data ?? ""
-}
-
-// The tightest limit is for one account from one place, so that a stranger's
+// The tightest limit is for one password from one place, so that a stranger's
 // guesses do not lock its owner out.
 const failures = { minutes: 15, countOnly: 401 }
 const signInLimits = [
+  allowAtMost({ ...failures, limit: 100, key: addressOf }),
+  allowAtMost({ ...failures, limit: 100, key: account.guessedAt }),
   allowAtMost({
     ...failures,
     limit: 10,
-    key: (req) => `${addressOf(req)} ${emailOf(req)}`,
+    key: async (req) => `${addressOf(req)} ${await account.guessedAt(req)}`,
   }),
-  allowAtMost({ ...failures, limit: 100, key: addressOf }),
-  allowAtMost({ ...failures, limit: 100, key: emailOf }),
 ]
 const passwordLimit = allowAtMost({ minutes: 15, limit: 30, countOnly: 400 })
 
@@ -31,6 +25,7 @@ export const accountRoutes: Route[] = [
     before: [passwordLimit],
   }),
   route("GET /me", "member", account.profile),
+  route("GET /me/app-link", "member", account.appLink),
   route("GET /members", "owner", account.listMembers),
   route("POST /members", "owner", account.addStaff),
   route("POST /members/:id/password", "owner", account.setStaffPassword),

@@ -23,6 +23,7 @@ export default {
     body: { current_password: password, new_password: `new-${password}` },
   }),
   "GET /me": () => ({}),
+  "GET /me/app-link": () => ({}),
   "GET /members": () => ({}),
   "POST /members": () => ({ body: newcomer() }),
   "POST /members/:id/password": async (shop) => ({

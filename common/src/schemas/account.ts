@@ -73,3 +73,7 @@ export const newMemberSchema = z.object({
 export type NewMember = z.output<typeof newMemberSchema>
 
 export const memberPasswordSchema = newMemberSchema.pick({ password: true })
+
+/** The web app's address, and its QR as a data URI. */
+export const appLinkSchema = z.object({ url: z.string(), qr: z.string() })
+export type AppLink = z.infer<typeof appLinkSchema>

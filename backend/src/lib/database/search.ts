@@ -1,18 +1,10 @@
-import { AsYouType, getCountryCallingCode } from "libphonenumber-js/min"
-import { type Country, phoneFragment } from "@chat-orders/common/rules/phone"
-import { stripInvisible } from "@chat-orders/common/rules/text"
+import type { Search } from "@chat-orders/common/rules/search"
 import { db } from "./connection"
 import { allOf, anyOf, raw, select, type Sql, sql } from "./sql"
 
-/** A row matches if its `search_text` holds every word of any one reading. */
-export type Search = string[][]
-
-const MOST_WORDS = 8
 /** The length of the pieces that the database's `pieces` cuts a text into. */
 const PIECE = 3
 const SAMPLE = 1000
-/** Up to this many digits, a leading 66 is part of a number, not its country. */
-const LONGEST_FRAGMENT = 5
 
 export type SearchedTable = {
   name: string
@@ -21,29 +13,6 @@ export type SearchedTable = {
    * Lists by name wait longer, since their matches bunch up, perhaps far down.
    */
   commonFrom: number
-}
-
-export function wordSearch(query = ""): Search {
-  const words = stripInvisible(query).split(/\s+/).filter(Boolean)
-  return words.length > 0 ? [words.slice(0, MOST_WORDS)] : []
-}
-
-/** The digits after a "+", as the database's `dialled` stores them. */
-function dialled(international: string): string {
-  const phone = new AsYouType()
-  phone.input(`+${international}`)
-  return `0${international.slice(phone.getCallingCode()?.length)}`
-}
-
-/** As `wordSearch`, but a phone number is found however it is written. */
-export function contactSearch(query = "", country: Country): Search {
-  const digits = phoneFragment(query)
-  if (!digits) return wordSearch(query)
-  if (query.includes("+")) return [[dialled(digits)]]
-  const lacksPlus =
-    digits.length > LONGEST_FRAGMENT &&
-    digits.startsWith(getCountryCallingCode(country))
-  return lacksPlus ? [[digits], [dialled(digits)]] : [[digits]]
 }
 
 function contains(word: string): Sql {

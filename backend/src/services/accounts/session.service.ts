@@ -25,30 +25,49 @@ export type Caller = Member & {
 
 const SESSION_SECONDS = 30 * 24 * 3600
 
-function signedOut(): Refusal {
-  return new Refusal(401, "signed_out", {
-    en: "Your session has ended. Sign in again",
-    th: "เซสชันหมดอายุ โปรดเข้าสู่ระบบอีกครั้ง",
-  })
+function signedOut(removed_members?: string[]): Refusal {
+  return new Refusal(
+    401,
+    "signed_out",
+    {
+      en: "Your session has ended. Sign in again",
+      th: "เซสชันหมดอายุ โปรดเข้าสู่ระบบอีกครั้ง",
+    },
+    { removed_members },
+  )
 }
 
-function sessionHashIn(token: string): string {
+type Claims = { sessionHash: string; memberId?: string }
+
+/** The database has the expiry, so an expired token can still learn of a removal. */
+function claimsIn(token: string): Claims {
   try {
-    const claims = jwt.verify(token, sessionKey, { algorithms: ["HS256"] })
-    return sha256((claims as jwt.JwtPayload).jti ?? "")
+    const { jti = "", sub } = jwt.verify(token, sessionKey, {
+      algorithms: ["HS256"],
+      ignoreExpiration: true,
+    }) as jwt.JwtPayload
+    return { sessionHash: sha256(jti), memberId: sub }
   } catch {
     throw signedOut()
   }
 }
 
-/** Checking a signature is slow, and the database has the expiry too. */
-const sessionHashes = new LRUCache<string, string>({
+/** Checking a signature is slow. */
+const checkedTokens = new LRUCache<string, Claims>({
   max: 1000,
-  memoMethod: sessionHashIn,
+  memoMethod: claimsIn,
 })
+
+/** It names a removed member, whose device then erases their drafts. */
+async function whyEnded({ memberId: id }: Claims): Promise<Refusal> {
+  const removed =
+    id && (await db.member.count({ where: { id, removed_at: { not: null } } }))
+  return signedOut(removed ? [id] : undefined)
+}
 
 /** Asks the database each time, so that an ended session ends at once. */
 export async function callerFor(token: string): Promise<Caller> {
+  const claims = checkedTokens.memo(token)
   const [row] = await prepared<{ caller: Caller | null }>(
     db,
     sql`SELECT ${jsonRow(sql`
@@ -59,9 +78,9 @@ export async function callerFor(token: string): Promise<Caller> {
       JOIN members m ON m.id = s.member_id AND m.removed_at IS NULL
       JOIN users u ON u.id = m.auth_user_id
       JOIN shops ON shops.id = m.shop_id
-      WHERE s.token_hash = ${sessionHashes.memo(token)} AND s.expires_at > now()`)} AS caller`,
+      WHERE s.token_hash = ${claims.sessionHash} AND s.expires_at > now()`)} AS caller`,
   )
-  if (!row?.caller) throw signedOut()
+  if (!row?.caller) throw await whyEnded(claims)
   return row.caller
 }
 
@@ -85,8 +104,18 @@ export async function openSession(member_id: string): Promise<Session> {
   await db.session.create({
     data: { token_hash: sha256(jwtid), member_id, expires_at },
   })
-  const token = jwt.sign({}, sessionKey, { jwtid, expiresIn: SESSION_SECONDS })
+  const token = jwt.sign({}, sessionKey, {
+    jwtid,
+    subject: member_id,
+    expiresIn: SESSION_SECONDS,
+  })
   return { token, ...profileOf(await callerFor(token)) }
+}
+
+/** Differs for each password that the account is given, on whichever server. */
+export async function passwordStamp(email: string): Promise<string> {
+  const user = await db.user.findUnique({ where: { email } })
+  return sha256(`${email} ${user?.password_hash}`)
 }
 
 export async function signIn({
@@ -95,7 +124,7 @@ export async function signIn({
 }: SignInInput): Promise<Session> {
   const user = await db.user.findUnique({
     where: { email },
-    include: { members: { where: { removed_at: null } } },
+    include: { members: true },
   })
   if (!(await passwordMatches(password, user?.password_hash))) {
     throw new Refusal(401, "bad_credentials", {
@@ -103,12 +132,17 @@ export async function signIn({
       th: "อีเมลหรือรหัสผ่านไม่ถูกต้อง",
     })
   }
-  const member = user?.members[0]
+  const member = user?.members.find(({ removed_at }) => !removed_at)
   if (!member) {
-    throw new Refusal(403, "no_shop", {
-      en: "No shop linked to this account",
-      th: "บัญชีนี้ยังไม่ได้ผูกกับร้านค้า",
-    })
+    throw new Refusal(
+      403,
+      "no_shop",
+      {
+        en: "No shop linked to this account",
+        th: "บัญชีนี้ยังไม่ได้ผูกกับร้านค้า",
+      },
+      { removed_members: user?.members.map(({ id }) => id) },
+    )
   }
   return openSession(member.id)
 }

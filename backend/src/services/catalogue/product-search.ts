@@ -1,4 +1,4 @@
-import { type Search, wordSearch } from "../../lib/database/search"
+import { type Search, wordSearch } from "@chat-orders/common/rules/search"
 
 const thaiWords = new Intl.Segmenter("th", { granularity: "word" })
 

@@ -1,6 +1,7 @@
 import { z } from "zod"
 import { limits } from "@chat-orders/common/rules/limits"
 import { normalisePhone } from "@chat-orders/common/rules/phone"
+import { contactSearch } from "@chat-orders/common/rules/search"
 import type {
   ContactPatch,
   Customer,
@@ -14,7 +15,7 @@ import { withoutClash } from "../../lib/clash"
 import { db, type Tx } from "../../lib/database/connection"
 import { violates } from "../../lib/database/errors"
 import { lockRow } from "../../lib/database/rows"
-import { contactSearch, matchingRows } from "../../lib/database/search"
+import { matchingRows } from "../../lib/database/search"
 import {
   allOf,
   jsonList,

@@ -1,5 +1,9 @@
 import { z } from "zod"
-import { stripInvisible, toAsciiDigits } from "@chat-orders/common/rules/text"
+import {
+  contactSearch,
+  numberSearch,
+  type Search,
+} from "@chat-orders/common/rules/search"
 import type { Page } from "@chat-orders/common/schemas/envelope"
 import type {
   OrderOverview,
@@ -11,12 +15,7 @@ import type {
 } from "@chat-orders/common/schemas/order-request"
 import type { Shop } from "@chat-orders/common/schemas/shop"
 import { db } from "../../lib/database/connection"
-import {
-  contactSearch,
-  isMatch,
-  matchingRows,
-  type Search,
-} from "../../lib/database/search"
+import { isMatch, matchingRows } from "../../lib/database/search"
 import {
   allOf,
   jsonRow,
@@ -31,10 +30,6 @@ import type { Caller } from "../accounts/session.service"
 import { LACKS_DETAILS, SUMMARY, WITH_UNITS } from "./order-columns"
 
 const SEARCHED = { name: "orders", commonFrom: 3 }
-
-/** "71", or with a word that makes it only ever a number: "#71", "ออเดอร์ #71". */
-const ORDER_NUMBER =
-  /^((?:(?:ออร?์?เดอร?์?|คำสั่งซื้อ|บิล|เลขที่|ที่|order|invoice|no\.?|#)\s*)+0*)?([1-9]\d{0,8})$/i
 
 const FLAGS: Record<OrderFlag, Sql> = {
   slip_waiting: sql`waiting_notices > 0`,
@@ -66,10 +61,7 @@ async function summaries(ids: Sql): Promise<OrderSummary[]> {
   )
 }
 
-/**
- * Newest first. A search for "12" finds order 12 alone; from four digits on,
- * phone numbers that contain them follow it.
- */
+/** Newest first, after the order whose number is searched for. */
 export async function listOrders(
   shop: Shop,
   { status, flag, customer_id, q = "", cursor, limit }: OrderQuery,
@@ -89,14 +81,12 @@ export async function listOrders(
     ])}
     ORDER BY number DESC LIMIT ${limit + 1})`
 
-  const [, label, digits] =
-    ORDER_NUMBER.exec(toAsciiDigits(stripInvisible(q))) ?? []
-  const number = Number(digits ?? 0)
+  const { number, isAll } = numberSearch(q)
   const numbered =
     number && !cursor
       ? await summaries(idsAmong(sql`orders`, [sql`number = ${number}`]))
       : []
-  if (label || (numbered.length > 0 && number < 1000)) return onePage(numbered)
+  if (isAll(numbered.length > 0)) return onePage(numbered)
 
   const search = contactSearch(q, shop.country)
   const others = [

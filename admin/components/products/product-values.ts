@@ -3,16 +3,16 @@ import type { ImportValues } from "@chat-orders/common/schemas/product-import"
 import { displayCount } from "@/lib/counts"
 import { t } from "@/lib/i18n"
 
-export const FIELD_LABELS = [
-  ["name", "products.name"],
-  ["variant", "products.variant"],
-  ["sku", "products.sku"],
-  ["price_minor", "products.field_price"],
-  ["stock", "products.onShelf"],
-  ["active", "products.field_active"],
-  ["aliases", "products.aliases"],
-  ["image_url", "products.picture"],
-] as const
+export const FIELD_LABELS = {
+  name: "products.name",
+  variant: "products.variant",
+  sku: "products.sku",
+  price_minor: "products.field_price",
+  stock: "products.onShelf",
+  active: "products.field_active",
+  aliases: "products.aliases",
+  image_url: "products.picture",
+} as const
 
 export function inWords(
   values: Omit<ImportValues, "stock"> & Partial<ImportValues>,

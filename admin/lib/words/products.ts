@@ -106,10 +106,6 @@ export const productsWords = defineWords({
     th: "พร้อมขายจะเปลี่ยนจาก {{now}} เป็น {{after}}",
   },
   counted: { en: "Count saved", th: "บันทึกการนับแล้ว" },
-  overrule: {
-    en: "Save again to replace it with yours",
-    th: "กดบันทึกอีกครั้งหากต้องการใช้ข้อมูลของคุณแทน",
-  },
   delete: { en: "Delete product", th: "ลบสินค้า" },
   deleteQuestion: { en: "Delete this product?", th: "ลบสินค้านี้หรือไม่" },
   deleteWarning: {

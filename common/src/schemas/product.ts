@@ -9,6 +9,7 @@ import {
   blankable,
   flagField,
   idField,
+  idsField,
   minorField,
   momentField,
   pictureUrlField,
@@ -111,11 +112,7 @@ export const productQuery = pageQuery.extend({
   q: searchField,
   active: flagField,
   /** Only these products, separated by commas. */
-  ids: z
-    .string()
-    .transform((list) => list.split(","))
-    .pipe(z.array(idField).max(limits.pageSize))
-    .optional(),
+  ids: idsField.optional(),
 })
 export type ProductQuery = z.output<typeof productQuery>
 

@@ -3,12 +3,12 @@ import type { StaticScreenProps } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
 import { finishing, FormScreen, useExit } from "@/components/forms/form-frames"
 import { RemovalSheet } from "@/components/forms/removal-sheet"
+import { useEdits } from "@/components/forms/use-edits"
 import {
   ProductFields,
   useProductForm,
 } from "@/components/products/product-form"
 import { FIELD_LABELS, inWords } from "@/components/products/product-values"
-import { useEdits } from "@/components/products/use-edits"
 import { Button } from "@/components/ui/button"
 import { Screen } from "@/components/ui/screen"
 import { Unloaded } from "@/components/ui/states"
@@ -57,19 +57,16 @@ function EditForm({ product }: EditProps): ReactNode {
   const { leaving, leave } = useExit()
   const form = useProductForm(product)
   const { isDirty, dirtyFields } = form.formState
-  const { clash, patchOf, onFailure } = useEdits(product, (current) => {
-    const theirs = inWords({ ...product, ...current }, money)
-    return FIELD_LABELS.filter(([field]) => field in current).map(
-      ([field, label]) =>
-        field === "image_url"
-          ? t(label)
-          : `${t(label)}: ${theirs[field] || "–"}`,
-    )
+  const edits = useEdits(product, dirtyFields, (name, value) => {
+    const field = name as keyof typeof FIELD_LABELS
+    const label = t(FIELD_LABELS[field])
+    const theirs = inWords({ ...product, [field]: value }, money)[field]
+    return field === "image_url" ? label : `${label}: ${theirs || "–"}`
   })
   const save = useEditProduct(product.id, {
     form,
     inline: true,
-    onFailure,
+    onFailure: edits.onFailure,
     onDone: finishing(() => leave(navigation.goBack)),
   })
 
@@ -77,10 +74,8 @@ function EditForm({ product }: EditProps): ReactNode {
     <FormScreen
       title={t("products.edit")}
       dirty={isDirty && !leaving}
-      write={{ ...save, failure: save.failure ?? clash }}
-      onSubmit={form.handleSubmit((fields) =>
-        save.run(patchOf(fields, dirtyFields)),
-      )}
+      write={edits.showing(save)}
+      onSubmit={form.handleSubmit((fields) => save.run(edits.patchOf(fields)))}
     >
       <ProductFields form={form} product={product} />
       <DeleteButton

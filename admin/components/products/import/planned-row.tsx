@@ -25,23 +25,21 @@ export function PlannedRow({ planned }: { planned: ImportRow }): ReactNode {
           {before.name}
         </Text>
         <Text variant="caption">{details.filter(Boolean).join(" · ")}</Text>
-        {FIELD_LABELS.filter(([field]) => field in was).map(
-          ([field, label]) => (
-            <View key={field} className="flex-row gap-2">
-              <Text variant="caption" className="w-24">
-                {t(label)}
-              </Text>
-              <Text
-                variant="caption"
-                weight="semibold"
-                tone="ink"
-                className="flex-1"
-              >
-                {before[field] || "–"} → {after[field] || "–"}
-              </Text>
-            </View>
-          ),
-        )}
+        {(Object.keys(was) as (keyof typeof was)[]).map((field) => (
+          <View key={field} className="flex-row gap-2">
+            <Text variant="caption" className="w-24">
+              {t(FIELD_LABELS[field])}
+            </Text>
+            <Text
+              variant="caption"
+              weight="semibold"
+              tone="ink"
+              className="flex-1"
+            >
+              {before[field] || "–"} → {after[field] || "–"}
+            </Text>
+          </View>
+        ))}
       </View>
       {planned.product_id === null && (
         <View className="items-end">

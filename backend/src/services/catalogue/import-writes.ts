@@ -80,20 +80,25 @@ async function updateProducts(
   batch: Update[],
   version: number,
 ): Promise<void> {
-  const ids = batch.map(({ stored }) => stored.id)
   const rows = batch.map(({ stored, changes }) => ({
     id: stored.id,
     ...changes,
   }))
+  const ids = `{${rows.map(({ id }) => id)}}`
+  // Behind a subquery, or the planner would weigh each id in turn.
+  const listed = sql`id = ANY((SELECT ${ids}::text::uuid[])::uuid[])`
+  // Naming a column that has not changed would have the search text made again.
+  const fields = new Set(batch.flatMap(({ changes }) => Object.keys(changes)))
+  const columns = raw([...fields].join())
   await tx.$executeRaw`
     SELECT count(*) FROM (
-      SELECT FROM products WHERE id = ANY(${ids}::uuid[]) ORDER BY id FOR NO KEY UPDATE
+      SELECT FROM products WHERE ${listed} ORDER BY id FOR NO KEY UPDATE
     ) locked`
   await tx.$executeRaw`
     UPDATE products SET updated_at = now(), catalogue_version = ${version},
-      (${DETAILS}) = (SELECT ${DETAILS} FROM jsonb_populate_record(products, change))
+      (${columns}) = (SELECT ${columns} FROM jsonb_populate_record(products, change))
     FROM jsonb_array_elements(${JSON.stringify(rows)}::jsonb) change
-    WHERE id = (change->>'id')::uuid AND id = ANY(${ids}::uuid[])`
+    WHERE id = (change->>'id')::uuid AND ${listed}`
 }
 
 export async function writePlan(

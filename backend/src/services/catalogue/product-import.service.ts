@@ -8,9 +8,11 @@ import type {
 import type { Language } from "@chat-orders/common/words/language"
 import { announce } from "../../lib/changes"
 import { db, type Tx } from "../../lib/database/connection"
+import { log } from "../../lib/log"
 import { Refusal } from "../../lib/refusal"
 import type { Caller } from "../accounts/session.service"
 import { readShop } from "../accounts/shop.service"
+import { prepareCatalogue } from "../chat/catalogue-index.service"
 import { countTooLow } from "../stock/count-words"
 import { holdersOf } from "../stock/stock-ledger.service"
 import { type Catalogue, readCatalogue } from "./import/catalogue"
@@ -127,6 +129,9 @@ async function apply(
     await db.$executeRaw`ANALYZE products (shop_id, active)`
   }
   announce(shop_id, "products")
+  prepareCatalogue(shop_id).catch((err: unknown) =>
+    log.warn({ err }, "imported products were not indexed for chats"),
+  )
   return plan
 }
 

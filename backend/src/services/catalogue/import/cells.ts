@@ -11,11 +11,18 @@ export function isBlank(cell: Cell | undefined): boolean {
   return cell === undefined || (typeof cell === "string" && !cell.trim())
 }
 
+/** Most cells are plain ASCII and Thai, singly spaced, with marks in their order. */
+const UNTIDY = /[^ -~ก-๛]|^[ ']| {2}| $|[\u0E48-\u0E4B][\u0E38-\u0E3A]/
+
 /** A cell as one tidy line of text. */
 export function textOf(cell: Cell | undefined): string {
   if (cell === undefined || cell === "") return ""
-  // Spreadsheets keep 15 digits; the rest is binary noise, as in 19.989999….
-  if (typeof cell === "number") return String(Number(cell.toPrecision(15)))
+  if (typeof cell === "number") {
+    // Spreadsheets keep 15 digits; the rest is binary noise, as in 19.989999….
+    const text = String(cell)
+    return text.length > 15 ? String(Number(cell.toPrecision(15))) : text
+  }
+  if (cell.length <= KEPT_LENGTH && !UNTIDY.test(cell)) return cell
   return (
     stripInvisible(cell.slice(0, KEPT_LENGTH))
       .normalize("NFC")

@@ -32,6 +32,7 @@ export function addStock(a: Stock, b: Stock): Stock {
 /** What the other cells of a column show about how it writes numbers. */
 type Style = { marks: Set<DecimalMark>; threeDecimals: boolean }
 
+const LONGEST_NUMERAL = 100
 /** "1,290" or "1.290": on its own, either thousands or three decimals. */
 const UNCLEAR = /^[1-9]\d{0,2}([.,])\d{3}$/
 /** Whatever goods are counted in: ชิ้น, กระปุก, pcs. */
@@ -49,9 +50,10 @@ const NOT_A_PIECE = /โหล|ลัง|doz/i
 const NEGATIVE = /^[-−]\s*\d[\d., ]*$|^\(\d[\d., ]*\)$|^\d[\d., ]*-$/
 
 function numeralOf(cell: Cell | undefined): string {
-  return toAsciiDigits(
-    codeOf(cell).replace(/[^ก-๎]+/g, (run) => run.normalize("NFKC")),
-  )
+  const text = codeOf(cell).slice(0, LONGEST_NUMERAL)
+  if (/^[\d.]*$/.test(text)) return text
+  // Full-width digits become plain, but ำ must stay one letter.
+  return toAsciiDigits(text.replace(/[^ก-๎]+/g, (run) => run.normalize("NFKC")))
 }
 
 function figureIn(text: string): string {
@@ -121,6 +123,7 @@ function readPrice(
 
 function readStock(cell: Cell | undefined, style: Style): Stock {
   const typed = numeralOf(cell)
+  if (/^\d{1,9}$/.test(typed)) return { count: Number(typed) }
   if (saysNothing(typed)) return NO_COUNT
   if (isSoldOut(typed)) return { count: 0 }
   if (!/\d/.test(typed)) {

@@ -77,23 +77,23 @@ test("what is unsure is asked in the customer's words, and an answer can be reme
   await signInAs(page, shop.email)
   await pasteOrder(
     page,
-    `เอาเสื้อยืดดำ 3 ตัว\nเอาเจ้าทองคำ 2 ก้อน\n${DETAILS}`,
+    `เอาเสื้อยืดดำ 3 ตัว\nเอาทองคำ 2 ก้อน\n${DETAILS}`,
     "Products",
   )
-  await expect(questions(page)).toHaveText([/เสื้อยืดดำ/, /เจ้าทองคำ/])
+  await expect(questions(page)).toHaveText([/เสื้อยืดดำ/, /ทองคำ/])
   await expectAccessible(page)
   await button(page, "See chat").click()
-  await expect(page.getByTestId("unread")).toContainText("เจ้าทองคำ")
+  await expect(page.getByTestId("unread")).toContainText("ทองคำ")
   await expect(page.getByTestId("used").first()).toContainText("เสื้อยืดดำ")
   await expectAccessible(page)
   await button(page, "Close").click()
 
-  await button(page, `${BLACK_M}, ฿150.00, 9 available`).click()
+  await button(page, `${BLACK_M}, 9 available, ฿150.00`).click()
   await button(page, /^Find product/).click()
   await button(page.getByRole("dialog"), /^สบู่ขมิ้น/).click()
   await button(page, /^Remember/).click()
   await expect(questions(page)).toHaveCount(0)
-  await expect(row(page, "สบู่ขมิ้น")).toContainText("เจ้าทองคำ")
+  await expect(row(page, "สบู่ขมิ้น")).toContainText("ทองคำ")
   await next(page, "Review")
   await placeAndExpect(page, 2)
   expect((await ordersOf(shop))[0].lines).toMatchObject([
@@ -102,7 +102,7 @@ test("what is unsure is asked in the customer's words, and an answer can be reme
   ])
 
   await button(page, "Back").click()
-  await pasteOrder(page, `เอาเจ้าทองคำ 1 ก้อน\n${DETAILS}`, "Review")
+  await pasteOrder(page, `เอาทองคำ 1 ก้อน\n${DETAILS}`, "Review")
 })
 
 test("a later paste changes the cart, but not a count that staff set", async ({

@@ -86,6 +86,13 @@ describe("a discount", () => {
   })
 })
 
+test("an edit of an order that lacks only its phone keeps the address", () => {
+  const customer = { id: null, name: "Nok", phone: null, email: null }
+  const draft = editing({ customer, lacks_details: true })
+  expect(firstAskingStep(draft)).toBe("review")
+  expect(sent(draft)).toMatchObject({ address: BANGKOK, details_later: true })
+})
+
 describe("a pasted chat opens", () => {
   const whole = {
     counts: { 1: 1 },

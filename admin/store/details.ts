@@ -168,8 +168,10 @@ export function filledFromChat(draft: Draft): Detail[] {
   return Object.keys(shown) as Detail[]
 }
 
-export function needsAddress({ details_later, delivery }: Draft): boolean {
-  return !details_later && !delivery?.in_person
+/** An edited order that waits only for a phone keeps its address. */
+export function needsAddress(draft: Draft): boolean {
+  const waits = draft.details_later && !keptOrder(draft)?.address
+  return !waits && !draft.delivery?.in_person
 }
 
 /** Where the chat has come to say something else than staff set. */

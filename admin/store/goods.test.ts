@@ -117,6 +117,13 @@ describe("a reading", () => {
     expect(newAliasesOf(dismiss(resolved, lesson.key))).toEqual([])
   })
 
+  test("doubts the shop's total until staff's answer makes it fit", () => {
+    const doubts = [{ ...passage("300"), kind: "total", stated_minor: 30000 }]
+    const draft = paste(blank, { choices, doubts })
+    expect(asked(draft)).toEqual(["choice", "total"])
+    expect(asked(pickProduct(draft, questionsOf(draft)[0], offer(1)))).toEqual([])
+  })
+
   test("asks who the shop is before anything else", () => {
     const who_is_shop = [{ name: "A", sample: "" }]
     const draft = paste(blank, { choices, who_is_shop })

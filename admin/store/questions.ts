@@ -1,5 +1,6 @@
 // All that a draft has to ask staff. Questions are worked out from the latest
 // reading and never stored, so none outlives its cause.
+import { orderTotals } from "@chat-orders/common/rules/totals"
 import type { Doubt } from "@chat-orders/common/schemas/chat"
 import {
   hasRoomFor,
@@ -91,6 +92,13 @@ function aboutCount(draft: Draft, id: string): Question | [] {
 }
 
 function aboutDoubt(draft: Draft, doubt: Doubt): Question | [] {
+  if (doubt.kind === "total") {
+    // Staff's answers may have closed the gap.
+    const { subtotal_minor, total_minor } = orderTotals(draft.lines, draft.delivery?.fee_minor)
+    return [subtotal_minor, total_minor].includes(doubt.stated_minor)
+      ? []
+      : { ...doubt, subtotal_minor, key: keyOf(doubt, doubt.kind) }
+  }
   if (doubt.kind !== "recap") {
     const moot =
       doubt.kind.startsWith("postcode") &&

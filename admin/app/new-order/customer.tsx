@@ -15,7 +15,7 @@ import {
 } from "@/components/new-order/navigation"
 import { DetailsLater, PickupChoice } from "@/components/new-order/no-address"
 import { PasteButton } from "@/components/new-order/paste-button"
-import { Questions } from "@/components/new-order/questions"
+import { MatchQuestion, Questions } from "@/components/new-order/questions"
 import { SourcePicker } from "@/components/new-order/source-picker"
 import { StepScreen } from "@/components/new-order/step-screen"
 import { Button } from "@/components/ui/button"
@@ -135,9 +135,10 @@ function CustomerForm(): ReactNode {
         })}
         {field("phone", { kind: "phone", optional: later })}
         <KnownCustomer />
+        <MatchQuestion />
         {field("email", { kind: "email", optional: true })}
       </SectionCard>
-      {!later && (
+      {(!later || needsAddress(draft)) && (
         <SectionCard title={t("wizard.address")}>
           <PickupChoice />
           {needsAddress(draft) ? (

@@ -16,7 +16,12 @@ export function DetailsLater({
 }): ReactNode {
   const { change } = useDraftHandle()
   const chosen = useDraft((draft) => draft.details_later)
-  const given = useDraft((draft) => Boolean(draft.agreed?.address))
+  const given = useDraft(({ agreed, heard }) =>
+    Boolean(
+      (agreed?.address ?? heard?.address.postcode) &&
+        (agreed?.customer.phone ?? heard?.contact.phone),
+    ),
+  )
   if (chosen) {
     return (
       <Notice

@@ -92,7 +92,7 @@ export function OptionRow({
   const tone = disabled ? "muted-strong" : "ink"
   return (
     <Tappable
-      label={[title, value, caption].filter(Boolean).join(", ")}
+      label={[title, caption, value].filter(Boolean).join(", ")}
       disabled={disabled}
       onPress={() => onPress()}
       className={`flex-row items-center gap-3 rounded-lg border px-3 py-1.5 ${disabled ? "border-rule bg-inset" : "border-outline bg-card"}`}

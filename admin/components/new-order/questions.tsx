@@ -39,13 +39,21 @@ function Asked({ question }: { question: Question }): ReactNode {
   )
 }
 
+/** On step 2 it stands under the phone that raised it. */
+export function MatchQuestion(): ReactNode {
+  const match = useDraft((draft) =>
+    questionsOf(draft).find(({ kind }) => kind === "match"),
+  )
+  return match && <Asked question={match} />
+}
+
 type QuestionsProps = { step: Step; className?: string }
 
 /** A step's own questions. Review has all that are left, so that none is placed unseen. */
 export function Questions({ step, className = "" }: QuestionsProps): ReactNode {
   const draft = useDraft((whole) => whole)
   const isHere = (home: Step): boolean => step === home || step === "review"
-  const questions = questionsOf(draft).filter((each) => isHere(stepOf(each)))
+  const questions = questionsOf(draft).filter((each) => isHere(each.kind === "match" ? "review" : stepOf(each)))
   const lessons = isHere("products") ? newAliasesOf(draft) : []
   if (questions.length + lessons.length === 0) return null
   return (

@@ -45,11 +45,12 @@ export function StepScreen({ step, ...props }: StepScreenProps): ReactNode {
   const openTab = useOpenTab()
   const { returnTo } = useStepNavigation()
   const number = useDraft((draft) => draft.agreed?.number)
+  const chatter = useDraft((draft) => draft.heard?.display_name)
   const index = steps.indexOf(step)
   const previous = steps[index - 1]
   const job = number
     ? t("wizard.editing", { number: String(number) })
-    : t("wizard.title")
+    : (chatter ?? t("wizard.title"))
   const place = t("wizard.stepOf", { step: index + 1, of: steps.length })
 
   return (

@@ -95,8 +95,8 @@ export const chatWords = defineWords({
   },
   keepCount: { en: "Keep {{qty, number}}", th: "คงไว้ {{qty, number}}" },
   otherTotal: {
-    en: "The shop said {{stated}}, but the goods read come to {{read}} before delivery",
-    th: "ร้านแจ้งยอด {{stated}} แต่สินค้าที่อ่านได้รวม {{read}} ก่อนค่าส่ง",
+    en: "The shop said {{stated}}, but these goods come to {{read}} before delivery",
+    th: "ร้านแจ้งยอด {{stated}} แต่สินค้าในออเดอร์นี้รวม {{read}} ก่อนค่าส่ง",
   },
   truncated: {
     en: "This chat names too many goods to read at once. Check the end of its list",

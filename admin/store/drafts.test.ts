@@ -9,6 +9,7 @@ import { detailsOf } from "./details"
 import { readDraft, writeDraft } from "./draft-format"
 import {
   discardUnreadable,
+  eraseDraftsOf,
   keptDrafts,
   unreadableIds,
   useDrafts,
@@ -105,4 +106,14 @@ test("unreadable drafts stay stored until discarded, and take no other with them
     "draft:theirs",
     `draft:${pasted.id}`,
   ])
+})
+
+test("a removed member's drafts are erased, and nobody else's", async () => {
+  await restartWith([
+    entryOf(pasted),
+    entryOf({ ...edit, id: "newer", format: 999 }),
+    entryOf({ ...edit, id: "theirs", member_id: "another" }),
+  ])
+  await eraseDraftsOf([member_id])
+  expect(await AsyncStorage.getAllKeys()).toEqual(["draft:theirs"])
 })

@@ -102,6 +102,8 @@ export function unreadableIds(state: DraftsState, memberId: string): string[] {
 }
 
 export async function discardUnreadable(ids: string[]): Promise<void> {
+  // On phones, multiRemove throws for an empty list.
+  if (ids.length === 0) return
   await AsyncStorage.multiRemove(ids.map((id) => KEY_PREFIX + id)).then(
     () => forgetUnreadable(ids),
     () => showProblem(t("common.wentWrong")),
@@ -137,4 +139,18 @@ export function changeDraft(id: string, rule: DraftRule): Promise<void> {
 /** It stays in memory, for the screens that are still sliding away. */
 export function closeDraft(id: string): void {
   void updateDraft(id, (draft) => ({ ...draft, closed: true }))
+}
+
+/** For members whom the shop has removed. */
+export async function eraseDraftsOf(memberIds: string[]): Promise<void> {
+  await loadDrafts()
+  const { drafts, unreadable } = useDrafts.getState()
+  for (const { id, member_id } of Object.values(drafts)) {
+    if (memberIds.includes(member_id)) closeDraft(id)
+  }
+  await discardUnreadable(
+    unreadable
+      .filter(({ author }) => memberIds.includes(author ?? ""))
+      .map(({ id }) => id),
+  )
 }

@@ -121,7 +121,9 @@ describe("a reading", () => {
     const doubts = [{ ...passage("300"), kind: "total", stated_minor: 30000 }]
     const draft = paste(blank, { choices, doubts })
     expect(asked(draft)).toEqual(["choice", "total"])
-    expect(asked(pickProduct(draft, questionsOf(draft)[0], offer(1)))).toEqual([])
+    expect(asked(pickProduct(draft, questionsOf(draft)[0], offer(1)))).toEqual(
+      [],
+    )
   })
 
   test("asks who the shop is before anything else", () => {

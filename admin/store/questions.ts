@@ -94,7 +94,10 @@ function aboutCount(draft: Draft, id: string): Question | [] {
 function aboutDoubt(draft: Draft, doubt: Doubt): Question | [] {
   if (doubt.kind === "total") {
     // Staff's answers may have closed the gap.
-    const { subtotal_minor, total_minor } = orderTotals(draft.lines, draft.delivery?.fee_minor)
+    const { subtotal_minor, total_minor } = orderTotals(
+      draft.lines,
+      draft.delivery?.fee_minor,
+    )
     return [subtotal_minor, total_minor].includes(doubt.stated_minor)
       ? []
       : { ...doubt, subtotal_minor, key: keyOf(doubt, doubt.kind) }

@@ -26,7 +26,7 @@ import { resumeStep } from "@/store/progress"
 const SHOWN_AT_FIRST = 3
 const TITLE_LENGTH = 60
 
-function titleOf(draft: Draft): string {
+export function titleOf(draft: Draft): string {
   const { name, phone } = detailsOf(draft)
   const [line] = draft.lines
   const labels = [
@@ -39,7 +39,7 @@ function titleOf(draft: Draft): string {
   return labels.find(Boolean) ?? t("wizard.title")
 }
 
-function stateOf(draft: Draft): string {
+export function stateOf(draft: Draft): string {
   const { unanswered, agreed, step } = draft
   if (unanswered) return t("wizard.notConfirmed")
   if (awaitsReading(draft)) return t("wizard.notReadYet")

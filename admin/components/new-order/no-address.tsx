@@ -19,7 +19,7 @@ export function DetailsLater({
   const given = useDraft(({ agreed, heard }) =>
     Boolean(
       (agreed?.address ?? heard?.address.postcode) &&
-        (agreed?.customer.phone ?? heard?.contact.phone),
+      (agreed?.customer.phone ?? heard?.contact.phone),
     ),
   )
   if (chosen) {

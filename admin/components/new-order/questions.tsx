@@ -53,7 +53,9 @@ type QuestionsProps = { step: Step; className?: string }
 export function Questions({ step, className = "" }: QuestionsProps): ReactNode {
   const draft = useDraft((whole) => whole)
   const isHere = (home: Step): boolean => step === home || step === "review"
-  const questions = questionsOf(draft).filter((each) => isHere(each.kind === "match" ? "review" : stepOf(each)))
+  const questions = questionsOf(draft).filter((each) =>
+    isHere(each.kind === "match" ? "review" : stepOf(each)),
+  )
   const lessons = isHere("products") ? newAliasesOf(draft) : []
   if (questions.length + lessons.length === 0) return null
   return (

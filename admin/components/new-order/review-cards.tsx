@@ -8,7 +8,7 @@ import { Icon, type IconName } from "@/components/ui/icon"
 import { SectionCard } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { Thumbnail } from "@/components/ui/thumbnail"
-import { TotalsTable } from "@/components/ui/totals-table"
+import { RuledRows, TotalsTable } from "@/components/ui/totals-table"
 import { language, t } from "@/lib/i18n"
 import { useDisplay } from "@/providers/member"
 import { isShort, lineFor } from "@/store/cart"
@@ -66,20 +66,7 @@ function Balance({ totals }: { totals: Totals }): ReactNode {
   )
   return (
     <View className="gap-1 pt-1">
-      {rows.map(({ key, label, minor }) => (
-        <View
-          key={key}
-          accessible
-          testID={key}
-          className="flex-row justify-between gap-4"
-        >
-          {[label, money(minor)].map((text) => (
-            <Text key={text} variant={key === "paid" ? "body" : "total"}>
-              {text}
-            </Text>
-          ))}
-        </View>
-      ))}
+      <RuledRows rows={rows} />
       {paid_minor >= totals.total_minor && (
         <Text variant="caption" tone="success">
           {t("wizard.becomesPaid", { paid: money(paid_minor) })}

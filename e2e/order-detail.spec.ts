@@ -256,7 +256,7 @@ test("an order shows what its row knew before the rest has come", async ({
 }) => {
   const { order } = await orderShirts(shop)
   await page.route(new RegExp(`/orders/(whole|${order.id})`), () => {})
-  await signInAs(page, shop.email, "/")
+  await signInAs(page, shop.email)
   await button(page, /^#1,/).click()
   await expect(page.getByRole("heading", { name: "Order #1" })).toBeVisible()
   await expect(page.getByRole("main")).toContainText(/Malee Test.*฿340.00/)

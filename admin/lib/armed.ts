@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react"
 
-/** Longer than any system's double tap or double click. */
-const DOUBLE_TAP_MS = 600
+/** Longer than a double tap or double click at the systems' usual settings. */
+export const DOUBLE_TAP_MS = 600
 
 /**
  * False for a moment after `subject` appears or changes. A control that is off

@@ -84,7 +84,9 @@ export function useEditOrder(
  * A member's request against one revision can only be meant once. So its key
  * needs no storing, and outlasts a retry, a reopened sheet and a restart.
  */
-function useMoveTarget(): (order: OrderSummary) => MoveTarget {
+export function useMoveTarget(): (
+  order: Pick<OrderSummary, "id" | "revision">,
+) => MoveTarget {
   const member = useMember()
   return ({ id, revision }) => ({
     id,

@@ -20,14 +20,22 @@ import type { OrderSheetProps } from "./deed-sheet"
 import { dueWords } from "./doubts"
 import { closeOnConflict } from "./use-move"
 
+type EnterTransferProps = OrderSheetProps & {
+  /** A slip that was shared into the app. */
+  shared?: PickedFile | null
+  onSaved?: () => void
+}
+
 /** For a slip that the customer sent in the chat. It then waits for review as any other. */
 export function EnterTransferSheet({
   order,
   onClose,
-}: OrderSheetProps): ReactNode {
+  shared = null,
+  onSaved = onClose,
+}: EnterTransferProps): ReactNode {
   const { currency, time_zone } = useShop()
   const { money } = useDisplay()
-  const [slip, setSlip] = useState<PickedFile | null>(null)
+  const [slip, setSlip] = useState(shared)
   const asked = amountAsked(order)
   const form = useSchemaForm(transferFormSchema(currency), {
     defaultValues: {
@@ -39,7 +47,7 @@ export function EnterTransferSheet({
   const entry = useEnterTransfer(order.id, {
     form,
     inline: true,
-    onDone: onClose,
+    onDone: onSaved,
     onFailure: closeOnConflict(onClose),
   })
   const handleSubmit = form.handleSubmit(({ amount, ...fields }) =>
@@ -49,7 +57,7 @@ export function EnterTransferSheet({
   return (
     <FormSheet
       title={t("order.enterSlip")}
-      dirty={form.formState.isDirty || slip !== null}
+      dirty={form.formState.isDirty || slip !== shared}
       onClose={onClose}
       write={entry}
       submitLabel={t("order.saveTransfer")}

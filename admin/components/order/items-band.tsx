@@ -7,45 +7,18 @@ import { View } from "react-native"
 import { Button } from "@/components/ui/button"
 import { Text } from "@/components/ui/text"
 import { Thumbnail } from "@/components/ui/thumbnail"
-import { TotalsTable } from "@/components/ui/totals-table"
+import { RuledRows, TotalsTable } from "@/components/ui/totals-table"
 import { language, t } from "@/lib/i18n"
 import { showProblem } from "@/lib/toast"
 import { useDisplay } from "@/providers/member"
 import { useOnline } from "@/providers/online"
 import { Band } from "./band"
 
-/** From the total to what is left, where that takes any working out. */
-function BalanceTable({ order }: { order: Order }): ReactNode {
-  const { money } = useDisplay()
-  const rows = balanceRows(order, language)
-  if (rows.length === 0) return null
-  return (
-    <View className="-mt-1 gap-1">
-      {rows.map((row) => {
-        const sum = row === rows.at(-1)
-        const variant = sum ? "total" : "body"
-        return (
-          <View
-            key={row.key}
-            accessible
-            testID={row.key}
-            className={`flex-row justify-between gap-4 ${sum ? "mt-2 border-t border-rule pt-3" : ""}`}
-          >
-            <Text variant={variant} tone={sum ? "ink" : "muted"}>
-              {row.label}
-            </Text>
-            <Text variant={variant}>{money(row.minor)}</Text>
-          </View>
-        )
-      })}
-    </View>
-  )
-}
-
 export function ItemsBand({ order }: { order: Order }): ReactNode {
   const navigation = useNavigation()
   const { money } = useDisplay()
   const online = useOnline()
+  const toBalance = balanceRows(order, language)
 
   function handleEdit(): void {
     if (online) navigation.navigate("NewOrder", { edit: order.id })
@@ -98,7 +71,7 @@ export function ItemsBand({ order }: { order: Order }): ReactNode {
         )
       })}
       <TotalsTable totals={order} />
-      <BalanceTable order={order} />
+      {toBalance.length > 0 && <RuledRows rows={toBalance} />}
     </Band>
   )
 }

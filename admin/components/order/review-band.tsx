@@ -109,7 +109,6 @@ export function ReviewBand({ order }: { order: Order }): ReactNode {
   const [asked, setAsked] = useState<NoticeProps & { sheet: SheetName }>()
   const AskedSheet = asked && SHEETS[asked.sheet]
   const waiting = waitingOn(order)
-  const slipAhead = waitingOn(next)[0]?.slip_url
 
   return (
     <>
@@ -136,7 +135,10 @@ export function ReviewBand({ order }: { order: Order }): ReactNode {
           className="mx-4 md:mx-0"
         />
       )}
-      {slipAhead && <SlipAhead path={slipAhead} />}
+      {waitingOn(next).map(
+        ({ id, slip_url }) =>
+          slip_url && <SlipAhead key={id} path={slip_url} />,
+      )}
       {AskedSheet && (
         <AskedSheet
           order={asked.order}

@@ -10,6 +10,7 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 import { SourceIcon } from "@/components/orders/source-icon"
 import { StatusPill } from "@/components/orders/status-pill"
+import { Icon } from "@/components/ui/icon"
 import { Notice } from "@/components/ui/notice"
 import { Text } from "@/components/ui/text"
 import { t } from "@/lib/i18n"
@@ -37,6 +38,7 @@ type SummaryBandProps = { order: OrderSummary; children?: ReactNode }
 export function SummaryBand({ order, children }: SummaryBandProps): ReactNode {
   const { money } = useDisplay()
   const owed = owedWords(order, money)
+  const tone = order.balance_minor < 0 ? "notice" : "body"
   return (
     <Band>
       <View className="flex-row items-center gap-3">
@@ -56,11 +58,12 @@ export function SummaryBand({ order, children }: SummaryBandProps): ReactNode {
         </View>
       </View>
       {owed && (
-        <Notice
-          kind={order.balance_minor < 0 ? "warning" : "info"}
-          icon="cash-outline"
-          message={owed}
-        />
+        <View className="flex-row items-center gap-2 border-t border-inset pt-3">
+          <Icon name="cash-outline" tone={tone} />
+          <Text variant="row" weight="semibold" tone={tone} className="flex-1">
+            {owed}
+          </Text>
+        </View>
       )}
       {children}
     </Band>

@@ -58,11 +58,11 @@ const correction = defineWords({
   addDetails: { en: "Add details", th: "เพิ่มข้อมูล" },
   lacksAddress: {
     en: "No address yet. The invoice asks the customer for it.",
-    th: "ยังไม่มีที่อยู่ ลูกค้ากรอกเองได้ในใบแจ้งหนี้",
+    th: "ยังไม่มีที่อยู่ รอลูกค้ากรอกในลิงก์",
   },
   lacksPhone: {
     en: "No phone yet. The invoice asks the customer for it.",
-    th: "ยังไม่มีเบอร์โทร ลูกค้ากรอกเองได้ในใบแจ้งหนี้",
+    th: "ยังไม่มีเบอร์โทร รอลูกค้ากรอกในลิงก์",
   },
   nothingPasted: {
     en: "That message has no new name, phone or address",

@@ -52,9 +52,12 @@ test("3,000 random operations in parallel leave every unit accounted for", async
   // The model: on-hand as the acknowledged replies alone imply it.
   const onHand = new Map(products.map(({ id }) => [id, OPENING]))
   const add = (id, qty) => onHand.set(id, onHand.get(id) + qty)
-  const sell = (lines) =>
-    lines.forEach(({ product_id, qty }) => add(product_id, -qty))
-  const committed = new Set()
+  const sold = new Set()
+  const sell = (sale, lines) => {
+    if (!sold.has(sale))
+      lines.forEach((line) => add(line.product_id, -line.qty))
+    sold.add(sale)
+  }
   const orders = [await shop.place([[products[0], 1]])]
   const references = ["none"]
 
@@ -92,9 +95,9 @@ test("3,000 random operations in parallel leave every unit accounted for", async
       case "report":
         return then(shop.report(order))
       case "confirm-payment":
-        return then(owner.post(`/orders/${order.id}/${kind}`), (paid) =>
-          sell(paid.lines),
-        )
+        return then(owner.post(`/orders/${order.id}/${kind}`), (paid) => {
+          if (paid.status === "paid") sell(paid.id, paid.lines)
+        })
       case "expire":
         await db.order.updateMany({
           where: { id: order.id, status: "awaiting_payment" },
@@ -129,10 +132,7 @@ test("3,000 random operations in parallel leave every unit accounted for", async
       case "commit":
         return then(
           storefront.post(`/storefront/reservations/${reference}/commit`),
-          (sale) => {
-            if (!committed.has(reference)) sell(sale.lines)
-            committed.add(reference)
-          },
+          (sale) => sell(reference, sale.lines),
         )
       case "release":
         return then(

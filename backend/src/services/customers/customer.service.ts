@@ -40,7 +40,7 @@ const COLUMNS = sql`
   ${jsonRow(sql`
     SELECT source, delivery_method_id, payment_method_id
     FROM orders WHERE customer_id = c.id
-    ORDER BY number DESC LIMIT 1`)} AS last_choices`
+    ORDER BY customer_unverified, number DESC LIMIT 1`)} AS last_choices`
 
 const SEARCHED = { name: "customers", commonFrom: 40 }
 const sortKey = z.tuple([textField(limits.nameLength), idField])

@@ -62,7 +62,7 @@ async function readNotice(
     amount_minor: typed.amount,
     paid_at: typed.paid_at,
     note: typed.note ?? null,
-    slip: slip && (await readSlip(slip)),
+    slip: slip ? await readSlip(slip) : undefined,
   }
 }
 

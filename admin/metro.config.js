@@ -12,6 +12,14 @@ config.cacheStores = ({ FileStore }) => [
 // Terser's fast mode: its compress pass is slow, and Brotli leaves it little to save.
 config.transformer.minifierConfig.compress = false
 
+// The web app then runs a module when it is first used, not all at its start.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform === "web",
+  },
+})
+
 module.exports = withNativeWind(config, {
   input: "./global.css",
   inlineRem: 16,

@@ -7,8 +7,11 @@ import {
   storedBy,
   submitSignIn,
 } from "./support/app"
-import { ok } from "./support/server"
+import { client, ok, PASSWORD } from "./support/server"
 import { expect, test } from "./support/test"
+
+const resetPassword = (shop, { id }) =>
+  ok(shop.owner.post(`/members/${id}/password`, { password: PASSWORD }))
 
 test("Sign in shows each problem inline", async ({ page, shop }) => {
   await page.goto("/app")
@@ -45,7 +48,7 @@ test("a 401 returns to Sign in, and the next member sees nothing cached", async 
   await signInAs(page, member.email)
   await expect.poll(() => storedBy(page)).toContain("Malee Test")
 
-  await ok(shop.owner.delete(`/members/${member.id}`))
+  await resetPassword(shop, member)
   await expect(page.getByText("Your session ended")).toBeVisible()
   await expect(page.getByLabel("Email")).toHaveValue(member.email)
   await expect
@@ -57,6 +60,47 @@ test("a 401 returns to Sign in, and the next member sees nothing cached", async 
   await submitSignIn(page, "empty@demo.test")
   await expect(page.getByRole("progressbar")).toBeVisible()
   await expect(page.getByText("Malee Test")).toHaveCount(0)
+})
+
+test("drafts outlast an ended session, but leave with a removed member", async ({
+  page,
+  shop,
+}) => {
+  await shop.product(3)
+  const { member } = await shop.hire()
+  await signInAs(page, member.email, "/new-order")
+  await button(page, "Add one: Shirt").click()
+  await resetPassword(shop, member)
+  await expect(page.getByText("your drafts are kept")).toBeVisible()
+  await submitSignIn(page, member.email)
+  await expect(page.getByRole("tablist")).toBeVisible()
+  expect(await storedBy(page)).toContain("draft:")
+
+  await ok(shop.owner.delete(`/members/${member.id}`))
+  await expect(page.getByText("no longer a member")).toBeVisible()
+  await expect.poll(() => storedBy(page)).not.toContain("draft:")
+})
+
+test("staff pick a language, and a sign-out made offline reaches the server after a restart", async ({
+  page,
+  shop,
+}) => {
+  const { member } = await shop.hire()
+  await signInAs(page, member.email, "/settings")
+  await expect(shown(page, `Test Shop · ${member.name}`)).toBeVisible()
+  await page.getByRole("radio", { name: "ไทย" }).click()
+  await expect(button(page, "ออกจากระบบ")).toBeVisible()
+  const old = client(await page.evaluate(() => localStorage["session-token"]))
+  const status = async () => (await old.get("/me")).status
+
+  const reconnect = await cutOff(page)
+  await button(page, "ออกจากระบบ").click()
+  await expect(button(page, "เข้าสู่ระบบ")).toBeVisible()
+  await page.reload()
+  expect(await status()).toBe(200)
+  await reconnect()
+  await expect.poll(status).toBe(401)
+  await expect.poll(() => storedBy(page)).not.toContain("session")
 })
 
 test("a cache left by another member is thrown away unread", async ({

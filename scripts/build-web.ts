@@ -2,6 +2,7 @@ import { readdir, readFile, writeFile } from "node:fs/promises"
 import { join } from "node:path"
 import { promisify } from "node:util"
 import { brotliCompress, constants, gzip } from "node:zlib"
+import { build } from "esbuild"
 import { run } from "./shell"
 
 const OUTPUT = "admin/dist"
@@ -16,6 +17,36 @@ async function precompress(path: string): Promise<void> {
   await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }))
 }
 
+async function drawIcons(): Promise<void> {
+  const { default: sharp } = await import("sharp")
+  for (const size of [192, 512]) {
+    await sharp("admin/assets/icon.png")
+      .resize(size)
+      .toFile(join(OUTPUT, `icon-${size}.png`))
+  }
+}
+
+/** It lists each of the app's files with a hash, so any release changes it. */
+async function buildServiceWorker(): Promise<void> {
+  const { getManifest } = await import("workbox-build")
+  const { manifestEntries, warnings } = await getManifest({
+    globDirectory: OUTPUT,
+    globPatterns: ["**/*.{html,js,css,ttf,png,ico}", "manifest.json"],
+    // The fonts keep a path that the default would leave out.
+    globIgnores: [],
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    maximumFileSizeToCacheInBytes: 10_000_000,
+  })
+  if (warnings.length > 0) throw new Error(warnings.join("\n"))
+  await build({
+    entryPoints: ["admin/web/service-worker.ts"],
+    outdir: OUTPUT,
+    bundle: true,
+    minify: true,
+    define: { "self.__WB_MANIFEST": JSON.stringify(manifestEntries) },
+  })
+}
+
 export async function buildWeb(): Promise<void> {
   // The web build always calls the server that served it.
   const env = {
@@ -28,6 +59,8 @@ export async function buildWeb(): Promise<void> {
     cwd: "admin",
     env,
   })
+  await drawIcons()
+  await buildServiceWorker()
   const files = await readdir(OUTPUT, { recursive: true })
   const compressible = files.filter((file) => /\.(js|css|ttf)$/.test(file))
   await Promise.all(compressible.map((file) => precompress(join(OUTPUT, file))))

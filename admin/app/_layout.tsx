@@ -14,10 +14,13 @@ import { DeviceRoot } from "@/components/ui/device-root"
 import { iconFont } from "@/components/ui/icon"
 import { ToastHost } from "@/components/ui/toast-host"
 import { fonts } from "@/lib/fonts"
+import { keepInstalled } from "@/lib/installing"
+import { watchInbox } from "@/providers/inbox"
 import { restoreSession, useSession } from "@/providers/session"
 import { Navigator } from "./_navigator"
 
 void SplashScreen.preventAutoHideAsync()
+keepInstalled()
 
 export default function App(): ReactNode {
   const [fontsLoaded, fontsFailed] = useFonts({ ...fonts, ...iconFont })
@@ -29,7 +32,9 @@ export default function App(): ReactNode {
   }, [])
 
   useEffect(() => {
-    if (ready) void SplashScreen.hideAsync()
+    if (!ready) return
+    void SplashScreen.hideAsync()
+    return watchInbox()
   }, [ready])
 
   if (!ready) return null

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { createURL } from "expo-linking"
 import type { ReactNode } from "react"
 import { Platform } from "react-native"
+import { BackgroundWork } from "@/components/device/background-work"
 import { MemberProvider } from "@/providers/member"
 import { useSession } from "@/providers/session"
 import { Tabs } from "./(tabs)/_layout"
@@ -11,6 +12,7 @@ import { newOrderRoutes } from "./new-order/_routes"
 import { orderRoutes } from "./orders/_routes"
 import { productRoutes } from "./products/_routes"
 import { settingsRoutes } from "./settings/_routes"
+import SharedScreen from "./shared"
 import SignInScreen from "./sign-in"
 
 const useSignedIn = (): boolean => useSession(({ session }) => session !== null)
@@ -19,7 +21,12 @@ const useSignedOut = (): boolean => !useSignedIn()
 function SessionScope({ children }: { children: ReactNode }): ReactNode {
   const session = useSession((state) => state.session)
   if (!session) return children
-  return <MemberProvider session={session}>{children}</MemberProvider>
+  return (
+    <MemberProvider session={session}>
+      <BackgroundWork />
+      {children}
+    </MemberProvider>
+  )
 }
 
 const RootStack = createNativeStackNavigator({
@@ -27,6 +34,7 @@ const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Tabs: { if: useSignedIn, screen: Tabs },
+    Shared: { if: useSignedIn, screen: SharedScreen, linking: "shared/:item" },
     SignIn: { if: useSignedOut, screen: SignInScreen, linking: "sign-in" },
   },
   groups: {

@@ -6,6 +6,7 @@ import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { z } from "zod"
 import mark from "@/assets/mark.png"
+import { LanguageChoice } from "@/components/device/language-choice"
 import { Button } from "@/components/ui/button"
 import { Field } from "@/components/ui/field"
 import { FormScroll } from "@/components/ui/keyboard"
@@ -33,12 +34,12 @@ const formSchema = signInSchema.extend({
 
 export default function SignInScreen(): ReactNode {
   const { top, bottom } = useSafeAreaInsets()
-  const expiredEmail = useSession((state) => state.expiredEmail)
+  const ended = useSession((state) => state.ended)
   const [failure, setFailure] = useState<CallFailure | null>(null)
   const [choosingServer, setChoosingServer] = useState(!serverAddress())
   const form = useSchemaForm(formSchema, {
     defaultValues: {
-      email: expiredEmail ?? "",
+      email: ended?.email ?? "",
       password: "",
       server: serverAddress(),
     },
@@ -77,8 +78,10 @@ export default function SignInScreen(): ReactNode {
           <Text variant="sheetTitle" heading={2} className="text-center">
             {t("signIn.title")}
           </Text>
-          {expiredEmail !== null && !failure && (
-            <Notice message={t("signIn.expired")} />
+          {ended && !failure && (
+            <Notice
+              message={t(ended.removed ? "signIn.removed" : "signIn.expired")}
+            />
           )}
           <Field
             control={form.control}
@@ -118,6 +121,7 @@ export default function SignInScreen(): ReactNode {
           <Text variant="caption" tone="muted-strong" className="text-center">
             {t("signIn.forgot")}
           </Text>
+          <LanguageChoice className="justify-center" />
           {canChooseServer && !choosingServer && (
             <Button
               compact

@@ -1,6 +1,9 @@
 import { getDocumentAsync } from "expo-document-picker"
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
-import { launchImageLibraryAsync } from "expo-image-picker"
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode as Representation,
+} from "expo-image-picker"
 import { filePart } from "./file-part"
 import { t } from "./i18n"
 import type { PickedFile } from "./picked-file"
@@ -24,6 +27,18 @@ export async function shrinkPicture(
   return (await image.saveAsync({ format, compress: 0.85 })).uri
 }
 
+/** Any picture that the device can read, in a size and format that the server takes. */
+export async function readyToUpload(
+  uri: string,
+  format = SaveFormat.JPEG,
+): Promise<PickedFile> {
+  return {
+    uri: await shrinkPicture(uri, UPLOAD_EDGE, format),
+    name: `picture.${format}`,
+    type: `image/${format}`,
+  }
+}
+
 /**
  * A picture from the library, shrunk for upload, or null where none was chosen.
  * `keepTransparency` leaves a PNG a PNG.
@@ -32,18 +47,18 @@ export async function pickPicture({
   keepTransparency = false,
 } = {}): Promise<PickedFile | null> {
   try {
-    const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" })
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: "images",
+      // Whatever its docs say, iOS otherwise hands over the HDR HEIC as it is.
+      preferredAssetRepresentationMode: Representation.Compatible,
+    })
     const asset = assets?.[0]
     if (!asset) return null
     const format =
       keepTransparency && asset.mimeType === "image/png"
         ? SaveFormat.PNG
         : SaveFormat.JPEG
-    return {
-      uri: await shrinkPicture(asset.uri, UPLOAD_EDGE, format),
-      name: `picture.${format}`,
-      type: `image/${format}`,
-    }
+    return await readyToUpload(asset.uri, format)
   } catch {
     showProblem(t("common.unreadablePicture"))
     return null

@@ -3,10 +3,13 @@ import {
   languages,
   type Wording,
 } from "@chat-orders/common/words/language"
+import { reloadAppAsync } from "expo"
 import { getLocales } from "expo-localization"
 import { createInstance } from "i18next"
+import { readPreference, writePreference } from "./preferences"
 import { commonWords } from "./words/common"
 import { customersWords } from "./words/customers"
+import { deviceWords } from "./words/device"
 import { orderWords } from "./words/order"
 import { ordersWords } from "./words/orders"
 import { productsWords } from "./words/products"
@@ -16,6 +19,7 @@ import { wizardWords } from "./words/wizard"
 
 const areas = {
   common: commonWords,
+  device: deviceWords,
   signIn: signInWords,
   orders: ordersWords,
   order: orderWords,
@@ -48,11 +52,17 @@ function wordsIn(code: Language): Record<string, string> {
   )
 }
 
-/** The first of the device's languages that the app speaks. */
+/** The one picked on this device, or else the first of its own that the app speaks. */
 export const language: Language =
-  getLocales()
-    .map((locale) => languages.find((code) => code === locale.languageCode))
+  [readPreference("language"), ...getLocales().map((each) => each.languageCode)]
+    .map((wanted) => languages.find((code) => code === wanted))
     .find(Boolean) ?? "en"
+
+/** The app starts again, so that nothing stays worded in the old one. */
+export async function chooseLanguage(code: Language): Promise<void> {
+  writePreference("language", code)
+  if (code !== language) await reloadAppAsync()
+}
 
 const i18n = createInstance()
 

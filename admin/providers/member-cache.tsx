@@ -2,10 +2,9 @@ import { focusManager, QueryClient } from "@tanstack/react-query"
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client"
 import { type ReactNode, useEffect, useState } from "react"
 import { AppState } from "react-native"
-import { buildId } from "@/lib/build-id"
 import { type CallFailure, toFailure } from "@/services/failure"
 import { useSession } from "./session"
-import { cachePersister } from "./stored-cache"
+import { cachePersister, KEPT_MS } from "./stored-cache"
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -13,8 +12,6 @@ declare module "@tanstack/react-query" {
     queryMeta: { transient?: boolean }
   }
 }
-
-const KEPT_MS = 7 * 24 * 3600 * 1000
 
 focusManager.setEventListener((setFocused) => {
   const listener = AppState.addEventListener("change", (state) =>
@@ -58,9 +55,8 @@ export function MemberCache({
       persistOptions={{
         persister,
         maxAge: KEPT_MS,
-        // Another build's cache may have other shapes, so it is thrown away
-        // unread, as is another member's.
-        buster: `${memberId} ${buildId}`,
+        // Another member's cache is thrown away.
+        buster: memberId,
         dehydrateOptions: {
           shouldDehydrateQuery: ({ state, meta }) =>
             state.data !== undefined && !meta?.transient,

@@ -6,6 +6,7 @@ import type {
 import { replaceEqualDeep } from "@tanstack/react-query"
 import { create } from "zustand"
 import { setBearer } from "@/services/client"
+import { type CallFailure, toFailure } from "@/services/failure"
 import { chooseServer, restoreServerAddress } from "@/services/server-address"
 import { sessionApi } from "@/services/session"
 import {
@@ -14,6 +15,8 @@ import {
   loadToken,
   storeSession,
 } from "@/services/session-storage"
+import { endOnServer, resumeEnding } from "@/services/sign-out"
+import { eraseDraftsOf } from "@/store/drafts"
 import { eraseStoredCache } from "./stored-cache"
 
 type SessionState = {
@@ -21,28 +24,39 @@ type SessionState = {
   restored: boolean
   session: Session | null
   /** Whose session the server ended, to greet them on Sign in. */
-  expiredEmail: string | null
+  ended: { email: string; removed: boolean } | null
 }
 
 export const useSession = create<SessionState>(() => ({
   restored: false,
   session: null,
-  expiredEmail: null,
+  ended: null,
 }))
 
 function enter(session: Session): void {
   setBearer({
     token: session.token,
-    onExpired: () => void leave(session.member.email),
+    onExpired: (refusal) => void expire(refusal),
   })
-  useSession.setState({ session, expiredEmail: null })
+  useSession.setState({ session, ended: null })
 }
 
 /** Drafts are left alone: they are kept per member, and wait for their return. */
-async function leave(expiredEmail: string | null): Promise<void> {
+async function leave(ended: SessionState["ended"]): Promise<void> {
   setBearer(null)
-  useSession.setState({ session: null, expiredEmail })
+  useSession.setState({ session: null, ended })
   await Promise.all([eraseSession(), eraseStoredCache()])
+}
+
+/** Drafts hold customers' details, which must not leave the shop with a member. */
+async function eraseIfRemoved({ body }: CallFailure): Promise<void> {
+  if (body.removed_members) await eraseDraftsOf(body.removed_members)
+}
+
+async function expire(refusal: CallFailure): Promise<void> {
+  const email = useSession.getState().session?.member.email ?? ""
+  const removed = Boolean(refusal.body.removed_members)
+  await Promise.all([leave({ email, removed }), eraseIfRemoved(refusal)])
 }
 
 async function resumeSession(): Promise<void> {
@@ -51,12 +65,13 @@ async function resumeSession(): Promise<void> {
   const profile = await loadProfile()
   if (profile) return enter({ ...profile, token })
   // An upgrade that changes the profile's shape signs nobody out.
-  setBearer({ token, onExpired: () => void leave(null) })
+  setBearer({ token, onExpired: (refusal) => void expire(refusal) })
   await adoptSession({ ...(await sessionApi.profile()), token })
 }
 
 export async function restoreSession(): Promise<void> {
   await restoreServerAddress()
+  resumeEnding().catch(() => undefined)
   // Sign in shows where this fails, as with a keychain from another phone's backup.
   await resumeSession().catch(() => undefined)
   useSession.setState({ restored: true })
@@ -82,7 +97,12 @@ export async function signIn(
   credentials: SignInInput,
 ): Promise<void> {
   await chooseServer(server)
-  await adoptSession(await sessionApi.open(credentials))
+  try {
+    await adoptSession(await sessionApi.open(credentials))
+  } catch (error) {
+    await eraseIfRemoved(toFailure(error))
+    throw error
+  }
 }
 
 /**
@@ -94,19 +114,19 @@ export async function renewSession(
 ): Promise<void> {
   const { session } = useSession.getState()
   if (!session) return
-  let expired = false
-  setBearer({ token: session.token, onExpired: () => (expired = true) })
+  let refusal: CallFailure | undefined
+  setBearer({ token: session.token, onExpired: (met) => (refusal = met) })
   try {
     await adoptSession(await open())
   } catch (error) {
-    if (expired) await leave(session.member.email)
+    if (refusal) await expire(refusal)
     else if (useSession.getState().session) enter(session)
     throw error
   }
 }
 
-/** Works offline too; the server then ends the session when it expires. */
 export async function signOut(): Promise<void> {
-  sessionApi.close().catch(() => undefined)
+  const { session } = useSession.getState()
+  if (session) void endOnServer(session.token)
   await leave(null)
 }

@@ -1,4 +1,5 @@
 import type {
+  AppLink,
   Member,
   NewMember,
   PasswordChange,
@@ -6,6 +7,7 @@ import type {
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { renewSession } from "@/providers/session"
 import { membersApi } from "@/services/members"
+import { transient } from "./paged"
 import { useWrite, type Write, type WriteOptions } from "./write"
 
 const changes = ["settings"] as const
@@ -15,6 +17,14 @@ export function useStaff(): UseQueryResult<Member[]> {
     queryKey: ["settings", "members"],
     queryFn: membersApi.list,
     select: (members) => members.filter(({ role }) => role === "staff"),
+  })
+}
+
+export function useAppLink(): UseQueryResult<AppLink> {
+  return useQuery({
+    queryKey: ["app-link"],
+    queryFn: membersApi.appLink,
+    ...transient,
   })
 }
 

@@ -5,8 +5,13 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useIsRestoring,
+  useQueryClient,
 } from "@tanstack/react-query"
+import { useShop } from "@/providers/member"
+import { useOnline } from "@/providers/online"
 import type { PageRequest } from "@/services/client"
+import { knownList } from "./listed"
 
 /** A list whose `data` is every item loaded so far. */
 export type Paged<Item> = UseInfiniteQueryResult<Item[]>
@@ -29,15 +34,24 @@ type PagedOptions<Item> = {
   enabled?: boolean
 }
 
-/** While a new search or filter loads, the previous items stay on show. */
+/**
+ * While a new search or filter loads, the previous items stay on show. Offline, a
+ * key of `[topic, "list", filter]` is answered from the records that the device
+ * knows, which may be newer than that list's own last answer.
+ */
 export function usePaged<Item extends { id: string | number }>({
   key,
   read,
   searching,
   enabled,
 }: PagedOptions<Item>): Paged<Item> {
+  const client = useQueryClient()
+  const { country } = useShop()
+  const [online, restoring] = [useOnline(), useIsRestoring()]
+  const [topic, kind, filter] = key
+  const local = kind === "list" && !online && !restoring && enabled !== false
   return useInfiniteQuery({
-    queryKey: key,
+    queryKey: local ? ["offline", ...key] : key,
     queryFn: ({ pageParam, signal }) =>
       read({ cursor: pageParam || undefined, signal }),
     initialPageParam: "",
@@ -45,7 +59,11 @@ export function usePaged<Item extends { id: string | number }>({
     select: itemsOnce<Item>,
     placeholderData: keepPreviousData,
     enabled,
-    ...(searching && transient),
+    ...((searching || local) && transient),
+    ...(local && {
+      ...knownList<Item>(client, topic, filter, country),
+      gcTime: 0,
+    }),
   })
 }
 

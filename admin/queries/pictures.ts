@@ -1,6 +1,8 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { shrinkPicture } from "@/lib/files"
+import { t } from "@/lib/i18n"
 import { sharePicture } from "@/lib/share-picture"
+import { showProblem } from "@/lib/toast"
 import { fetchPicture } from "@/services/pictures"
 import { transient } from "./paged"
 import { useWrite, type Write } from "./write"
@@ -23,8 +25,12 @@ export function usePrivatePicture(
 
 /** Always fetched afresh, since a payment QR changes with the order's total. */
 export function useSharePicture(name: string): Write<string> {
-  return useWrite({
-    send: async (path: string) => sharePicture(await fetchPicture(path), name),
-    changes: [],
-  })
+  return useWrite(
+    { send: fetchPicture, changes: [] },
+    {
+      // Outside the write: a share sheet may never answer, and Save buttons wait for writes.
+      onDone: (uri) =>
+        sharePicture(uri, name).catch(() => showProblem(t("common.wentWrong"))),
+    },
+  )
 }

@@ -2,13 +2,13 @@ import type { Page } from "@chat-orders/common/schemas/envelope"
 import { type AxiosRequestConfig, create } from "axios"
 import { language } from "@/lib/i18n"
 import { recheckConnection } from "./connection"
-import { toFailure } from "./failure"
+import { type CallFailure, toFailure } from "./failure"
 import { serverAddress } from "./server-address"
 
 const CALL_TIMEOUT_MS = 15_000
 const UPLOAD_TIMEOUT_MS = 180_000
 
-type Bearer = { token: string; onExpired: () => void }
+type Bearer = { token: string; onExpired: (refusal: CallFailure) => void }
 
 let bearer: Bearer | null = null
 
@@ -21,9 +21,14 @@ const http = create({
   transitional: { clarifyTimeoutError: true },
 })
 
+/** `token` is for a session other than the present one. */
+type Request = AxiosRequestConfig & { token?: string }
+
 /** One call to the server. It rejects only with a `CallFailure`. */
-async function call<Answer>(request: AxiosRequestConfig): Promise<Answer> {
-  const token = bearer?.token
+async function call<Answer>({
+  token = bearer?.token,
+  ...request
+}: Request): Promise<Answer> {
   try {
     const response = await http.request<Answer>({
       baseURL: serverAddress(),
@@ -38,15 +43,17 @@ async function call<Answer>(request: AxiosRequestConfig): Promise<Answer> {
   } catch (error) {
     const failure = toFailure(error)
     // A late refusal of an earlier token must not end the present session.
-    if (failure.status === 401 && token === bearer?.token) bearer?.onExpired()
+    if (failure.status === 401 && token === bearer?.token) {
+      bearer?.onExpired(failure)
+    }
     if (failure.status === 0 && !request.signal?.aborted) recheckConnection()
     throw failure
   }
 }
 
 type Options = Pick<
-  AxiosRequestConfig,
-  "params" | "headers" | "signal" | "responseType"
+  Request,
+  "params" | "headers" | "signal" | "responseType" | "timeout" | "token"
 >
 
 export const api = {
@@ -77,12 +84,16 @@ export const api = {
 }
 
 /** Where in a list to read, and a way to abandon the read. */
-export type PageRequest = { cursor?: string; signal?: AbortSignal }
+export type PageRequest = {
+  cursor?: string
+  limit?: number
+  signal?: AbortSignal
+}
 
 export function readPage<Item>(
   url: string,
   filter: object,
-  { cursor, signal }: PageRequest,
+  { signal, ...place }: PageRequest,
 ): Promise<Page<Item>> {
-  return api.get(url, { params: { ...filter, cursor }, signal })
+  return api.get(url, { params: { ...filter, ...place }, signal })
 }

@@ -1,12 +1,22 @@
 import NetInfo from "@react-native-community/netinfo"
+import { create } from "axios"
 import { AppState, Platform } from "react-native"
 import { serverUrl } from "./server-address"
 
-let watching = false
+const WHILE_ONLINE_MS = 60_000
+const WHILE_OFFLINE_MS = 3000
+
+const health = create({ timeout: 10_000 })
+
+// netinfo only says when to look. Its own test would ask Google, and on Android
+// it lets the system's "no internet" overrule any other server's answer.
+NetInfo.configure({ reachabilityShouldRun: () => false })
+
+let check: (() => void) | null = null
 
 /** Looks again now, since a failed call is the first sign of a lost signal. */
 export function recheckConnection(): void {
-  if (watching) void NetInfo.refresh()
+  check?.()
 }
 
 /**
@@ -16,26 +26,36 @@ export function recheckConnection(): void {
 export function watchConnection(
   onChange: (online: boolean) => void,
 ): () => void {
-  watching = true
-  NetInfo.configure({
-    reachabilityUrl: serverUrl("/health"),
-    reachabilityTest: async (response) => response.ok,
-    reachabilityShortTimeout: 3000,
-    reachabilityRequestTimeout: 10_000,
-    useNativeReachability: false,
-  })
-  const unsubscribe = NetInfo.addEventListener((state) => {
-    // Null while a check is under way.
-    const online = state.isConnected && state.isInternetReachable
-    if (typeof online === "boolean") onChange(online)
-  })
+  let timer: ReturnType<typeof setTimeout> | undefined
+  let asked = 0
+  let answered = 0
+  check = async () => {
+    const turn = ++asked
+    const online = await health.head(serverUrl("/health")).then(
+      () => true,
+      () => false,
+    )
+    // A check that hung on the old network must not undo a later one.
+    if (turn < answered) return
+    answered = turn
+    clearTimeout(timer)
+    timer = setTimeout(
+      recheckConnection,
+      online ? WHILE_ONLINE_MS : WHILE_OFFLINE_MS,
+    )
+    onChange(online)
+  }
+  // It also reports the present state, which makes the first check.
+  const unsubscribe = NetInfo.addEventListener(recheckConnection)
   // Staff come back from the chat app to paste at once, and a phone may have
   // cut the app's network while it was in the background.
   const returns = AppState.addEventListener("change", (state) => {
     if (state === "active") recheckConnection()
   })
   return () => {
-    watching = false
+    check = null
+    answered = Infinity
+    clearTimeout(timer)
     returns.remove()
     unsubscribe()
   }

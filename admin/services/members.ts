@@ -1,4 +1,5 @@
 import type {
+  AppLink,
   Member,
   NewMember,
   PasswordChange,
@@ -10,6 +11,7 @@ import { api } from "./client"
 export const membersApi = {
   list: async (): Promise<Member[]> =>
     (await api.get<Page<Member>>("/members")).items,
+  appLink: (): Promise<AppLink> => api.get("/me/app-link"),
   add: (member: NewMember): Promise<Member> => api.post("/members", member),
   remove: (id: string): Promise<void> => api.delete(`/members/${id}`),
   setPassword: (id: string, password: string): Promise<void> =>

@@ -8,6 +8,7 @@ import { api } from "./client"
 export const sessionApi = {
   open: (input: SignInInput): Promise<Session> =>
     api.post("/auth/sign-in", input),
-  close: (): Promise<void> => api.post("/auth/sign-out"),
+  close: (token: string): Promise<void> =>
+    api.post("/auth/sign-out", undefined, { token }),
   profile: (): Promise<Profile> => api.get("/me"),
 }

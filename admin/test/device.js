@@ -34,3 +34,7 @@ jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   createURL: () => `${require("../app.json").expo.scheme}://`,
 }))
+jest.mock("expo-audio", () => {
+  const player = { seekTo: jest.fn(), play: jest.fn() }
+  return { createAudioPlayer: () => player, setAudioModeAsync: jest.fn() }
+})

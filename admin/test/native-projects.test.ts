@@ -96,3 +96,43 @@ test("the app asks for no background audio, and on Android for no camera or micr
     expect(manifest).toContain(`permission.${name}" tools:node="remove"`)
   }
 })
+
+test("iOS has a share extension for text and pictures, in the app's group", () => {
+  const extension = (file) => read(`ios/expo-sharing-extension/${file}`)
+  expect(read("ios/ChatOrders.xcodeproj/project.pbxproj")).toContain(
+    "expo-sharing-extension.appex",
+  )
+  for (const setting of [
+    /com\.apple\.share-services/,
+    /SupportsText<\/key>\s*<true/,
+    /SupportsImageWithMaxCount<\/key>\s*<integer>10/,
+    /MainTargetUrlScheme<\/key>\s*<string>chat-orders/,
+  ]) {
+    expect(extension("Info.plist")).toMatch(setting)
+  }
+  for (const file of [
+    plist(),
+    read("ios/ChatOrders/ChatOrders.entitlements"),
+    extension("expo-sharing-extension.entitlements"),
+  ]) {
+    expect(file).toContain("group.app.chatorders.staff")
+  }
+})
+
+test("Android's one activity takes shared text and pictures", () => {
+  const manifest = read("android/app/src/main/AndroidManifest.xml")
+  const typesFor = (action) =>
+    manifest
+      .match(new RegExp(`action\\.${action}"[^]*?</intent-filter>`))[0]
+      .match(/(?<=mimeType=")[^"]+/g)
+  expect(typesFor("SEND")).toEqual(["text/plain", "image/*"])
+  expect(typesFor("SEND_MULTIPLE")).toEqual(["image/*"])
+  expect(manifest).toContain('android:launchMode="singleTask"')
+})
+
+test("both stay light when the phone is dark", () => {
+  expect(plist()).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Light/)
+  expect(read("android/app/src/main/res/values/strings.xml")).toMatch(
+    /"expo_system_ui_user_interface_style"[^>]*>light</,
+  )
+})

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import { Reminders } from "@/components/device/reminders"
 import { TabBar } from "@/components/tab-bar"
 import CustomersScreen from "./customers"
 import OrdersScreen from "./index"
@@ -6,7 +7,12 @@ import SettingsHome from "./settings"
 
 export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
-  tabBar: (props) => <TabBar {...props} />,
+  tabBar: (props) => (
+    <>
+      <Reminders />
+      <TabBar {...props} />
+    </>
+  ),
   screens: {
     Orders: { screen: OrdersScreen, linking: "" },
     Customers: { screen: CustomersScreen, linking: "customers" },

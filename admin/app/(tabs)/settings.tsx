@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
+import { DeviceSection } from "@/components/device/device-section"
 import { NextStep } from "@/components/settings/next-step"
 import { OwnPasswordSheet } from "@/components/settings/own-password-sheet"
 import {
@@ -9,6 +10,7 @@ import {
 import { Screen } from "@/components/ui/screen"
 import { SectionCard, SettingsRow } from "@/components/ui/section"
 import { EmptyState } from "@/components/ui/states"
+import { WebsiteRow } from "@/components/website/link"
 import { t } from "@/lib/i18n"
 import { useMember, useShop } from "@/providers/member"
 import { signOut } from "@/providers/session"
@@ -59,12 +61,7 @@ function OwnerSections(): ReactNode {
           caption={t("settings.staffCaption")}
           onPress={() => navigation.navigate("Staff")}
         />
-        <SettingsRow
-          icon="key-outline"
-          title={t("settings.keys")}
-          caption={t("settings.keysCaption")}
-          onPress={() => navigation.navigate("StorefrontKeys")}
-        />
+        <WebsiteRow />
       </SectionCard>
       {limiting && <UnpaidLimitSheet onClose={() => setLimiting(false)} />}
     </>
@@ -85,6 +82,7 @@ export default function SettingsHome(): ReactNode {
           caption={t("settings.askOwner")}
         />
       )}
+      <DeviceSection />
       <SectionCard ruled title={t("settings.account")}>
         <SettingsRow
           icon="person-outline"

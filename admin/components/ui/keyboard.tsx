@@ -4,6 +4,7 @@ import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useKeyboardState,
 } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -11,6 +12,11 @@ export const DISMISS_ON_DRAG: ScrollViewProps["keyboardDismissMode"] = "on-drag"
 
 /** Leaves the focused field's error in view too. */
 const FIELD_MARGIN = 40
+
+/** 0 while it is closed. */
+export function useKeyboardHeight(): number {
+  return useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0))
+}
 
 export type FormScrollProps = ScrollViewProps & { footerHeight?: number }
 

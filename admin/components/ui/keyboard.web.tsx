@@ -8,6 +8,8 @@ export { Fragment as AboveKeyboard, Fragment as RidesKeyboard } from "react"
 /** On the web any scroll counts as a drag, even one that typing causes. */
 export const DISMISS_ON_DRAG = "none"
 
+export const useKeyboardHeight = (): number => 0
+
 export function FormScroll({
   footerHeight: _,
   ...props

@@ -4,6 +4,7 @@ import { createContext, type ReactNode, use, useState } from "react"
 import { Platform, type ScrollViewProps, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { t } from "@/lib/i18n"
+import { useProfile } from "@/providers/member"
 import { useOnline } from "@/providers/online"
 import { IconButton } from "./button"
 import { Icon } from "./icon"
@@ -11,6 +12,9 @@ import { FormScroll, RidesKeyboard } from "./keyboard"
 import { Text } from "./text"
 
 const COLUMN = "w-full max-w-column self-center"
+
+/** The header never scrolls away, so large text must leave room under it. */
+const HEADER_GROWTH = 1.3
 
 const FooterHeight = createContext(0)
 
@@ -37,6 +41,7 @@ function OfflineBanner(): ReactNode {
 
 type ScreenProps = {
   title: string
+  /** A tab with none names the shop and the member. */
   subtitle?: string
   /** Replaces what the back arrow does. A tab has no arrow. */
   onBack?: () => void
@@ -72,6 +77,7 @@ export function Screen({
   // On the web a covered tab stays in the page, where the Tab key would reach it.
   const covered = !useIsFocused() && isTab && Platform.OS === "web"
   const homeBar = isTab ? 0 : bottom
+  const { shop, member } = useProfile()
 
   return (
     <View
@@ -98,13 +104,18 @@ export function Screen({
               <Text
                 variant={isTab ? "title" : "sheetTitle"}
                 heading={1}
-                numberOfLines={1}
+                numberOfLines={2}
+                maxFontSizeMultiplier={HEADER_GROWTH}
               >
                 {title}
               </Text>
-              {Boolean(subtitle) && (
-                <Text variant="caption" numberOfLines={1}>
-                  {subtitle}
+              {Boolean(subtitle || isTab) && (
+                <Text
+                  variant="caption"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={HEADER_GROWTH}
+                >
+                  {subtitle || `${shop.name} · ${member.name}`}
                 </Text>
               )}
             </View>

@@ -3,10 +3,12 @@ import type { UseQueryResult } from "@tanstack/react-query"
 import type { ReactNode } from "react"
 import { ActivityIndicator, View } from "react-native"
 import { t } from "@/lib/i18n"
+import { useOnline } from "@/providers/online"
 import { toFailure } from "@/services/failure"
 import { Button } from "./button"
 import { Icon, type IconName } from "./icon"
 import { Notice } from "./notice"
+import { SavedCopy } from "./saved-copy"
 import { Text } from "./text"
 
 type EmptyStateProps = {
@@ -79,14 +81,17 @@ export function Unloaded({ query }: { query: Read }): ReactNode {
   )
 }
 
-/** Says that what is on show is from before a refresh that failed. */
+/** Says that what is on show is from before the signal went, or a refresh failed. */
 export function StaleNotice({
   query,
   className,
 }: {
-  query: Read
+  query: Read & { dataUpdatedAt: number }
   className?: string
 }): ReactNode {
+  if (!useOnline() && query.dataUpdatedAt > 0) {
+    return <SavedCopy since={query.dataUpdatedAt} className={className} />
+  }
   if (!query.error || query.isFetching || query.isPaused) return null
   return (
     <Notice

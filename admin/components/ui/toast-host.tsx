@@ -5,6 +5,7 @@ import Toast, { type ToastConfigParams } from "react-native-toast-message"
 import { useArmed } from "@/lib/armed"
 import { resumeToast, type ToastAction, type ToastDetails } from "@/lib/toast"
 import { Icon } from "./icon"
+import { useKeyboardHeight } from "./keyboard"
 import { Tappable } from "./tappable"
 import { Text } from "./text"
 
@@ -61,13 +62,16 @@ const config = { bar: ToastBar }
 /** A modal covers the app's host, so each sheet has one of its own. */
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets()
+  // The library's own `avoidKeyboard` listens on iOS alone.
+  const keyboard = useKeyboardHeight()
   useEffect(() => resumeToast, [])
   return (
     <Toast
       type="bar"
       config={config}
       position="bottom"
-      bottomOffset={bottom + LIFT}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(bottom, keyboard) + LIFT}
     />
   )
 }

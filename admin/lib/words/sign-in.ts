@@ -16,6 +16,10 @@ export const signInWords = defineWords({
     en: "Your session ended. Sign in again; your drafts are kept.",
     th: "เซสชันหมดอายุ กรุณาเข้าสู่ระบบอีกครั้ง ฉบับร่างยังอยู่ครบ",
   },
+  removed: {
+    en: "You are no longer a member of this shop.",
+    th: "บัญชีของคุณถูกนำออกจากร้านแล้ว",
+  },
   server: { en: "Server address", th: "ที่อยู่เซิร์ฟเวอร์" },
   changeServer: { en: "Server: {{host}}", th: "เซิร์ฟเวอร์: {{host}}" },
   badServer: {

@@ -16,7 +16,11 @@ jest.mock("expo-haptics", () => ({
 const WAIT = { timeout: 30_000 }
 const user = userEvent.setup()
 const tap = async (name) =>
-  user.press((await screen.findAllByRole("button", { name, disabled: false }, WAIT)).at(-1))
+  user.press(
+    (await screen.findAllByRole("button", { name, disabled: false }, WAIT)).at(
+      -1,
+    ),
+  )
 
 let demo
 beforeAll(async () => (demo = await startDemo()), 180_000)

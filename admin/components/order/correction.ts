@@ -100,9 +100,9 @@ function pastedPlace(now: AddressValues, reading: ChatReading): AddressValues {
 }
 
 /**
- * The form with a message's details in it. Once an order has its buyer, another
- * name or phone that comes with an address is the recipient's, so that a paste
- * never rewrites a customer's record.
+ * The form with a message's details in it. Once an order has its buyer, a
+ * contact that comes with an address is the recipient's, so that a friend's
+ * details never get into the buyer's record.
  */
 export function withPaste(
   now: CorrectionValues,
@@ -115,7 +115,7 @@ export function withPaste(
   const customer = {
     name: (!hasBuyer && contact.name) || now.customer.name,
     phone: (!addressed && shown(contact.phone)) || now.customer.phone,
-    email: contact.email ?? now.customer.email,
+    email: (!addressed && contact.email) || now.customer.email,
   }
   const address = pastedPlace(now.address, reading)
   const { name, phone } = reading.recipient ?? (addressed ? contact : {})

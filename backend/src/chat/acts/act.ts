@@ -1,12 +1,13 @@
 import type { Details } from "../read-details"
 import type { Span } from "../text/spans"
-import type { Mention } from "./mention"
+import { CUSTOMER_NEWS } from "../words/phrases"
+import type { Mention } from "./mentions/mention"
 
 /** How newly wanted goods stand to those that are already ordered. */
 export type Manner =
   /** Nothing says. */
   | "plain"
-  /** On top of them. */
+  /** On top of them: "อีก". */
   | "more"
   /** Beside them: "ด้วย". */
   | "also"
@@ -21,8 +22,54 @@ export type Manner =
   /** The whole order once more: "สรุป". */
   | "recap"
 
+export type Ordering = {
+  goods: Mention[]
+  manner: Manner
+  /** No word asks for the goods. */
+  isBare?: boolean
+  /** They are named or fancied, with no count. */
+  isTentative?: boolean
+  isUnsure?: boolean
+  /** It has other words, which may change its sense. */
+  isShaky?: boolean
+  /** "ไซส์เดิม": what it leaves open is as in the goods before. */
+  isSame?: boolean
+  /** "เท่ากัน": as many as of the goods before. */
+  isAsMany?: boolean
+  /** It is about the goods of the act before it, and no others. */
+  isScoped?: boolean
+}
+
+/**
+ * "ค่ะ" only nods, "ok" agrees, "เอาค่ะ" buys and "เหมาหมด" buys all that is left.
+ * A vague yes buys something, in words that were not understood.
+ */
+export type Force = "nod" | "agree" | "buy" | "all" | "vague"
+
 /** A way of delivery or payment. `id` is absent where the shop lacks it. */
 export type Method = Span & { type: "delivery" | "payment"; id?: string }
+/** A method that is requested, with "ได้ไหม", stands unless the shop says no. */
+export type Stance = "chosen" | "requested" | "asked" | "refused"
+
+/** What a customer does with one clause or line. */
+export type Deed =
+  | ({ kind: "order" } & Ordering)
+  | { kind: "replace"; from: Mention[]; goods: Mention[] }
+  /** `mayBeOther`: what is refused may be no goods at all, but ice or a bag. */
+  | { kind: "remove"; goods: Mention[]; mayBeOther?: boolean }
+  | { kind: "ask"; goods: Mention[]; isPast?: boolean; isEither?: boolean }
+  /** Speaks of goods in words that were not understood, and that may bode a change. */
+  | { kind: "remark"; goods: Mention[]; isOminous?: boolean }
+  /** A change that was not understood. */
+  | { kind: "unclear"; goods: Mention[] }
+  | { kind: "soldOut"; goods: Mention[] }
+  | { kind: "accept"; force: Force }
+  | { kind: "decline" | "defer" | "withdraw" | "callOff" | "resume" }
+  | { kind: "method"; method: Method; stance: Stance }
+  | { kind: "details"; details: Details; isCorrection: boolean }
+  | { kind: keyof typeof CUSTOMER_NEWS }
+
+export type CustomerAct<Kind = Deed["kind"]> = Span & Deed & { kind: Kind }
 
 /** The sums in one of the shop's turns, in major units. */
 export type Bill = Span & {
@@ -35,75 +82,38 @@ export type Bill = Span & {
   mayHoldFee: boolean
 }
 
-export type CustomerAct = Span &
-  (
-    | { kind: "ask"; goods: Mention[]; isPast?: boolean; isEither?: boolean }
-    | {
-        kind: "order"
-        goods: Mention[]
-        manner: Manner
-        /** Named or fancied, with no word that buys. */
-        isTentative?: boolean
-        isUnsure?: boolean
-        /** "ไซส์เดิม": what it leaves open is as in the goods before. */
-        isSame?: boolean
-        /** It has other words, which may change its sense. */
-        isShaky?: boolean
-        /** "เท่ากัน": as many as of the goods before. */
-        isAsMany?: boolean
-        /** It has no verb. */
-        isBare?: boolean
-        /** It is about the goods of the act before it, and no others. */
-        isScoped?: boolean
-      }
-    /** Speaks of goods in words that were not understood, and may bode a change. */
-    | { kind: "remark"; goods: Mention[]; isOminous?: boolean }
-    | { kind: "replace"; from: Mention[]; goods: Mention[] }
-    /** `mayBeOther`: what is refused may be no goods at all, but ice or a bag. */
-    | { kind: "remove"; goods: Mention[]; mayBeOther?: boolean }
-    /** A change that was not understood. */
-    | { kind: "unclear"; goods: Mention[] }
-    /** "ค่ะ" only nods, "ok" agrees and "เอาค่ะ" buys. */
-    | { kind: "accept"; force: "nod" | "agree" | "buy" | "all" | "vague" }
-    | { kind: "decline" | "defer" | "withdraw" | "callOff" | "resume" }
-    | { kind: "soldOut"; goods: Mention[] }
-    | { kind: "paid" | "received" | "thisTime" | "object" }
-    | {
-        kind: "method"
-        method: Method
-        stance: "chosen" | "requested" | "asked" | "refused"
-      }
-    | { kind: "details"; details: Details; isCorrection: boolean }
-    | { kind: "gift" | "sameAddress" }
-  )
+export type Telling = {
+  goods: Mention[]
+  /** Stock or prices; a proposal; or what the shop takes the order to be. */
+  purpose: "list" | "offer" | "echo"
+  /** A yes would answer the turn. */
+  isQuestion: boolean
+  /** A yes would buy, and in this manner. */
+  sells: boolean
+  manner: Manner
+  /** The turn gives a total. */
+  isBilled: boolean
+  /** The turn's first price is that of these goods. */
+  isPriced: boolean
+}
+
+export type ShopMethods = {
+  offered: Method[]
+  refused: Method[]
+  /** It says no, and not to what. */
+  refuses: boolean
+  /** It asks the customer to choose between those offered. */
+  isEither: boolean
+}
 
 export type ShopAct = Span &
   (
-    | {
-        kind: "tell"
-        goods: Mention[]
-        /** Stock or prices; a proposal; or what it takes the order to be. */
-        purpose: "list" | "offer" | "echo"
-        /** A yes would answer it. */
-        isQuestion: boolean
-        /** It gives a total. */
-        isBilled: boolean
-        /** The turn's first price is that of goods which it names. */
-        isPriced: boolean
-        /** A yes would buy. */
-        sells: boolean
-        manner: Manner
-      }
+    | ({ kind: "tell" } & Telling)
+    | ({ kind: "methods" } & ShopMethods)
     | { kind: "soldOut" | "short" | "hasOnly"; goods: Mention[] }
     | { kind: "bill"; bill: Bill }
-    | { kind: "shipped" | "asksOther" | "asksAside" }
-    | {
-        kind: "methods"
-        offered: Method[]
-        refused: Method[]
-        refuses: boolean
-        isEither: boolean
-      }
+    /** It asks something beside the goods, or for a number that is no count. */
+    | { kind: "asksAside" | "asksOther" | "shipped" }
   )
 
 /** What one turn does. */

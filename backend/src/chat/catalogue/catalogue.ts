@@ -88,7 +88,11 @@ export class Catalogue {
   private readonly byCode = new Lists<Product>()
   private readonly keysByOnset = new Lists<string>()
   private readonly firstKeys: string[] = []
+  /** The first two letters of each key, and the first of each code. */
+  private readonly keyOpenings = new Set<string>()
+  private readonly codeOpenings = new Set<string>()
   private added = 0
+  private wordingCount = 0
 
   constructor(entries: CatalogueEntry[] = []) {
     this.put(entries)
@@ -133,7 +137,10 @@ export class Catalogue {
       }
       this.products.set(id, product)
       for (const wording of wordingsOf(product)) wording.products.push(product)
-      for (const code of codesOf(sku)) this.byCode.add(code, product)
+      for (const code of codesOf(sku)) {
+        this.byCode.add(code, product)
+        this.codeOpenings.add(code.charAt(0))
+      }
     }
   }
 
@@ -162,6 +169,14 @@ export class Catalogue {
     )
   }
 
+  mayOpenKey(letters: string): boolean {
+    return this.keyOpenings.has(letters)
+  }
+
+  mayOpenCode(word: string): boolean {
+    return this.codeOpenings.has(word.charAt(0))
+  }
+
   productsCoded(code: string): Product[] {
     return this.byCode.get(code)
   }
@@ -180,10 +195,15 @@ export class Catalogue {
   ): Wording {
     const known = this.wordings[kind].get(text)
     if (known) return known
-    const { wording, keys } = readWording(text, kind, split)
+    const { wording, keys } = readWording(
+      text,
+      { kind, number: this.wordingCount++ },
+      split,
+    )
     this.wordings[kind].set(text, wording)
     for (const key of keys) {
-      if (key.length > 2 && !this.byKey.has(key)) {
+      if (key.length > 1 && !this.byKey.has(key)) {
+        this.keyOpenings.add(key.slice(0, 2))
         this.keysByOnset.add(onsetOf(key), key)
         if (this.firstKeys.length < MOST_SCANNED * 2) this.firstKeys.push(key)
       }

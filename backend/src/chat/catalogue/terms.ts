@@ -11,50 +11,9 @@ import {
   traits,
   units,
 } from "../words/lexicon"
-import type { Catalogue, Product } from "./catalogue"
+import { Catalogue } from "./catalogue"
+import { Term } from "./term"
 import { piecesOf, type Wording } from "./wording"
-
-/** A word, figure or code of the chat, as the catalogue has it. */
-export class Term {
-  private members?: Set<Wording | Product>
-  private all?: Product[]
-  private readonly narrowed = new WeakMap<Product[], Product[]>()
-
-  constructor(
-    /** The catalogue's own spellings of it. */
-    readonly forms: string[],
-    readonly wordings: Wording[],
-    readonly coded: Product[] = [],
-  ) {}
-
-  get products(): Product[] {
-    return (this.all ??= [
-      ...new Set([...this.coded, ...this.wordings.flatMap((w) => w.products)]),
-    ])
-  }
-
-  isIn(holder: Wording | Product): boolean {
-    this.members ??= new Set([...this.wordings, ...this.coded])
-    return this.members.has(holder)
-  }
-
-  fits(product: Product): boolean {
-    return (
-      this.isIn(product.name) ||
-      this.isIn(product.variant) ||
-      this.isIn(product) ||
-      product.aliases.some((alias) => this.isIn(alias))
-    )
-  }
-
-  /** Those of the products that have it. */
-  among(products: Product[]): Product[] {
-    const found =
-      this.narrowed.get(products) ?? products.filter((each) => this.fits(each))
-    this.narrowed.set(products, found)
-    return found
-  }
-}
 
 /** Shorter words that differ by a tone mark are other words: ช้า is not ชา. */
 const SHORTEST_LOOSE = 4
@@ -209,10 +168,7 @@ export class Terms {
     })
     if (!found.length) return undefined
     const forms = found.map(({ form }) => form)
-    return new Term(
-      forms,
-      found.flatMap(({ exact }) => exact),
-    )
+    return new Term(forms, [...new Set(found.flatMap(({ exact }) => exact))])
   }
 
   private nearest(text: string): string[] | undefined {

@@ -17,6 +17,8 @@ import { type Figure, figureKey, figureOf, numeralValue } from "./figures"
 
 /** A name, variant or alias, shared by all the products that have it. */
 export type Wording = {
+  /** Counts the catalogue's wordings from 0. */
+  number: number
   kind: "name" | "variant" | "alias"
   /** In lower case, with a space between words and a bar between the pieces of one. */
   cut: string
@@ -26,6 +28,9 @@ export type Wording = {
   /** It says that the product is a set or a pack. */
   isBundle: boolean
   products: Product[]
+  /** Worked out when first needed. */
+  pieces?: string[]
+  titles?: string[]
 }
 
 /** Past two pieces, a stretch of a name is indexed up to this many letters. */
@@ -102,7 +107,7 @@ function figureAt(
 /** A text as a wording with no products yet, and the keys that lead to it. */
 export function readWording(
   written: string,
-  kind: Wording["kind"],
+  { kind, number }: Pick<Wording, "kind" | "number">,
   split: (run: string) => string[],
 ): { wording: Wording; keys: Set<string> } {
   const { text } = normalise(written)
@@ -138,26 +143,28 @@ export function readWording(
   )
   return {
     wording: {
+      number,
       kind,
       cut,
       text: cut.replaceAll("|", ""),
       figures: figures.length ? figures : NO_FIGURES,
       isBundle,
       products: [],
+      pieces: undefined,
+      titles: undefined,
     },
     keys,
   }
 }
 
-export function piecesOf({ cut }: Wording): string[] {
-  return cut ? cut.split(/[ |]/) : []
+export function piecesOf(wording: Wording): string[] {
+  return (wording.pieces ??= wording.cut.match(/[^ |]+/g) ?? [])
 }
 
 /** A name in Thai and again in English is two names. A figure ends one too. */
 export function titlesOf(wording: Wording): string[] {
-  return (
-    wording.text.match(/[ก-๛]+(?: [ก-๛]+)*|[^ก-๛\d ]+(?: [^ก-๛\d ]+)*/g) ?? []
-  )
+  return (wording.titles ??=
+    wording.text.match(/[ก-๛]+(?: [ก-๛]+)*|[^ก-๛\d ]+(?: [^ก-๛\d ]+)*/g) ?? [])
 }
 
 /** Whether a Thai word is in it as whole syllables: บอล in ลูกบอล, not ปลา in ปลาย. */

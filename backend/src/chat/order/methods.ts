@@ -1,4 +1,4 @@
-import type { CustomerAct, Method, ShopAct } from "../acts/act"
+import type { CustomerAct, Method, ShopMethods } from "../acts/act"
 
 /** The ways of delivery and payment, as they stand. */
 export type Methods = {
@@ -21,7 +21,7 @@ function unchoose({ chosen }: Methods, { type, id }: Method): void {
 
 export function hearMethod(
   methods: Methods,
-  { method, stance }: CustomerAct & { kind: "method" },
+  { method, stance }: CustomerAct<"method">,
 ): void {
   if (stance === "refused") return unchoose(methods, method)
   if (stance === "asked") methods.requested.push(method)
@@ -37,7 +37,7 @@ export function hearMethod(
 
 export function hearShopsMethods(
   methods: Methods,
-  { offered, refused, refuses, isEither }: ShopAct & { kind: "methods" },
+  { offered, refused, refuses, isEither }: ShopMethods,
 ): void {
   const denied = refuses ? methods.requested : refused
   for (const method of denied) unchoose(methods, method)
@@ -59,4 +59,14 @@ export function hearShopsMethods(
 export function acceptMethods(methods: Methods): void {
   for (const method of methods.pending.splice(0))
     methods.chosen[method.type] = method
+}
+
+/** Whether "the first one" answers the shop's question of which method. */
+export function picksMethod(methods: Methods, position?: number): boolean {
+  const method =
+    position !== undefined &&
+    methods.either.length > 1 &&
+    methods.either.at(position)
+  if (method) methods.chosen[method.type] = method
+  return Boolean(method)
 }

@@ -62,7 +62,7 @@ function moved(
 
 export function hearDetails(
   people: People,
-  { details, isCorrection }: CustomerAct & { kind: "details" },
+  { details, isCorrection }: CustomerAct<"details">,
 ): void {
   const { person, sender, address, spans } = details
   const { addressee } = people

@@ -1,120 +1,83 @@
 import type { CustomerAct, Move, ShopAct } from "../acts/act"
-import { isForeign, isNamed } from "../acts/mention"
+import { isForeign, isNamed } from "../acts/mentions/mention"
 import type { ShopFacts } from "../shop"
-import { hearBill } from "./bill"
-import { type Cart, emptyCart, giveUp, itemsAmong, shared } from "./cart"
+import type { Span } from "../text/spans"
+import { type Cart, emptyCart } from "./cart"
 import {
   accept,
-  ask,
+  callOff,
   decline,
   defer,
-  doubt,
-  remark,
-  remove,
-  replace,
   resume,
   withdraw,
-} from "./changes"
+} from "./customer/answers"
+import { remove, replace } from "./customer/changes"
+import { isManner } from "./customer/place"
+import { takeOrder } from "./customer/take-order"
+import { ask, doubt, remark } from "./customer/talk"
+import { qtyIn, topicOf } from "./item"
 import {
   acceptMethods,
   hearMethod,
   hearShopsMethods,
   type Methods,
   noMethods,
+  picksMethod,
 } from "./methods"
 import { hearDetails, nobody, type People } from "./people"
-import { letStand } from "./recap"
-import { hasOnly, short, soldOut, tell } from "./shop-side"
-import { qtyIn, takeOrder } from "./wishes"
+import { hearBill } from "./shop/bill"
+import { commit, letStand } from "./shop/recap"
+import { hasOnly, short, soldOut } from "./shop/stock"
+import { tell } from "./shop/tell"
 
 /** The order as it stands. */
 export type State = {
   cart: Cart
   methods: Methods
   people: People
-  /** How far the order has come. Once sent, what follows is another order. */
-  stage: "open" | "paid"
+  isPaid: boolean
+  /** The turn in hand is on a later day than the one before it. */
   isLaterDay: boolean
 }
 
-/** After so many silent days, an order that was settled is taken to be over. */
-const DAYS_TO_CLOSE = 3
+/** After so many silent days an order is over: one that was paid and addressed, and any. */
+const DAYS_TO_CLOSE = { settled: 3, any: 14 }
 
+/** What follows is another order, of the same customer. */
 function startAnew(state: State): void {
   const { history, turn, items } = state.cart
-  const focus = items.map(({ products, amount, quotes }) => ({
-    products,
-    amount,
-    quote: quotes[0]!,
-  }))
+  const focus = items.map((item) => ({ ...topicOf(item), amount: item.amount }))
   state.cart = {
     ...emptyCart(state.cart),
     history,
     turn,
     focus,
-    givenUp: items,
+    givenUp: items.length ? items : state.cart.givenUp,
   }
   state.methods = noMethods()
   state.people.isGift = false
-  state.stage = "open"
-}
-
-/** Paying or giving an address lets the shop's account of the order stand. */
-function commit(cart: Cart): void {
-  cart.isCommitted = true
-  for (const { products, amount, quote } of cart.recap) {
-    const wasSpokenOf =
-      !cart.items.length &&
-      cart.recap.length === 1 &&
-      cart.beforeRecap.some((each) => shared(each, products).length > 0) &&
-      cart.mooted.length > 0
-    const asked =
-      cart.asked.find((topic) => shared(topic.products, products).length > 0) ??
-      (wasSpokenOf ? { quote } : undefined)
-    if (
-      itemsAmong(cart, products).length ||
-      !asked ||
-      (cart.items.length > 0 && !cart.bill)
-    )
-      continue
-    cart.items.push({
-      products,
-      amount,
-      quotes: [asked.quote, quote],
-      turn: cart.turn,
-      isInferred: true,
-    })
-  }
+  state.isPaid = false
 }
 
 function hearCustomer(state: State, act: CustomerAct): void {
   const { cart, methods, people } = state
-  for (const { count } of "goods" in act ? act.goods : [])
-    if (count) cart.counts.add(count.value)
   switch (act.kind) {
-    case "ask":
-      return ask(cart, act.goods, act)
-    case "remark":
-      return remark(cart, act)
-    case "order": {
-      const method =
-        methods.either.length > 1 &&
-        methods.either.at(act.goods[0]?.position ?? Infinity)
-      return method
-        ? hearMethod(methods, {
-            ...act,
-            kind: "method",
-            method,
-            stance: "chosen",
-          })
+    case "order":
+      return picksMethod(methods, act.goods[0]?.position)
+        ? undefined
         : takeOrder(cart, act)
-    }
     case "replace":
       return replace(cart, act)
     case "remove":
       return remove(cart, act)
+    case "ask":
+      return ask(cart, act.goods, act)
+    case "remark":
+      return remark(cart, act)
     case "unclear":
       return doubt(cart, act.goods, act)
+    case "soldOut":
+      return soldOut(cart, act.goods, act)
     case "accept":
       if (act.force !== "nod" || !cart.offer?.isQuestion) acceptMethods(methods)
       return accept(cart, act)
@@ -124,27 +87,10 @@ function hearCustomer(state: State, act: CustomerAct): void {
       return defer(cart, act)
     case "withdraw":
       return withdraw(cart, act)
+    case "callOff":
+      return callOff(cart)
     case "resume":
       return resume(cart, act)
-    case "callOff":
-      giveUp(cart, cart.items)
-      return decline(cart)
-    case "soldOut":
-      return soldOut(cart, act.goods)
-    case "paid":
-      state.stage = "paid"
-      return commit(cart)
-    case "received":
-      cart.lookedBackTurn = cart.turn
-      if (
-        cart.items.some(({ turn }) => turn < cart.turn) &&
-        (cart.isCommitted || state.isLaterDay)
-      )
-        startAnew(state)
-      return
-    case "thisTime":
-      if (state.isLaterDay) startAnew(state)
-      return
     case "method":
       return hearMethod(methods, act)
     case "details":
@@ -156,6 +102,19 @@ function hearCustomer(state: State, act: CustomerAct): void {
     case "sameAddress":
       people.wantsSameAddress = true
       return commit(cart)
+    case "paid":
+      state.isPaid = true
+      return commit(cart)
+    case "received":
+      if (
+        (cart.isCommitted || state.isLaterDay) &&
+        cart.items.some(({ turn }) => turn < cart.turn)
+      )
+        startAnew(state)
+      else cart.last.lookedBack = cart.turn
+      return
+    case "thisTime":
+      if (state.isLaterDay) startAnew(state)
   }
 }
 
@@ -165,75 +124,115 @@ function hearShop(state: State, act: ShopAct): void {
     case "tell":
       return tell(cart, act)
     case "soldOut":
-      return soldOut(cart, act.goods)
-    case "hasOnly":
-      return hasOnly(cart, act.goods)
+      return soldOut(cart, act.goods, act)
     case "short":
       return short(cart, act.goods, act)
+    case "hasOnly":
+      return hasOnly(cart, act.goods)
     case "bill":
-      if (cart.recapTurn === cart.turn) cart.recapBill = act.bill
       return hearBill(cart, act.bill)
+    case "methods":
+      return hearShopsMethods(state.methods, act)
     case "asksAside":
-      cart.shopAskedTurn = cart.turn
+      cart.last.shopAskedAside = cart.turn
       return
     case "asksOther":
-      cart.offer = {
-        topics: [],
-        manner: "also",
-        isQuestion: false,
-        sells: false,
-        asksOther: true,
-      }
+      cart.offer = { topics: [], asksOther: true }
       return
     case "shipped":
       return startAnew(state)
-    case "methods":
-      return hearShopsMethods(state.methods, act)
   }
 }
 
-/** A yes counts at the start of a turn, unless what follows says what is meant. */
+function isOneOf(
+  act: CustomerAct | undefined,
+  ...kinds: CustomerAct["kind"][]
+): boolean {
+  return act !== undefined && kinds.includes(act.kind)
+}
+
+function concernsGoods(act: CustomerAct): boolean {
+  return (
+    "goods" in act || isOneOf(act, "decline", "defer", "withdraw", "callOff")
+  )
+}
+
+/** A yes counts at the start of a turn, and a "cancel" alone, unless the rest says what is meant. */
 function isOverruled(
   act: CustomerAct,
   at: number,
   acts: CustomerAct[],
 ): boolean {
-  if (act.kind === "callOff")
-    return acts
-      .slice(at + 1)
-      .some(
-        (later) =>
-          (later.kind === "order" &&
-            (later.manner === "only" || later.isScoped)) ||
-          later.kind === "remove" ||
-          later.kind === "replace",
-      )
+  if (act.kind === "callOff") {
+    const saysWhat = (later: CustomerAct): unknown =>
+      later.kind === "order"
+        ? later.manner === "only" || later.isScoped
+        : isOneOf(later, "remove", "replace")
+    return acts.slice(at + 1, at + 5).some(saysWhat)
+  }
   if (act.kind !== "accept" || act.force === "all") return false
-  const isAboutGoods = (other: CustomerAct): boolean =>
-    "goods" in other || /decline|defer|withdraw|callOff/.test(other.kind)
-  if (
-    act.force !== "buy" &&
-    acts
-      .slice(0, at)
-      .some(
-        (other) =>
-          isAboutGoods(other) ||
-          (act.force === "nod" && other.start < act.start),
-      )
-  )
-    return true
-  const next = acts.slice(at + 1).find(isAboutGoods)
-  if (!next || next.kind === "ask" || next.kind === "remark") return false
-  if (next.kind !== "order")
-    return act.force !== "buy" && next.kind !== "replace"
-  return (
-    !next.goods.some(isNamed) ||
-    (act.force !== "buy" && next.manner !== "more" && next.manner !== "also")
-  )
+  const buys = act.force === "buy"
+  const isLate =
+    acts.findIndex((other) => concernsGoods(other) || other === act) < at ||
+    (act.force === "nod" && acts[0]!.start < act.start)
+  if (!buys && isLate) return true
+  const next = acts.slice(at + 1, at + 10).find(concernsGoods)
+  if (!next || isOneOf(next, "ask", "remark", "replace")) return false
+  if (next.kind !== "order") return !buys
+  return !next.goods.some(isNamed) || (!buys && !isManner(next, "more", "also"))
 }
 
 function summaryOf({ items }: Cart): string {
-  return items.map((item) => `${item.products[0]?.id}:${qtyIn(item)}`).join()
+  return items
+    .map((item) => `${item.products[0]?.position}:${qtyIn(item)}`)
+    .join()
+}
+
+/** A recap and a sum hold only for the order as it was. */
+function forgetAccount(cart: Cart): void {
+  cart.recap = undefined
+  cart.bill = undefined
+}
+
+/** "Wrong" or "change", with goods named and nothing done to them, was not understood. */
+function heedObjection(cart: Cart, objection: Span, acts: CustomerAct[]): void {
+  if (
+    acts.some((act) =>
+      isOneOf(act, "order", "method", "decline", "sameAddress"),
+    )
+  )
+    return
+  const named = acts
+    .flatMap((act) =>
+      "goods" in act && act.kind !== "remove" ? act.goods : [],
+    )
+    .filter((each) => !isForeign(each))
+  if (named.length) doubt(cart, named, objection)
+}
+
+function hearCustomersTurn(state: State, acts: CustomerAct[]): void {
+  const { recap, turn } = state.cart
+  const objection = acts.find(({ kind }) => kind === "object")
+  if (objection) forgetAccount(state.cart)
+  else if (recap?.turn === turn - 1) letStand(state.cart, recap)
+  const atStart = objection && summaryOf(state.cart)
+
+  acts.forEach((act, at) => {
+    if (isOverruled(act, at, acts)) return
+    const { cart } = state
+    for (const { count } of "goods" in act ? act.goods : [])
+      if (count) cart.counts.add(count.value)
+    const billed =
+      (cart.bill ?? cart.recap) &&
+      !isOneOf(act, "paid", "details", "sameAddress")
+        ? summaryOf(cart)
+        : undefined
+    hearCustomer(state, act)
+    if (billed !== undefined && billed !== summaryOf(cart)) forgetAccount(cart)
+  })
+  state.methods.pending = []
+  if (objection && atStart === summaryOf(state.cart))
+    heedObjection(state.cart, objection, acts)
 }
 
 /** The third stage: plays the acts in order, to find the customer's last wish. */
@@ -242,61 +241,19 @@ export function reduce(moves: Move[], shop: ShopFacts): State {
     cart: emptyCart(shop),
     methods: noMethods(),
     people: nobody(),
-    stage: "open",
+    isPaid: false,
     isLaterDay: false,
   }
   for (const move of moves) {
-    const isSettled =
-      state.stage === "paid" && state.people.address.province !== undefined
-    if (
-      move.daysLater >= (isSettled ? DAYS_TO_CLOSE : 14) &&
-      (state.cart.isCommitted || move.daysLater >= 14)
-    )
+    const isSettled = state.isPaid && state.people.address.province
+    if (move.daysLater >= DAYS_TO_CLOSE[isSettled ? "settled" : "any"])
       startAnew(state)
     state.isLaterDay = move.daysLater > 0
     state.cart.turn++
     if (move.isShop) {
       state.cart.offer = undefined
       for (const act of move.acts) hearShop(state, act)
-      continue
-    }
-    const objects = move.acts.some(({ kind }) => kind === "object")
-    if (objects) Object.assign(state.cart, { recap: [], bill: undefined })
-    else if (state.cart.recapTurn === state.cart.turn - 1) letStand(state.cart)
-    const atStart = summaryOf(state.cart)
-    move.acts.forEach((act, at) => {
-      if (isOverruled(act, at, move.acts)) return
-      const isChange =
-        ("goods" in act && act.kind !== "ask") ||
-        /accept|resume|withdraw|callOff/.test(act.kind)
-      const before =
-        isChange &&
-        (state.cart.bill ?? state.cart.recap[0]) &&
-        summaryOf(state.cart)
-      hearCustomer(state, act)
-      if (typeof before === "string" && before !== summaryOf(state.cart)) {
-        Object.assign(state.cart, { recap: [], bill: undefined })
-      }
-    })
-    state.methods.pending = []
-    const objection = move.acts.find(({ kind }) => kind === "object")
-    const isAboutOther = move.acts.some(
-      ({ kind }) =>
-        kind === "method" || kind === "decline" || kind === "sameAddress",
-    )
-    const mentioned = move.acts.flatMap((act) =>
-      "goods" in act && act.kind !== "order" && act.kind !== "remove"
-        ? act.goods.filter((each) => !isForeign(each))
-        : [],
-    )
-    if (
-      objection &&
-      atStart === summaryOf(state.cart) &&
-      mentioned.length > 0 &&
-      !isAboutOther &&
-      !move.acts.some(({ kind }) => kind === "order")
-    )
-      doubt(state.cart, mentioned, objection)
+    } else hearCustomersTurn(state, move.acts)
   }
   return state
 }

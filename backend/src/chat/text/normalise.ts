@@ -31,6 +31,7 @@ export function normalise(typed: string): Normalised {
   const passes: Shift[][] = []
   let text = typed
   for (const [pattern, rewrite] of REWRITES) {
+    if (text.search(pattern) < 0) continue
     const shifts: Shift[] = []
     let by = 0
     for (const { 0: found, index } of text.matchAll(pattern)) {

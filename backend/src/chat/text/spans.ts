@@ -29,13 +29,12 @@ export function around(spans: Span[]): Span {
 
 /** Overwrites the spans, keeping the text's length and line breaks. */
 export function cover(text: string, spans: Span[], filler = TAKEN): string {
-  const units = text.split("")
-  for (const { start, end } of spans) {
-    for (let at = start; at < end; at++) {
-      if (units[at] !== "\n") units[at] = filler
-    }
+  let covered = ""
+  for (const { start, end } of spans.toSorted((a, b) => a.start - b.start)) {
+    covered += text.slice(covered.length, start)
+    covered += text.slice(covered.length, end).replace(/[^\n]/g, filler)
   }
-  return units.join("")
+  return covered + text.slice(covered.length)
 }
 
 // Context is looked for in a short window, which keeps every pattern that is

@@ -1,7 +1,8 @@
 import { splitsSyllable } from "./spelling"
 
-/** How well a stretch is known as a word. It is "trusted" if the dictionary says so. */
-export type Recognition = "grammar" | "exact" | "loose" | "trusted" | "unknown"
+/** How well a stretch is known as a word. It is "trusted" if the dictionary says so, and "none" rules out longer ones too. */
+export type Recognition =
+  "grammar" | "exact" | "loose" | "trusted" | "unknown" | "none"
 export type Recognise = (from: number, to: number) => Recognition
 
 const segmenter = new Intl.Segmenter("th", { granularity: "word" })
@@ -68,12 +69,15 @@ export function splitRun(run: string, recognise: Recognise): string[] {
   for (let from = 0; from < run.length; from++) {
     if (costs[from] === Infinity) continue
     let isWithinWord = true
+    let mayBeKnown = true
     for (let to = from + 1; to <= run.length; to++) {
-      const isShort = to - from <= LONGEST_WORD
-      if (!isShort && !isWithinWord) break
+      mayBeKnown &&= to - from <= LONGEST_WORD
+      if (!mayBeKnown && !isWithinWord) break
       if (!cuts[to] && splitsSyllable(run, to)) continue
-      const known = isShort ? recognise(from, to) : "unknown"
-      const isKnown = known !== "unknown" && known !== "trusted"
+      const known: Recognition = mayBeKnown ? recognise(from, to) : "unknown"
+      mayBeKnown &&= known !== "none"
+      const isKnown =
+        known === "exact" || known === "grammar" || known === "loose"
       if (isKnown || isWithinWord) {
         const isExcused = !isKnown && !cuts[from] && followsTelling[from]
         const cost =

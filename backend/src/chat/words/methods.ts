@@ -67,3 +67,33 @@ export const paymentWays = {
     "บัตรเครดิต|บัตรเดบิต|ตัดบัตร|รูดบัตร|จ่ายบัตร|ผ่านบัตร|\\b(?:credit|debit|by) card\\b",
   ],
 }
+
+/** What the words before and after a method make of it. */
+export const METHOD_PHRASES = {
+  refusedBefore:
+    /(?:ไม่(?:เอา|ต้อง|ใช่|สะดวก|อยาก|ชอบ|มี|รับ|ได้|ว่าง|ถนัด)?|อย่า|งด|ยกเลิก|เปลี่ยนจาก|แทน|\b(?:no|not|don't|can't|instead of))(?: ?(?:ส่ง|ใช้|แบบ|บริการ|เก็บ|เงิน|จ่าย|ไป|มา|เข้า|do|have|use|want|offer))* ?$/i,
+  refusedAfter:
+    /^[^ ]{0,12}? ?(?:ไม่(?:ได้|เป็น|เอา|ไหว|สะดวก|มี|ทัน|ดี|เข้า|ผ่าน|รับ)|(?<!เ)ช้า|แพง|ชอบ(?:โยน|ทำ)|ทำของ|not available)/i,
+  askedBefore:
+    /(?:(?<!สา)มี|ถ้า|ค่า|หรือ|\b(?:do you|is|if|or|how much))(?: ?(?:ส่ง|บริการ|เก็บ|เงิน|แบบ|have|do|accept|offer|take|for|is|the))* ?$/i,
+  askedAfter:
+    /^(?! ?(?:เข้า|ไป|ที่|ได้)) ?[^ ]{0,14}? ?(?:ไหม|มั้ย|มั๊ย|ป่าว|หรอ|เหรอ|เท่าไ|กี่|ยังไง|หรือ)/,
+  requestedAfter:
+    /^.{0,24}?(?:ได้|ทัน)(?:ไหม|มั้ย|มั๊ย|ป่าว|ปะ|ป่ะ|มะ|เปล่า|หรือเปล่า|รึเปล่า|ใช่)|^[^.,]{0,30}\?/,
+  pastBefore:
+    /(?:รอบ|คราว|ครั้ง)(?:ก่อน|ที่แล้ว)(?!.*(?:นี้| ขอ| เอา)).{0,20}$|last time(?!.*this time).{0,20}$/i,
+  /** These make a second method in one line the choice, and not a reason for the first. */
+  preferredBefore: /(?:เป็น|เอา|ขอ|งั้น|เอ้ย|จะ|to)(?: ?(?:ส่ง|เก็บ|เงิน))* ?$/,
+  preferredAfter: /^ ?(?:ดีกว่า|แทน|ละกัน|instead)/,
+  sentenceEnd: /ค่ะ|คะ|ครับ|คับ|จ้า|นะ|แล้ว/,
+  /** As a filled-in form repeats them: "ชำระ (โอน/ปลายทาง): โอน". */
+  formOptions:
+    /\([^()/]{1,40}\/[^()]{1,40}\)|(?<!\S)[^ :/]{1,20} ?\/ ?[^:]{1,30}:/g,
+  shopProposes: /^.{0,30}(?:ไหม|มั้ย|นะ|เนอะ|ดีค|หรือ|\?)/,
+  shopRefuses: /^(?:ขอโทษ|ขออภัย|ไม่(?:ได้|มี|รับ)|sorry|no\b)/i,
+  either: /หรือ|\bor\b/,
+  promptPay: /พร้อมเพ|prompt ?pay|qr/i,
+}
+
+/** A shop's own method may be called by one of these in its name, after ส่ง. */
+export const deliverySpeeds = words("ด่วน ธรรมดา")

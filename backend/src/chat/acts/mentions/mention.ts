@@ -1,9 +1,10 @@
-import type { Product } from "../catalogue/catalogue"
-import type { Figure } from "../catalogue/figures"
-import type { Term } from "../catalogue/terms"
-import { titlesOf, type Wording } from "../catalogue/wording"
-import type { Span } from "../text/spans"
-import type { Token } from "./tokens"
+import type { Product } from "../../catalogue/catalogue"
+import type { Figure } from "../../catalogue/figures"
+import { Term } from "../../catalogue/term"
+import { titlesOf, type Wording } from "../../catalogue/wording"
+import type { Span } from "../../text/spans"
+import { isThai, looseSpelling } from "../../text/spelling"
+import type { Token } from "../tokens/token"
 
 export type Count = {
   value: number
@@ -40,6 +41,8 @@ export type Mention = Span &
     price?: number
     /** From the smallest, 0, to the largest, 1. */
     rank?: number
+    /** The products that have the word for that rank. */
+    ranked?: Term
     /** Its place in the list that was last given. */
     position?: number
     /** "อย่างละ 2": the count is for each of the goods before it. */
@@ -57,20 +60,29 @@ export type Mention = Span &
 /** A part of a name with fewer letters than this is in too many other words. */
 const TELLING_LETTERS = 4
 /** Enough of a mention's products to judge its words by. */
-const SAMPLE = 12
+const SAMPLE = 48
 
 export function isMention(part?: Token | Mention): part is Mention {
   return part !== undefined && "words" in part
 }
 
-function namesOf(products: Product[]): Wording[] {
-  const step = Math.ceil(products.length / (SAMPLE * 4)) || 1
-  const names = new Set<Wording>()
-  for (let at = 0; at < products.length && names.size < SAMPLE; at += step) {
-    for (const name of [products[at]!.name, ...products[at]!.aliases])
-      names.add(name)
+/** Whether something holds of a name or alias that has the term, in a sample of the products. */
+function someName(
+  term: Term,
+  products: Product[],
+  holds: (name: Wording) => boolean,
+): boolean {
+  const step = Math.ceil(products.length / SAMPLE)
+  const isMatch = (name: Wording): boolean => term.isIn(name) && holds(name)
+  for (let at = 0; at < products.length; at += step) {
+    const { name, aliases } = products[at]!
+    if (
+      (name !== products[at - step]?.name && isMatch(name)) ||
+      aliases.some(isMatch)
+    )
+      return true
   }
-  return [...names]
+  return false
 }
 
 function someTitle(
@@ -78,12 +90,10 @@ function someTitle(
   products: Product[],
   holds: (title: string, form: string) => boolean,
 ): boolean {
-  return namesOf(products).some(
-    (name) =>
-      term.isIn(name) &&
-      titlesOf(name).some((title) =>
-        term.forms.some((form) => holds(title, form)),
-      ),
+  return someName(term, products, (name) =>
+    titlesOf(name).some((title) =>
+      term.forms.some((form) => holds(title, form)),
+    ),
   )
 }
 
@@ -94,38 +104,43 @@ export function opensName(term: Term, products = term.products): boolean {
 /** Whether a name, or a Thai word of one, stops there. */
 export function endsName(term: Term, products: Product[]): boolean {
   return someTitle(term, products, (title, form) =>
-    form > "~"
+    isThai(form)
       ? `${title} `.includes(`${form} `)
-      : title.replace(/s$/, "").endsWith(form.replace(/s$/, "")),
+      : looseSpelling(title).endsWith(looseSpelling(form)),
   )
 }
 
 export function isInName(term: Term, products: Product[]): boolean {
-  return namesOf(products).some((name) => term.isIn(name))
+  return someName(term, products, () => true)
 }
 
 /** Whether it says what the goods are, and not only which or how many. */
-export function isNamed({ words, products }: Mention): boolean {
-  const naming = words.filter(({ term }) => isInName(term, products))
-  const letters = naming
-    .filter(({ trait, role, isInPhrase }) => !trait && (!role || isInPhrase))
-    .reduce((sum, { text }) => sum + text.length, 0)
-  return (
-    letters >= TELLING_LETTERS ||
-    words.some(({ term }) => term.coded.length > 0) ||
-    naming.some(
-      ({ term, text }) => opensName(term, products) || /^[a-z]+\d+$/.test(text),
+export function isNamed({ words: said, products }: Mention): boolean {
+  let letters = 0
+  return said.some(({ term, text, trait, role, isInPhrase }) => {
+    if (term.isCode) return true
+    if (!isInName(term, products)) return false
+    if (!trait && (!role || isInPhrase)) letters += text.length
+    return (
+      letters >= TELLING_LETTERS ||
+      /^[a-z]+\d+$/.test(text) ||
+      opensName(term, products)
     )
+  })
+}
+
+/** Whether it says which goods by anything but their price. */
+export function describesUnpriced(mention: Mention): boolean {
+  const { words: said, misfits, measure, rank, position } = mention
+  return (
+    said.length + misfits.length > 0 ||
+    (measure ?? rank ?? position) !== undefined
   )
 }
 
 /** Whether it says which goods, and not only how many. */
 export function describes(mention: Mention): boolean {
-  const { words, misfits, measure, price, rank, position } = mention
-  return (
-    words.length + misfits.length > 0 ||
-    [measure, price, rank, position].some((part) => part !== undefined)
-  )
+  return mention.price !== undefined || describesUnpriced(mention)
 }
 
 /** Whether it is about goods of which the catalogue knows at most a colour or size. */

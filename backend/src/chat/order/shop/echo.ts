@@ -1,0 +1,103 @@
+// The shop's account of the order settles what the customer's left open.
+import type { Telling } from "../../acts/act"
+import { overlap, productsOf, shared } from "../../catalogue/products"
+import { type Cart, isOrdered, itemsAmong } from "../cart"
+import { isOpen, type Item, qtyIn, statesQty } from "../item"
+import type { Found } from "../products/resolve"
+
+/** The echoes that are this item, or its breakdown, and that agree with its count. */
+function echoesOf(cart: Cart, item: Item, echoes: Found[]): Found[] {
+  const own = echoes.filter(
+    ({ products }) =>
+      overlap(products, item.products) &&
+      (!isOpen(item) || itemsAmong(cart, products).every(isOpen)),
+  )
+  const [echo, another] = own
+  if (!echo) return []
+  if (!own.every(statesQty))
+    return another || echo.isElliptic || item.isTentative ? [] : own
+  const sum = own.reduce((all, each) => all + qtyIn(each), 0)
+  const agrees = sum === qtyIn({ products: echo.products, amount: item.amount })
+  const holds = another
+    ? agrees && isOpen(item)
+    : agrees || (item.isUnsure && !echo.isElliptic)
+  return holds ? own : []
+}
+
+function settledBy(item: Item, echo: Found): Item {
+  const isCounted = statesQty(echo)
+  return {
+    ...item,
+    products: shared(item.products, echo.products),
+    amount: isCounted ? echo.amount : item.amount,
+    isUnsure: item.isUnsure && echo.isUnsure,
+    isShaky: item.isShaky && !isCounted,
+    quotes:
+      isOpen(item) || item.isUnsure
+        ? [...item.quotes, echo.quote]
+        : item.quotes,
+  }
+}
+
+/** Goods that the customer showed in a photo or called otherwise are those that the shop names. */
+function nameUnknown(cart: Cart, echoes: Found[]): void {
+  const echoed = productsOf(echoes)
+  const unknown = cart.items.filter(
+    ({ products, isUnsure }) => isUnsure && !overlap(products, echoed),
+  )
+  const extra = echoes.filter(
+    (each) =>
+      unknown.length &&
+      !each.isElliptic &&
+      !each.isUnsure &&
+      !isOrdered(cart, each.products),
+  )
+  const isOneToOne = unknown.length === extra.length
+  for (const item of unknown) {
+    const isOnlyFit = isOneToOne && !item.products.length
+    const isAlike = (echo: Found): boolean =>
+      statesQty(echo) && statesQty(item)
+        ? qtyIn(echo) ===
+          qtyIn({ products: echo.products, amount: item.amount })
+        : isOnlyFit
+    const echo = extra.find(isAlike) ?? (isOnlyFit ? extra[0] : undefined)
+    if (!echo) continue
+    extra.splice(extra.indexOf(echo), 1)
+    Object.assign(item, {
+      products: echo.products,
+      isUnsure: !isAlike(echo),
+      amount: statesQty(echo) ? echo.amount : item.amount,
+    })
+    item.quotes.push(echo.quote)
+  }
+}
+
+export function hearEcho(
+  cart: Cart,
+  topics: Found[],
+  { sells, isBilled }: Telling,
+): void {
+  const echoes = sells ? topics.filter(statesQty) : topics
+  for (const item of itemsAmong(cart, productsOf(echoes))) {
+    const parts = echoesOf(cart, item, echoes).map((echo) =>
+      settledBy(item, echo),
+    )
+    if (parts.length) cart.items.splice(cart.items.indexOf(item), 1, ...parts)
+  }
+  nameUnknown(cart, echoes)
+
+  const isItemised = isBilled || topics.some(statesQty)
+  const isEntry = (topic: Found): boolean => {
+    if (!topic.isElliptic)
+      return statesQty(topic) || (isItemised && topic.isPriced === true)
+    // "2 ชิ้น 368" counts all the goods, and not those in focus.
+    return (
+      statesQty(topic) &&
+      !isOpen(topic) &&
+      (topics.length > 1 || cart.items.length < 2)
+    )
+  }
+  const entries = topics.filter(isEntry)
+  if (entries.length)
+    cart.recap = { topics: entries, turn: cart.turn, history: cart.history }
+}

@@ -1,5 +1,7 @@
+import { LRUCache } from "lru-cache"
 import { memoise } from "../memoise"
 import { consonantsOf } from "../text/sound"
+import type { Term } from "./term"
 import { holdsWord, readWording, splitName, type Wording } from "./wording"
 
 export type CatalogueEntry = {
@@ -26,6 +28,7 @@ export type Product = {
 const NO_ALIASES: readonly Wording[] = []
 const MOST_SCANNED = 600
 const MOST_GUESSED = 150
+const MOST_COMMON_TERMS = 500
 const LIVE_CODE = /(?<![a-z\d])[a-z]{1,3}\d{1,4}(?![a-z\d])/g
 
 /** Punctuation counts only between two numbers: TS-01 is ts01, 1-23 not 12-3. */
@@ -78,6 +81,8 @@ class Lists<Member extends object | string> {
 
 /** A shop's active products, found by their words and codes. */
 export class Catalogue {
+  /** The words that many products share, which are slow to look up for each chat. */
+  readonly commonTerms = new LRUCache<string, Term>({ max: MOST_COMMON_TERMS })
   private readonly products = new Map<string, Product>()
   private readonly wordings = {
     name: new Map<string, Wording>(),
@@ -114,6 +119,7 @@ export class Catalogue {
   /** Adds products, in place of any with the same ids. */
   put(entries: CatalogueEntry[]): void {
     const split = memoise(splitName)
+    this.commonTerms.clear()
     for (const {
       id,
       sku,
@@ -148,6 +154,7 @@ export class Catalogue {
     const product = this.products.get(id)
     if (!product) return
     this.products.delete(id)
+    this.commonTerms.clear()
     for (const { products } of wordingsOf(product)) {
       products.splice(products.indexOf(product), 1)
     }

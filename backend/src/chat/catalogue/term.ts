@@ -10,7 +10,7 @@ export class Term {
   /** A bit for each wording, by its number. */
   private marks?: Uint8Array
   private all?: Product[]
-  private narrowed?: Map<Product[], Product[]>
+  private narrowed?: WeakMap<Product[], Product[]>
 
   constructor(
     /** The catalogue's own spellings of it. */
@@ -23,6 +23,10 @@ export class Term {
 
   get isCode(): boolean {
     return this.coded.length > 0
+  }
+
+  get isCommon(): boolean {
+    return this.products.length >= WORTH_REMEMBERING
   }
 
   get products(): Product[] {
@@ -42,15 +46,18 @@ export class Term {
   }
 
   isAmong(products: Product[]): boolean {
+    if (products.length >= WORTH_REMEMBERING) return this.among(products).length > 0
     return products.some((each) => this.fits(each))
   }
 
   /** Those of the products that have it. */
   among(products: Product[]): Product[] {
-    const found =
-      this.narrowed?.get(products) ?? products.filter((each) => this.fits(each))
+    const known = this.narrowed?.get(products)
+    if (known) return known
+    const fitting = products.filter((each) => this.fits(each))
+    const found = fitting.length < products.length ? fitting : products
     if (products.length >= WORTH_REMEMBERING)
-      (this.narrowed ??= new Map()).set(products, found)
+      (this.narrowed ??= new WeakMap()).set(products, found)
     return found
   }
 

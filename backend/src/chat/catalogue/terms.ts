@@ -68,7 +68,7 @@ function piecesUnder(key: string, wording: Wording): string[] {
   return [key]
 }
 
-/** Finds the words of one chat in a catalogue, and remembers them meanwhile. */
+/** Finds the words of one chat in a catalogue, and remembers them while it is read. */
 export class Terms {
   private readonly found = new Map<string, Term | undefined>()
   private readonly spellings = new Map<string, string[] | undefined>()
@@ -80,20 +80,15 @@ export class Terms {
 
   /** The term for a word as it is spelt, or for any that means the same. */
   of(word: string): Term | undefined {
-    if (!this.found.has(word)) this.found.set(word, this.lookUp(word))
-    return this.found.get(word)
+    return this.recall(word, () => this.lookUp(word))
   }
 
   /** The term for a number, alone or with its unit. */
   ofFigure(key: string): Term | undefined {
-    if (!this.found.has(key)) {
+    return this.recall(key, () => {
       const wordings = this.catalogue.wordingsWith(key)
-      this.found.set(
-        key,
-        wordings.length ? new Term([key], wordings) : undefined,
-      )
-    }
-    return this.found.get(key)
+      return wordings.length ? new Term([key], wordings) : undefined
+    })
   }
 
   ofCode(code: string): Term | undefined {
@@ -141,6 +136,15 @@ export class Terms {
           alike.flatMap((key) => this.catalogue.wordingsWith(key)),
         )
       : undefined
+  }
+
+  private recall(key: string, find: () => Term | undefined): Term | undefined {
+    if (this.found.has(key)) return this.found.get(key)
+    const { commonTerms } = this.catalogue
+    const term = commonTerms.get(key) ?? find()
+    if (term?.isCommon) commonTerms.set(key, term)
+    this.found.set(key, term)
+    return term
   }
 
   private lookUp(word: string): Term | undefined {

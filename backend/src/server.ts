@@ -12,8 +12,12 @@ import { routeTable } from "./routes/table"
 /**
  * Serves by the current settings. Returns the function that shuts down.
  * `opening` lets a caller open the database while this module is loading.
+ * `warmUp` runs last before the first request.
  */
-export async function startServer(opening = openDatabase()): Promise<Stop> {
+export async function startServer(
+  opening = openDatabase(),
+  warmUp?: () => Promise<Stop>,
+): Promise<Stop> {
   const started: Stop[] = []
   const stop = async (): Promise<void> => {
     for (const end of started.splice(0).reverse()) await end()
@@ -26,6 +30,7 @@ export async function startServer(opening = openDatabase()): Promise<Stop> {
         : undefined
     started.push(await startPayments(demo?.provider))
     started.push(startMailQueue(demo?.carrier), ...startJobs())
+    if (warmUp) started.push(await warmUp())
     const routes = [...routeTable, ...(demo?.routes ?? [])]
     const http = await listen(createApp(routes))
     // Closing socket.io also closes the HTTP server that it is attached to.

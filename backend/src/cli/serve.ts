@@ -3,6 +3,7 @@ import type { Stop } from "../lib/schedule"
 import { settings } from "../lib/settings"
 import { startServer } from "../server"
 import { hasShop } from "../services/accounts/setup.service"
+import { warmReader } from "../services/chat/warm-up"
 import { serveTasks } from "./control-socket"
 import { runTask } from "./tasks"
 
@@ -21,7 +22,7 @@ export async function serve(opening: Promise<Stop>): Promise<void> {
     // Heard for good: npm passes on a Ctrl-C that we have already had.
     process.on("SIGINT", resolve).on("SIGTERM", resolve)
   })
-  const stopServer = await startServer(opening)
+  const stopServer = await startServer(opening, warmReader)
   const stopTasks = settings.databaseUrl ? undefined : await serveTasks()
   log.info({ mode: settings.mode, port: settings.port }, "started")
   console.log(["", ...(await welcome()), ""].join("\n"))

@@ -64,7 +64,9 @@ export type Deed =
   | { kind: "unclear"; goods: Mention[] }
   | { kind: "soldOut"; goods: Mention[] }
   | { kind: "accept"; force: Force }
-  | { kind: "decline" | "defer" | "withdraw" | "callOff" | "resume" }
+  /** `isEnough`: it declines only further goods. */
+  | { kind: "decline"; isEnough?: boolean }
+  | { kind: "defer" | "withdraw" | "callOff" | "resume" }
   | { kind: "method"; method: Method; stance: Stance }
   | { kind: "details"; details: Details; isCorrection: boolean }
   | { kind: keyof typeof CUSTOMER_NEWS }

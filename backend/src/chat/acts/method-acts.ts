@@ -191,7 +191,9 @@ export function shopMethods(
   const isEither = METHOD_PHRASES.either.test(text)
   const isProposed = (method: Method): boolean =>
     !isRefused(text, method) &&
-    (isEither || METHOD_PHRASES.shopProposes.test(after(text, method.end)))
+    (isEither ||
+      METHOD_PHRASES.shopCan.test(before(text, method.start)) ||
+      METHOD_PHRASES.shopProposes.test(after(text, method.end)))
   return {
     offered: methods.filter(isProposed).map((method) => moved(method, offset)),
     refused: methods.filter((method) => isRefused(text, method)),

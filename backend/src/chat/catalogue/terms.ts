@@ -29,6 +29,7 @@ function asSpoken(key: string): string {
     .replace(/[รล]$/, "น")
     .replace(/[ปพฟ]$/, "บ")
     .replace(/[ตทสจช]$/, "ด")
+    .replaceAll("ำ", "ัม")
     .replaceAll("ร", "ล")
 }
 

@@ -2,7 +2,7 @@ import { type Clause, isAside } from "./clauses"
 import { type Context, leadsToPlaces } from "./context"
 import { type NameRun, nameRuns } from "./name-words"
 import { isCommonSpeech } from "./small-talk"
-import { PARTICLE, STREET_SIGN, STREET_START } from "./patterns"
+import { COMPANY, PARTICLE, STREET_SIGN, STREET_START } from "./patterns"
 import { after, before, overlaps, type Span, TAKEN } from "../text/spans"
 import { roles } from "../words/lexicon"
 
@@ -159,6 +159,12 @@ function isBesideAddress(context: Context, name: Candidate): boolean {
   )
 }
 
+/** A company's name runs on to its "Co., Ltd.". */
+function withCompanyEnding({ text }: Context, name: Candidate): Candidate {
+  const [whole] = COMPANY.exec(text.slice(name.start, name.end + 12)) ?? []
+  return whole ? { ...name, name: whole, end: name.start + whole.length } : name
+}
+
 /** The likeliest name. With no label, it needs a phone or an address too. */
 export function findName(
   context: Context,
@@ -185,5 +191,10 @@ export function findName(
       name.includes(" ") && score >= POINTS.full + POINTS.besideDetails,
   )
   const best = (isNickname && fuller) || first
-  return best && { ...best, isLabelled: best.score >= POINTS.titled }
+  return (
+    best && {
+      ...withCompanyEnding(context, best),
+      isLabelled: best.score >= POINTS.titled,
+    }
+  )
 }

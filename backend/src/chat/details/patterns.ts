@@ -50,3 +50,5 @@ export const STREET_START = new RegExp(
 
 /** Looks like a phone number, at a glance. */
 export const PHONE = /(?<![\d-])(?:0|\+\d\d)(?:[ -]?\d){8,9}(?!\d)/g
+
+export const COMPANY = /^[a-z &]+ co\.?,? ?ltd\b\.?/i

@@ -3,6 +3,7 @@ import { words } from "../text/spans"
 /** Words that names do not contain: one is enough to rule a word out. */
 export const NEVER_IN_NAMES = new Set(
   words(`
+  promptpay sim paid ดีกว่า
   สวัสดี หวัด ขอบคุณ ขอโทษ รบกวน โอน แล้ว เอา ไม่ ไม่ใช่ ไม่มี ไม่ได้ มั้ย มั๊ย ไหน เท่าไหร่ เท่าไร อะไร
   เมื่อไหร่ ยังไง อย่างไร ทำไม กี่ หรอ เหรอ หรือ เปล่า สั่ง ซื้อ สนใจ สอบถาม ราคา บาท สลิป
   ปลายทาง จัดส่ง พัสดุ สินค้า ออเดอร์ ไซส์ ไซซ์ ขนาด จำนวน นี้ นั้น พรุ่งนี้ วันนี้ เดี๋ยว ด่วน

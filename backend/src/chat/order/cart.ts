@@ -57,6 +57,8 @@ export type Cart = Pick<ShopFacts, "catalogue" | "minorPerUnit"> & {
   /** These two hold until the customer changes the order. */
   recap?: Recap
   bill?: Bill
+  /** What the goods came to when the shop's sum last matched them. */
+  summed?: number
 
   turn: number
   /** The turn in which each last happened. */

@@ -7,8 +7,9 @@ import type { ShopFacts } from "../shop"
 import type { Span } from "../text/spans"
 import { type Cart, drop, itemsAmong, type Recap, turnsSince } from "./cart"
 import { isOpen, type Item, itemFrom, qtyIn } from "./item"
+import { changesToFit } from "./shop/mend"
 import { isWhole } from "./shop/recap"
-import { agrees, costOf, subtotalOf, subtotalsOf } from "./shop/sums"
+import { agrees, subtotalOf, subtotalsOf } from "./shop/sums"
 
 export type Quoter = (span: Span) => Quote
 
@@ -68,6 +69,12 @@ function recapDoubts(
   return doubts
 }
 
+function queryWeak(items: Item[]): void {
+  for (const item of items)
+    item.isUnsure ||=
+      item.isInferred || item.isTentative || item.isShaky || item.isTouched
+}
+
 /** The sum is off, so something was misread: the weaker lines, or one that it leaves out. */
 function querySum(
   cart: Cart,
@@ -76,13 +83,11 @@ function querySum(
   isExplained: boolean,
 ): void {
   const { items } = cart
-  for (const item of items)
-    item.isUnsure ||=
-      item.isInferred || item.isTentative || item.isShaky || item.isTouched
+  queryWeak(items)
   if (items.some(({ isUnsure }) => isUnsure)) return
   const subtotals = subtotalsOf(bill, cart.minorPerUnit)
-  for (const item of items)
-    item.isUnsure = subtotals.has(subtotal - costOf(item.products[0], item))
+  const suspects = isExplained ? [] : changesToFit(cart, bill, subtotal)
+  for (const { item } of suspects) item.isUnsure = true
   if (Math.min(...subtotals) > subtotal && !isExplained) cart.unclear.push(bill)
 }
 
@@ -130,6 +135,12 @@ export function crossCheck(
   const isOff = bill && subtotal && !agrees(bill, subtotal, minorPerUnit, fees)
   const doubts = recap ? recapDoubts(cart, recap, Boolean(isOff), quote) : []
   if (isOff) querySum(cart, bill, subtotal, doubts.length > 0)
+  // Goods that were not recognised may be a line's, under another name.
+  if (
+    bill &&
+    cart.items.some(({ products, amount }) => !products.length && amount.count)
+  )
+    queryWeak(cart.items)
   if (isOff && bill.total !== undefined) {
     doubts.push({
       kind: "total",

@@ -11,7 +11,7 @@ import {
   resume,
   withdraw,
 } from "./customer/answers"
-import { remove, replace } from "./customer/changes"
+import { remove, replace, replaceAll } from "./customer/changes"
 import { isManner } from "./customer/place"
 import { takeOrder } from "./customer/take-order"
 import { ask, doubt, remark } from "./customer/talk"
@@ -63,6 +63,12 @@ function hearCustomer(state: State, act: CustomerAct): void {
   const { cart, methods, people } = state
   switch (act.kind) {
     case "order":
+      if (
+        isManner(act, "instead") &&
+        act.goods.length === 1 &&
+        act.goods[0]!.isEvery
+      )
+        return replaceAll(cart, act)
       return picksMethod(methods, act.goods[0]?.position)
         ? undefined
         : takeOrder(cart, act)
@@ -82,7 +88,7 @@ function hearCustomer(state: State, act: CustomerAct): void {
       if (act.force !== "nod" || !cart.offer?.isQuestion) acceptMethods(methods)
       return accept(cart, act)
     case "decline":
-      return decline(cart)
+      return decline(cart, act.isEnough)
     case "defer":
       return defer(cart, act)
     case "withdraw":
@@ -175,7 +181,11 @@ function isOverruled(
   const isLate =
     acts.findIndex((other) => concernsGoods(other) || other === act) < at ||
     (act.force === "nod" && acts[0]!.start < act.start)
-  if (!buys && isLate) return true
+  const followsOrder = isOneOf(
+    acts.slice(Math.max(0, at - 5), at).findLast(concernsGoods),
+    "order",
+  )
+  if (buys ? followsOrder : isLate) return true
   const next = acts.slice(at + 1, at + 10).find(concernsGoods)
   if (!next || isOneOf(next, "ask", "remark", "replace")) return false
   if (next.kind !== "order") return !buys

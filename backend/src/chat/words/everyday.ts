@@ -6,7 +6,7 @@ export const fillers = `
   แม่ค้า พ่อค้า แอด แอดมิน พี่ น้อง หนู ผม เรา ฉัน ดิฉัน เค้า ป้า ลุง เจ๊ เฮีย ซิส คุณ ลูกค้า
   hi hello hey dear oh ah sorry wait hmm um well i i'd i'll i'm id ill im me my
   we we'll us the of in a an some thanks thank thank_you thx na naka ja let's lets
-  will would can could may omg wow ooh hmmm ข้อ ทิ้ง พิม`
+  will would can could may omg wow ooh hmmm ข้อ ทิ้ง พิม ยก เรื่อง`
 
 /**
  * Other words that say nothing about goods. Any word that is in no list, beside

@@ -22,7 +22,7 @@ export const openers = {
     do_not_want don't_need dont_need do_not_need no_need no_longer_want
     no_longer_need take_out take_off leave_out no_more won't_need ปล่อย ไม่ได้สั่ง ไม่ได้เอา ไม่ได้เอฟ didn't_order อย่าเอา ไม่แนะนำ`,
   /** The same, and with no goods it means the whole order. */
-  callOff: `ยกเลิก แคนเซิล แคนเซิ่ล cancel nevermind never_mind สละสิทธิ์ `,
+  callOff: `ยกเลิก แคนเซิล แคนเซิ่ล cancel nevermind never_mind สละสิทธิ์ ยังไม่ได้สั่ง ปล่อยหลุด`,
   not: `ไม่ ไม่ใช่ ไม่ใส่ ยกเว้น no not don't dont without except `,
   /** What follows gives way. */
   insteadOf: `แทนที่ instead_of rather_than in_place_of`,
@@ -30,7 +30,7 @@ export const openers = {
   change: `เปลี่ยน เปลี่ยนจาก เปลียน เปี่ยน แก้ แก้ไข แก้จาก สลับ ปรับ change switch swap replace make ขยับ อัพ อัป อัพเกรด ย้ายไซส์ upgrade bump`,
   to: `เป็น เปน ไปเป็น มาเป็น ให้ครบ ให้เป็น `,
   /** What follows corrects what went before. */
-  rather: `เปลี่ยนใจ เอ้ย เอ๊ย เอ้ยย เฮ้ย พิมพ์ผิด พิมผิด บอกผิด กดผิด สั่งผิด ดูผิด จำผิด ไม่สิ ไม่ใช่สิ คิดไปคิดมา
+  rather: `เปลี่ยนใจ เอ้ย เอ๊ย เอ้ยย เฮ้ย พิมพ์ผิด รหัสผิด เอฟผิด เลือกผิด พิมผิด บอกผิด กดผิด สั่งผิด ดูผิด จำผิด ไม่สิ ไม่ใช่สิ คิดไปคิดมา
     คิดอีกที คิดดูอีกที no_wait i_mean i_meant actually on_second_thought changed_my_mind หมายถึง หมายถึงว่า`,
   /** What follows is what the customer settles for. */
   then: `งั้น ถ้างั้น ถ้าอย่างนั้น งั้นก็ in_that_case`,
@@ -44,7 +44,7 @@ export const openers = {
   /** What follows is only talked about. */
   ask: `ถาม สอบถาม ขอถาม ขอสอบถาม ขอดู ขอรูป ขอราคา ขอทราบ ขอรายละเอียด อยากดู อยากรู้ อยากทราบ
     ไม่ทราบว่า สงสัย คืน ขอคืน เคลม ขอเคลม รีวิว does is_the is_this is_it are_the what what's whats
-    which when where why how price_of price_for return refund see know ask wondering คืนเงิน ต้องซื้อ ต้องใช้ ต้องสั่ง ควรซื้อ ควรใช้ ควรเอา ต้องเอา do_i_need should_i รับทำ รับสั่งทำ รับสกรีน รับผลิต`,
+    which when where why how price_of price_for return refund see know ask wondering คืนเงิน ต้องซื้อ ต้องใช้ ต้องสั่ง ควรซื้อ ควรใช้ ควรเอา ต้องเอา do_i_need should_i รับทำ รับสั่งทำ รับตัด รับสกรีน รับผลิต`,
   if: `ถ้า หาก สมมติ สมมุติ if`,
   /** Another day's order. */
   past: `เคย เคยสั่ง เคยซื้อ ได้รับ รอบก่อน รอบที่แล้ว คราวก่อน คราวที่แล้ว ครั้งก่อน ครั้งที่แล้ว เดือนก่อน
@@ -58,13 +58,13 @@ export const openers = {
   /** Wants after all what was given up. */
   resume: `ไม่ยกเลิก เอากลับ ใส่กลับ เอาคืนมา รอได้ รอของได้ พรีไว้ i_can_wait i'll_wait`,
   /** Wants all that the shop has left. */
-  takeAll: `เอาหมด เหมาหมด รับหมด เอามาหมด เอามาให้หมด take_them_all`,
+  takeAll: `เอาหมด เหมาหมด รับหมด เอามาหมด เอามาให้หมด มีเท่าไหร่เอา มีเท่าไรเอา เอาเท่าที่มี take_them_all`,
   /** Puts off deciding. */
   ponder: `คิดดูก่อน ขอคิด คิดก่อน ดูก่อน ขอดูก่อน ปรึกษา ตัดสินใจก่อน ทักมาใหม่ ทักใหม่ ทักไปใหม่ มาใหม่นะ
-    ถามเฉย ถามไว้ ถามดู แค่ถาม ยังไม่ได้สั่ง ยังไม่ตัดสินใจ รอเงินเดือน เงินเดือนออก
+    ถามเฉย ถามไว้ ถามดู แค่ถาม ยังไม่ตัดสินใจ รอเงินเดือน เงินเดือนออก
     think_about let_me_think get_back just_asking just_looking just_checking let_you_know กลับไปดู กลับไปคิด ไปวัด ขอถามแฟน ถามแฟนก่อน ถามแม่ก่อน`,
   /** Back to this order, from the past or from a condition. */
-  now: `รอบนี้ คราวนี้ ครั้งนี้ วันนี้ ตอนนี้ งวดนี้ เที่ยวนี้ ถ้ามี ถ้ายังมี ถ้าได้ ถ้าทัน ถ้ามีของ แต่ ส่วน this_time
+  now: `รอบนี้ คราวนี้ ครั้งนี้ วันนี้ ตอนนี้ งวดนี้ ล็อตนี้ เที่ยวนี้ ถ้ามี ถ้ายังมี ถ้าได้ ถ้าทัน ถ้ามีของ แต่ ส่วน this_time
     if_so if_yes if_available but now so`,
   /** Given for nothing. */
   gift: `แถม ของแถม แถมฟรี freebie free_gift`,
@@ -77,7 +77,7 @@ export const openers = {
 /** These bear on the goods before them. */
 export const closers = {
   question: `? ไหม มั้ย มั๊ย มัย ม้าย ไม๊ มะ ป่ะ ปะ บ่ หรอ เหรอ หรือเปล่า รึเปล่า รึป่าว หรือป่าว ป่าว เปล่า
-    หรือไม่ หรือยัง รึยัง ใช่ไหม ใช่มั้ย ใช่ป่าว ใช่ป่ะ ยังคะ ยังครับ ใหม มั้ยย ป้ะ ป๊ะ มั้ยอะ ไหมเอ่ย มั้ยเอ่ย ก่อ หม้าย เรอะ`,
+    หรือไม่ หรือยัง รึยัง ใช่ไหม ใช่มั้ย ใช่ป่าว ใช่ป่ะ ยังคะ ยังครับ ใหม มั้ยย ป้ะ ป๊ะ มั้ยอะ ไหมเอ่ย มั้ยเอ่ย ก่อ ก่ หม้าย เรอะ`,
   /** Asks which, how or when. */
   which: `ยังไง อย่างไร ไง อะไร ไร ไหน เมื่อไหร่ เมื่อไร ทำไม บ้าง ต่างกัน ล่ะ ละคะ ละครับ หละ`,
   mayI: `ได้ไหม ได้มั้ย ได้มั๊ย ได้ป่าว ได้ปะ ได้ป่ะ ได้มะ ได้เปล่า ได้บ่ ได้หรือเปล่า ได้รึเปล่า ทันไหม ทันมั้ย ทันป่าว can_you could_you can_i could_i may_i can_we`,
@@ -88,13 +88,13 @@ export const closers = {
   settle: `ก็ได้ ก้อได้ ก้ได้ ละกัน แล้วกัน ก็แล้วกัน then is_fine is_ok will_do sounds_right sounds_fine sounds_great it_is`,
   enough: `พอ ก็พอ พอแล้ว enough`,
   alone: `อย่างเดียว เท่านั้น`,
-  too: `ด้วย too also as_well ตวย`,
+  too: `ด้วย too also as_well ตวย โตย`,
   out: `ออก เอาออก ตัดออก`,
   same: `เดิม เหมือนเดิม เท่าเดิม ตามเดิม คงเดิม เดียวกัน same `,
   asMany: `เท่ากัน same_amount same_quantity`,
   soldOut: `หมด ของหมด หมดแล้ว ไม่มี ไม่มีขาย ไม่ได้ขาย ไม่ได้ทำ เลิกขาย เลิกผลิต ขาดตลาด ขาดสต็อก ของขาด ยังไม่เข้า
     ไม่เหลือ ไม่พอ sold_out out_of_stock don't_have dont_have no_have don't_sell
-    don't_carry not_available unavailable is_out are_out ขาด หมดเกลี้ยง finish finished บ่มี ม่ายมี`,
+    don't_carry not_available unavailable is_out are_out ขาด หมดเกลี้ยง เกลี้ยงแต่ มีคนได้ไป คนอื่นได้ไป มีคนจอง มีคนเอฟ ขายไปแล้ว ไม่ได้จำหน่าย เกลี้ยงเลย เกลี้ยงแล้ว finish finished บ่มี ม่ายมี`,
   /** About goods that the customer already has. */
   remark: `ที่ซื้อ ที่ส่งมา ซื้อไป ซื้อมา ได้มา ได้ของ ยังไม่ได้ของ ยังไม่ได้รับ ยังไม่ถึง ชำรุด ส่งผิด ส่งมาผิด
     ไม่ครบ ถึงไหน ถึงแล้ว ส่งยัง ส่งหรือยัง มีแล้ว มีอยู่แล้ว ยังไม่หมด ยังเหลือ ใกล้หมด จะหมด ใช้หมด กินหมด
@@ -115,9 +115,9 @@ export const others = {
   no: `ไม่เป็นไร ไม่ดีกว่า ไม่ละ ไม่ล่ะ แค่นี้ เท่านี้ แค่นั้น ไม่สนใจ ไม่ชอบ no_thanks no_thank_you nope that's_all
     thats_all that's_it`,
   each: `อย่างละ สีละ ไซส์ละ ไซซ์ละ ไซละ แบบละ รสละ กลิ่นละ ลายละ ขนาดละ เบอร์ละ รุ่นละ ชนิดละ สูตรละ ไส้ละ
-    พันธุ์ละ เรื่องละ each of_each`,
+    พันธุ์ละ น้ำหนักละ เรื่องละ each of_each`,
   every: `ทุกสี ทุกไซส์ ทุกแบบ ทุกรส ทุกกลิ่น ทุกลาย ทุกขนาด ทุกเบอร์ ทุกอย่าง ทุกสูตร ทุกไส้ ทุกตัว ทุกอัน ครบทุกสี ครบสี
-    ทั้งคู่ ทั้งหมด ทั้งออเดอร์ both every everything all_colours all_colors all_of_them`,
+    ทั้งคู่ ให้หมด ทั้งหมด ทั้งออเดอร์ both every everything all_colours all_colors all_of_them`,
   /** The number beside it is a count. */
   times: `x × * = จำนวน คูณ qty quantity`,
   /** Introduces a variant. */
@@ -136,7 +136,7 @@ export const others = {
   /** The same for the number before it. */
   afterFigure: `% วัน โมง ทุ่ม นาที ชั่วโมง ชม เดือน ปี ขวบ อาทิตย์ สัปดาห์ ครั้ง รอบ คน ท่าน น มื้อ
     มกรา กุมภา มีนา เมษา พฤษภา มิถุนา กรกฎา สิงหา กันยา ตุลา พฤศจิกา ธันวา day days week
-    weeks month months year years hour hours minutes am pm st nd rd th times kids people`,
+    weeks month months year years hour hours minutes am pm st nd rd th times yo yrs kids people`,
   dozen: `โหล dozen dozens`,
   /** Points at goods without naming them. */
   this: `นี้ นี่ นั้น นั่น เนี้ย นี้แหละ it that this them those these`,

@@ -73,7 +73,7 @@ export const METHOD_PHRASES = {
   refusedBefore:
     /(?:ไม่(?:เอา|ต้อง|ใช่|สะดวก|อยาก|ชอบ|มี|รับ|ได้|ว่าง|ถนัด)?|อย่า|งด|ยกเลิก|เปลี่ยนจาก|แทน|\b(?:no|not|don't|can't|instead of))(?: ?(?:ส่ง|ใช้|แบบ|บริการ|เก็บ|เงิน|จ่าย|ไป|มา|เข้า|do|have|use|want|offer))* ?$/i,
   refusedAfter:
-    /^[^ ]{0,12}? ?(?:ไม่(?:ได้|เป็น|เอา|ไหว|สะดวก|มี|ทัน|ดี|เข้า|ผ่าน|รับ)|(?<!เ)ช้า|แพง|ชอบ(?:โยน|ทำ)|ทำของ|not available)/i,
+    /^[^ ]{0,12}? ?(?:ไม่(?:ได้|เป็น|เอา|ไหว|สะดวก|มี|ทัน|ดี|เข้า|ผ่าน|รับ)|(?<!เ)ช้า|แพง|ชอบ(?:โยน|ทำ|มา)|ทำของ|not available)/i,
   askedBefore:
     /(?:(?<!สา)มี|ถ้า|ค่า|หรือ|\b(?:do you|is|if|or|how much))(?: ?(?:ส่ง|บริการ|เก็บ|เงิน|แบบ|have|do|accept|offer|take|for|is|the))* ?$/i,
   askedAfter:
@@ -90,8 +90,10 @@ export const METHOD_PHRASES = {
   formOptions:
     /\([^()/]{1,40}\/[^()]{1,40}\)|(?<!\S)[^ :/]{1,20} ?\/ ?[^:]{1,30}:/g,
   shopProposes: /^.{0,30}(?:ไหม|มั้ย|นะ|เนอะ|ดีค|หรือ|\?)/,
+  shopCan:
+    /(?:can (?:send|ship|deliver|do)(?: it)?(?: by| via| with)?|แนะนำ(?:ส่ง|เป็น)?) ?$/i,
   shopRefuses: /^(?:ขอโทษ|ขออภัย|ไม่(?:ได้|มี|รับ)|sorry|no\b)/i,
-  either: /หรือ|\bor\b/,
+  either: /หรือ|มี.{2,20}กับ|\bor\b/,
   promptPay: /พร้อมเพ|prompt ?pay|qr/i,
 }
 

@@ -42,7 +42,7 @@ export const CUSTOMER_NEWS = {
   sameAddress: /(?<!ไม่ใช่|ไม่เอา)(?:ที่อยู่|ส่งที่|ส่ง)(?:เดิม|เหมือนเดิม)|same address/i,
   gift: anyPattern([
     `(?:ส่ง|ซื้อ|สั่ง)[^ ]{0,12}(?:ให้|ฝาก)(?:คุณ)?${RELATIVE}`,
-    `(?:ชื่อ|เบอร์|ที่อยู่|อีเมล)(?:ของ)?${RELATIVE}|(?:เป็น|ส่ง)ของขวัญ|เซอร์ไพร`,
+    `(?:(?<!เ)ชื่อ|เบอร์|ที่อยู่|อีเมล)(?:ของ)?${RELATIVE}(?!ค้า)|(?:เป็น|ส่ง)ของขวัญ|เซอร์ไพร`,
     "\\b(?:(?<!not )a (?:gift|present)(?! box| set)|surprise)\\b",
     "\\b(?:for|to) (?:my|a) (?:\\w*friend|mom|mum|mother|dad|father|sister|brother|wife|husband)",
   ]),
@@ -117,7 +117,17 @@ export const IDIOMS = {
   impliesOne: oneOf("อีก สัก ซัก ยก a an another"),
   /** A unit that is one of itself with no number: ถุงโล, ขีดละ 55. */
   wholeUnit: oneOf("โล กิโล ขีด ลิตร kilo"),
-  beforeOrdinal: oneOf("อัน ตัว แบบ อย่าง รุ่น สี ชุด the"),
+  /** "ทั้งสองสี" is both, and not two. */
+  allOf: oneOf("ทั้ง all"),
+  /** A polite ending too, in the north. */
+  beforeNickname: oneOf("เจ้า"),
+  /** Colours that are far more often money. */
+  seldomColour: oneOf("เงิน"),
+  /** A no to more goods, which keeps those so far. */
+  thatsAll: oneOf("แค่นี้ เท่านี้ แค่นั้น that's_all thats_all that's_it"),
+  /** Classifiers that name no goods, so that "เอาใบครับ" is one. */
+  onlyCounts: oneOf("ใบ ตัว อัน ชิ้น"),
+  beforeOrdinal: oneOf("อัน ตัว แบบ อย่าง รุ่น สี ชุด เรื่อง ลาย รส กลิ่น the"),
   beforePosition: oneOf("ที่ ข้อ"),
   article: oneOf("the this that which"),
   /** Classifiers that suit any goods. */
@@ -128,7 +138,7 @@ export const IDIOMS = {
 
 export const DETAIL_PHRASES = {
   correction: anyPattern([
-    "เปลี่ยน|แก้(?!ว)|ที่ถูก|สลับ|ผิด|ไม่ใช่|ย้าย|แทน|ดีกว่า|(?:ที่อยู่|เบอร์)ใหม่",
+    "เปลี่ยน|แก้(?!ว)|ที่ถูก|สลับ|ผิด|ไม่ใช่|ย้าย|แทน|ดีกว่า|(?:เอา|ใช้)อันนี้|(?:ที่อยู่|เบอร์)ใหม่",
     "(?:ใช้|ใส่|เอา)(?:เบอร์(?:นี้)?)? ?0\\d|เบอร์(?:นั้น|แรก|เก่า|เมื่อกี้)",
     anyOf(words("change wrong instead sorry actually correction typo")),
   ]),

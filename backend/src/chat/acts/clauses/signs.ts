@@ -128,6 +128,15 @@ export function signOf(
     return at === 0 && isThai(text) && source[token.start - 2] !== READ
       ? "nod"
       : undefined
+  // "สีดำได้ค่ะ" settles for them.
+  if (
+    role === "yes" &&
+    mentionAt(here, -1) &&
+    !clause.otherWords &&
+    !clause.signs.size &&
+    plays(tokenAt(here, 1), "end")
+  )
+    return "settle"
   if (role === "yes")
     return clause.otherWords || clause.goods.length ? "word" : "yes"
   if (plays(token, "label", "sizeLabel") || text === "จำนวน")

@@ -229,6 +229,8 @@ function takeToken(line: Splitting, said: Token): void {
   else if (sign) clause.signs.add(sign)
   if (isOpener(role)) clause.wordsUntilVerb = clause.otherWords
   if (role === "aside" && IDIOMS.sum.test(token.text)) clause.signs.add("sum")
+  if (role === "no" && IDIOMS.thatsAll.test(token.text))
+    clause.signs.add("enough")
   if (breaksAfterToken(line, token)) close(line)
 }
 

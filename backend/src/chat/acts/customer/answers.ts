@@ -41,11 +41,13 @@ export function answerIn(clause: Clause): Deed | undefined {
     return { kind: "unclear", goods: [] }
   if (has(clause, "takeAll")) return { kind: "accept", force: "all" }
   if (has(clause, "ponder", "notYet")) return { kind: "defer" }
+  if (has(clause, "ordered") && has(clause, "want"))
+    return { kind: "decline", isEnough: true }
   if (has(clause, "later")) return { kind: "decline" }
   if (has(clause, "cancel", "out"))
     return isBare && !has(clause, "mayI") ? { kind: "withdraw" } : undefined
   if (has(clause, "no") || (isBare && has(clause, "not", "enough")))
-    return { kind: "decline" }
+    return { kind: "decline", isEnough: has(clause, "enough") }
   const force = acceptance(clause)
   return force && { kind: "accept", force }
 }

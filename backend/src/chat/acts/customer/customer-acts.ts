@@ -126,7 +126,7 @@ function looksBack(clause: Clause): boolean {
 
 function isAboutGoods(clause: Clause): boolean {
   const isPointedAt = ({ points }: Mention): boolean =>
-    points === true && has(clause, "want", "fancy")
+    points === true && has(clause, "want", "fancy", "to")
   return mentionsOf(clause).some(
     (each) =>
       isSubstantial(each) ||

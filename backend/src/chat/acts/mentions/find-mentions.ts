@@ -3,7 +3,8 @@
 import { Gap } from "../../text/scan"
 import { isThai } from "../../text/spelling"
 import { ranks } from "../../words/lexicon"
-import { isGlued, isPlain, plays, type Token } from "../tokens/token"
+import { IDIOMS } from "../../words/phrases"
+import { isGlued, isPlain, isUnknown, plays, type Token } from "../tokens/token"
 import { Gathering, type Part } from "./gathering"
 import { describes, isMention } from "./mention"
 import { isClassifierInName, takeCommon, takeUnknown } from "./take-common"
@@ -22,12 +23,15 @@ function takeRank(line: Gathering, token: Token): true {
 }
 
 function takeSpread(line: Gathering, token: Token): true {
-  const count = line.near(-1)?.number && line.parts.findLast(isMention)?.count
+  const last = line.near(-1)?.number && line.parts.findLast(isMention)
   if (line.isCounted) line.close()
   const mention = line.extend(token)
   if (token.role === "every") return (mention.isEvery = true)
   // "2 each" has its count before it, and that may have gone to the last goods.
-  if (!isThai(token.text)) mention.count ??= count
+  if (last && last !== mention && !isThai(token.text)) {
+    mention.count = last.count
+    if (last.price === undefined) last.count = undefined
+  }
   return (mention.isEach = true)
 }
 
@@ -74,7 +78,11 @@ function take(line: Gathering, token: Token): boolean {
   const known = asLoanword(line, token) ?? term
   if (!role && known) return takeTerm(line, token, known)
   if (!role && trait) return takeMisfit(line, token)
-  if (!role || isClassifierInName(line, token)) return takeUnknown(line, token)
+  const next = line.near(1)
+  const opensNickname =
+    IDIOMS.beforeNickname.test(text) && isGlued(next) && isUnknown(next!)
+  if (!role || opensNickname || isClassifierInName(line, token))
+    return takeUnknown(line, token)
   if (isPlain(token)) return term !== undefined && takeCommon(line, token, term)
   if (plays(token, "each", "every")) return takeSpread(line, token)
   if (role === "this") return !line.open && (line.extend(token).points = true)

@@ -141,13 +141,15 @@ export function isCount({ number, value = 0 }: Token): boolean {
   )
 }
 
-/** A code, or several words that agree, outweigh unknown words ahead of them or in English. */
+/** A code, or several words that agree, outweigh unknown words amid them or in English. */
 function outweighsStrange({ words, strange }: Mention): boolean {
   const naming = words.filter(({ trait }) => !trait).length
   const isTranslated = words.some(
     ({ text, term }) => !isThai(text) && term.forms.every(isThai),
   )
-  const isAhead = (strange?.end ?? Infinity) <= (words[0]?.start ?? 0)
+  const isAhead =
+    (strange?.end ?? Infinity) <=
+    (words.findLast(({ trait }) => !trait)?.start ?? 0)
   return (
     words.some(({ term }) => term.isCode) ||
     (isTranslated && naming > 1) ||

@@ -13,6 +13,8 @@ export type Count = {
   /** The variants that have this number, where nothing shows it to be a count. */
   orVariant?: Term
   isVague?: boolean
+  /** Written as in a list: "x2". */
+  isTallied?: boolean
   /** It was worked out, and not said. */
   isDerived?: boolean
 }

@@ -3,7 +3,7 @@ import { figureKey } from "../../catalogue/figures"
 import { familyCount } from "../../catalogue/products"
 import { Term } from "../../catalogue/term"
 import { isThai } from "../../text/spelling"
-import { ranks } from "../../words/lexicon"
+import { numberWords, ranks } from "../../words/lexicon"
 import { LARGEST_BARE_COUNT } from "../tokens/numbers"
 import { isGlued, isPlain, isUnknown, plays, type Token } from "../tokens/token"
 import { Gathering, isCount } from "./gathering"
@@ -14,6 +14,12 @@ import { takeMisfit, takeTerm } from "./take-term"
 function leadsPhrase(line: Gathering, token: Token, term: Term): boolean {
   if (!token.isInPhrase) return false
   const rest = line.ahead(3)
+  if (
+    numberWords.has(token.text) &&
+    rest[0]?.isInPhrase &&
+    plays(rest[1], "label", "sizeLabel")
+  )
+    return true
   const telling = rest.find(
     (each, at) =>
       !each.role &&

@@ -7,7 +7,7 @@ import { Gap } from "../../text/scan"
 import { isThai } from "../../text/spelling"
 import { bundles } from "../../words/lexicon"
 import { LARGEST_BARE_COUNT } from "../tokens/numbers"
-import { type NumberSense, plays, type Token } from "../tokens/token"
+import { isGlued, type NumberSense, plays, type Token } from "../tokens/token"
 import { Gathering, isCount } from "./gathering"
 import { type Count, describes, isMention } from "./mention"
 import { takeMisfit, takeTerm } from "./take-term"
@@ -76,7 +76,7 @@ function isBareVariant(line: Gathering, token: Token, term: Term): boolean {
     fitting.every(({ name }) => term.isIn(name) && !name.figures.length)
   const followsLatin = line.near(-1)?.term?.forms.some((form) => !isThai(form))
   return (
-    Boolean(followsLatin) &&
+    (followsLatin || (isGlued(token) && isOfEveryName)) &&
     (value > 3 || isOfEveryName) &&
     line.continuesName(token, term)
   )
@@ -90,7 +90,9 @@ function isPackSize(line: Gathering, term: Term): boolean {
   const isOfSet =
     words.some(({ text }) => bundles.has(text)) &&
     fitting.every(({ name }) => term.isIn(name))
-  return isOfSet || nextNumber(line)?.number?.kind === "count"
+  return (
+    isOfSet || line.isLabelled || nextNumber(line)?.number?.kind === "count"
+  )
 }
 
 function isPrice(line: Gathering, { number, value = 0 }: Token): boolean {
@@ -119,7 +121,12 @@ function takeCount(line: Gathering, token: Token, count: Count): void {
   const leadsGoods =
     rest[0]?.term !== undefined &&
     !isCount(rest.at(-1)!) &&
-    !plays(line.near(-1), "left")
+    !plays(line.near(-1), "left") &&
+    !plays(
+      line.tokens[line.tokens.indexOf(rest.at(-1)!, line.at) + 1],
+      "cancel",
+      "notYet",
+    )
   const isEnglish = !isThai(token.text + (line.near(1)?.text ?? "ก"))
   const opensNext =
     leadsGoods &&
@@ -182,6 +189,7 @@ export function takeNumber(
       value,
       unit,
       orVariant: isBare ? term : undefined,
+      isTallied: sense.kind === "count" && !unit,
       isVague: sense.kind === "vague",
     })
   return true

@@ -3,6 +3,7 @@ import { familiesOf } from "../../catalogue/products"
 import { Term } from "../../catalogue/term"
 import { Gap } from "../../text/scan"
 import { isThai } from "../../text/spelling"
+import { IDIOMS } from "../../words/phrases"
 import { isGlued, isUnknown, plays, type Token } from "../tokens/token"
 import { Gathering, isCount } from "./gathering"
 import { endsName, isInName, isNamed, opensName } from "./mention"
@@ -14,11 +15,19 @@ function isInPassing(line: Gathering, token: Token, term: Term): boolean {
     !other.isInPhrase &&
     (isUnknown(other) || other.role === "everyday" || other.text === "ที่")
   const next = line.near(1)
+  const opensReason =
+    token.text.length < 4 &&
+    !isGlued(token) &&
+    line.near(-1)?.number &&
+    next &&
+    !next.term &&
+    plays(next, undefined, "everyday", "filler")
   const isEmbedded =
-    isGlued(token) &&
     isGlued(next) &&
-    isRunningText(next) &&
-    isRunningText(line.near(-1))
+    Boolean(
+      opensReason ||
+      (isGlued(token) && isRunningText(next) && isRunningText(line.near(-1))),
+    )
   return (
     isEmbedded &&
     !token.trait &&
@@ -76,7 +85,11 @@ function opensOtherName(line: Gathering, token: Token, term: Term): boolean {
     return false
   if (isGlued(token) && !open.words.some((word) => word.term === term))
     return false
-  return opensName(term) && !next.term.isAmong(term.among(open.products))
+  return (
+    opensName(term) &&
+    (open.words[0]!.term === term ||
+      !next.term.isAmong(term.among(open.products)))
+  )
 }
 
 /** For a word that no product has together with those of the open mention. */
@@ -131,7 +144,13 @@ export function takeMisfit(line: Gathering, token: Token): boolean {
     !isLabelled &&
     isGlued(next) &&
     (isUnknown(next!) || plays(next, "everyday"))
-  if (!line.open && (token.trait === "edition" || opensSentence)) return false
+  if (
+    !line.open &&
+    (token.trait === "edition" ||
+      opensSentence ||
+      (!isLabelled && IDIOMS.seldomColour.test(token.text)))
+  )
+    return false
   line.extend(token).misfits.push(token)
   return true
 }
@@ -146,7 +165,9 @@ export function asLoanword(line: Gathering, token: Token): Term | undefined {
       line.fitsOpen(token.term))
   if (token.role || token.text.length < 3 || isSettled) return undefined
   const next = line.near(1)
-  const isCounted = next?.number ?? plays(next, "times")
+  const isCounted =
+    next?.number ??
+    (plays(next, "times") || (!isThai(token.text) && line.near(-1)?.number))
   const beside = [
     line.isNaming && !line.wordsSinceOpen ? line.open!.products : [],
     next?.term && !next.role ? next.term.products : isCounted ? line.topic : [],

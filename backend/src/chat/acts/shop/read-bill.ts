@@ -1,5 +1,5 @@
 import { after, before } from "../../text/spans"
-import { BILL_PHRASES } from "../../words/phrases"
+import { BILL_PHRASES, IDIOMS } from "../../words/phrases"
 import type { Bill } from "../act"
 
 /** A larger amount after a bare "+" is more goods, and no fee. */
@@ -17,6 +17,7 @@ export function readBill(text: string, offset: number): Bill {
     const lead = before(text, index)
     const label = BILL_PHRASES.totalBefore.exec(lead)?.[0]
     const isAdded = amount < LARGEST_ADDED_FEE && lead.trimEnd().endsWith("+")
+    if (!label && IDIOMS.laughter.test(written)) continue
     if (!amounts.length) span = { start: index, end }
     amounts.push(amount)
     if (label ?? BILL_PHRASES.totalAfter.test(after(text, end))) {

@@ -1,6 +1,7 @@
 // The shop's words order nothing. They say what a short answer is about, what
 // is sold out, and what the shop takes the order to be.
-import type { Span } from "../../text/spans"
+import { cover, type Span } from "../../text/spans"
+import { isThai } from "../../text/spelling"
 import { BILL_PHRASES, SHOP_PHRASES } from "../../words/phrases"
 import type { Bill, ShopAct, Telling } from "../act"
 import {
@@ -90,8 +91,21 @@ function asAccount(clause: Clause, bill: Bill): Clause {
     : clause
 }
 
+/** "เปลี่ยนเป็น L นะคะ" waits for a yes as a question does. */
+function proposesChange(clause: Clause): boolean {
+  return (
+    has(clause, "change") &&
+    has(clause, "to") &&
+    clause.goods.length === 1 &&
+    !hasCount(clause)
+  )
+}
+
 function isOffer(clause: Clause): boolean {
-  return has(clause, "suggest", "mayI", "instead", "question")
+  return (
+    has(clause, "suggest", "mayI", "instead", "question") ||
+    proposesChange(clause)
+  )
 }
 
 /** What a yes to the turn's offers would do. */
@@ -105,7 +119,8 @@ function termsOf(
   return {
     isQuestion: own.some(
       (clause) =>
-        has(clause, "question", "mayI") && !has(clause, "which", "or"),
+        (has(clause, "question", "mayI") || proposesChange(clause)) &&
+        !has(clause, "which", "or"),
     ),
     sells: say(
       "want",
@@ -178,7 +193,10 @@ function tellings(turn: ShopTurn, told: Clause[], said: Bill): ShopAct[] {
     const offersFocus =
       purpose === "offer" &&
       terms.isQuestion &&
-      (terms.sells || clauses.offer.every(({ otherWords }) => !otherWords))
+      clauses.offer.some(
+        (clause) =>
+          clause.otherWords <= (terms.sells ? 2 : 0) && !has(clause, "ask"),
+      )
     if (!goods.length && !offersFocus)
       return purpose === "offer" && clauses.offer.length
         ? [{ kind: "asksAside", start, end }]
@@ -223,7 +241,21 @@ function tellings(turn: ShopTurn, told: Clause[], said: Bill): ShopAct[] {
 
 export function shopActs(turn: ShopTurn): ShopAct[] {
   const { text, start, end } = turn
-  const bill = readBill(text, start)
+  // The รวม of "ผักรวม 40" labels no total.
+  const names = turn.clauses
+    .flatMap(mentionsOf)
+    .flatMap(({ words }) => words)
+    .filter((word) => isThai(word.text))
+  const bill = readBill(
+    cover(
+      text,
+      names.map((word) => ({
+        start: word.start - start,
+        end: word.end - start,
+      })),
+    ),
+    start,
+  )
   const acts: ShopAct[] = []
   const told: Clause[] = []
   for (const said of turn.clauses.filter(

@@ -13,6 +13,7 @@ import {
 import { IDIOMS } from "../../words/phrases"
 import {
   isGlued,
+  isPlain,
   isUnknown,
   type NumberSense,
   plays,
@@ -130,8 +131,17 @@ function readNonNumber(
 /** Whether the classifier after a number belongs to what follows it instead. */
 function isUnitTaken({ tokens }: TokenLine, at: number): boolean {
   const [number, unit, beyond] = [tokens[at]!, tokens[at + 1]!, tokens[at + 2]]
+  if (
+    number.value! >= 500 &&
+    plays(unit, "classifier") &&
+    !units.has(unit.text) &&
+    plays(beyond, "number")
+  )
+    return true
   if (!beyond || !isGlued(beyond)) return false
-  const opensName = unit.isInPhrase && beyond.isInPhrase
+  const opensName =
+    (unit.isInPhrase && beyond.isInPhrase) ||
+    (isGlued(number) && ranks.has(beyond.text))
   const opensPrice = beyond.text === "ละ" && plays(tokens[at + 3], "number")
   return (
     (IDIOMS.trailingOne.test(beyond.text) && number.value !== 1) ||
@@ -158,6 +168,13 @@ function readNumber(line: TokenLine, at: number, lead?: Token): Merged {
   ): Merged => numberOf(value, { kind }, last)
   const other = readPair(line, at) ?? readNonNumber(line, at, lead)
   if (other) return other
+  if (IDIOMS.allOf.test(lead?.text ?? "")) {
+    return noise(
+      at +
+        Number(plays(next, "classifier", "sizeLabel") || countsKinds(line, at)),
+      "every",
+    )
+  }
 
   const amount =
     next && !isUnitTaken(line, at) ? amountIn(line, at + 1, value) : undefined
@@ -166,7 +183,8 @@ function readNumber(line: TokenLine, at: number, lead?: Token): Merged {
   if (isPerUnit || plays(next, "currency")) return as("price", at + 1)
   if (amount) return amount
   if (plays(lead, "beforePrice", "aside") && value > 9) return as("price")
-  if (plays(lead, "label", "sizeLabel")) return as("labelled")
+  if (plays(lead, "sizeLabel") || (plays(lead, "label") && !lead!.isInPhrase))
+    return as("labelled")
   if (plays(next, "afterFigure") || countsKinds(line, at)) {
     const wordings = line.terms.ofFigure(String(value))?.wordings ?? []
     const isVariant = wordings.some((each) =>
@@ -195,12 +213,22 @@ function readUnnumbered(
   const { text } = token
   const next = near(line, at + 1)
   if (text === "a" || text === "an") {
+    const isObject = !lead || !(isPlain(lead) || isUnknown(lead))
     const leadsGoods =
-      next && (next.term || isUnknown(next) || ranks.has(next.text))
+      next &&
+      (next.term || (isUnknown(next) && isObject) || ranks.has(next.text))
     return leadsGoods && !amountIn(line, at + 1, 1)
       ? numberOf(1, { kind: "count" }, at)
       : undefined
   }
+  // With no number after it, หนัก is the heavy kind.
+  const isOfGoods =
+    token.term &&
+    !line.tokens
+      .slice(at + 1, at + 3)
+      .some((each) => plays(each, "number", "howMuch"))
+  if (plays(token, "beforeFigure") && isOfGoods)
+    return { last: at, token: { role: undefined, term: token.term } }
   const position = ordinals.get(text)
   if (position !== undefined && IDIOMS.beforeOrdinal.test(lead?.text ?? "")) {
     return numberOf(position, { kind: "position" }, at)
@@ -217,6 +245,10 @@ function readUnnumbered(
   }
   const isImplied =
     plays(lead, "each") ||
+    (IDIOMS.onlyCounts.test(text) &&
+      isGlued(token) &&
+      plays(lead, "want") &&
+      plays(next, "end")) ||
     (plays(token, "dozen") && plays(lead, "to")) ||
     (IDIOMS.impliesOne.test(lead?.text ?? "") && !token.isInPhrase)
   return isImplied || one.last > at || IDIOMS.wholeUnit.test(text)

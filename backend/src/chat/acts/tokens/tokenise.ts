@@ -85,7 +85,7 @@ function asNeighbours(terms: Terms, last: Token, token: Token): Token[] {
   if (
     !term ||
     !isGlued(token) ||
-    token.isInPhrase ||
+    (token.isInPhrase && last.isInPhrase) ||
     !isThai(text) ||
     (last.role && !last.term)
   )

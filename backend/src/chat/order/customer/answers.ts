@@ -12,15 +12,27 @@ import {
   turnsSince,
   turnTo,
 } from "../cart"
-import { isOpen, type Item, query, type Topic, topicOf } from "../item"
+import {
+  areSiblings,
+  isOpen,
+  type Item,
+  query,
+  type Topic,
+  topicOf,
+} from "../item"
 import { SAME_BREATH } from "./changes"
 import { place, wishOf } from "./place"
 
-export function decline(cart: Cart): void {
-  if (!cart.isCommitted)
+export function decline(cart: Cart, isEnough = false): void {
+  if (!cart.isCommitted && !isEnough)
     drop(
       cart,
-      inFocus(cart).filter((each) => each.isTentative && each.turn < cart.turn),
+      inFocus(cart).filter(
+        (each) =>
+          each.isTentative &&
+          each.turn < cart.turn &&
+          (each.isClaimed || !each.amount.count),
+      ),
     )
   Object.assign(cart, {
     asked: [],
@@ -151,10 +163,16 @@ export function accept(cart: Cart, act: CustomerAct<"accept">): void {
   if (act.force === "all") takeAllLeft(cart, act)
   else if (act.force === "buy") takeOffer(cart, act)
   else if (act.force === "vague") {
-    if (offer && !inFocus(cart).length) query(takeOffer(cart, act), act)
+    const rivals = cart.items.filter((item) =>
+      offer?.topics.some((topic) => areSiblings(topic, item)),
+    )
+    if (offer && (rivals.length || !inFocus(cart).length))
+      query([...rivals, ...takeOffer(cart, act)], act)
   } else if (
     offer?.isQuestion ||
-    (act.force === "agree" && offer && (offer.sells || lost))
+    (act.force === "agree" &&
+      offer &&
+      (offer.sells || (lost && offer.topics.length)))
   ) {
     takeOffer(cart, act, !lost && !(offer.sells && offer.isQuestion))
   }

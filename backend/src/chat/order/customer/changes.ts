@@ -7,7 +7,12 @@ import {
   isNamed,
   type Mention,
 } from "../../acts/mentions/mention"
-import { familiesOf, overlap, productsOf } from "../../catalogue/products"
+import {
+  familiesOf,
+  familyCount,
+  overlap,
+  productsOf,
+} from "../../catalogue/products"
 import type { Span } from "../../text/spans"
 import { IDIOMS } from "../../words/phrases"
 import { type Cart, drop, giveUp, inFocus, remember, turnTo } from "../cart"
@@ -158,4 +163,21 @@ export function replace(cart: Cart, act: Replacing): void {
   const meansAll =
     from.length > 1 || [...from, ...goods].some(({ isEvery }) => isEvery)
   if (items.length > 1 && !meansAll) query(inFocus(cart), act)
+}
+
+/** "เปลี่ยนเป็นสีดำทั้งหมด": every line that comes in that kind. */
+export function replaceAll(cart: Cart, act: CustomerAct<"order">): void {
+  const kind = { ...act.goods[0]!, isEvery: false }
+  const items = cart.items.filter(({ products }) =>
+    overlap(familiesOf(products), kind.products),
+  )
+  const isOfOneFamily = familyCount(productsOf(items)) < 2
+  if (isOfOneFamily) return takeOrder(cart, act)
+  for (const item of items)
+    exchange(cart, item, {
+      ...act,
+      kind: "replace",
+      from: [kind],
+      goods: [kind],
+    })
 }

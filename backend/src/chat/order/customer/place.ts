@@ -1,6 +1,6 @@
 // Puts goods in the cart: as more of the same, beside others or in their place.
 import type { Manner, Ordering } from "../../acts/act"
-import type { Amount } from "../../acts/mentions/mention"
+import { type Amount, describes } from "../../acts/mentions/mention"
 import type { Product } from "../../catalogue/catalogue"
 import { overlap, prefer, productsOf, shared } from "../../catalogue/products"
 import type { Span } from "../../text/spans"
@@ -47,13 +47,18 @@ export function addItem(cart: Cart, found: Found, wish: Wish): Item {
   const asked = isElliptic
     ? cart.focus.find((topic) => overlap(topic.products, products))
     : undefined
+  const isWordsOnly =
+    wish.isShaky &&
+    !amount.count &&
+    !wish.goods.some(describes) &&
+    !cart.offer?.sells
   const item: Item = {
     products,
     amount: (amount.count ?? amount.measure) ? amount : (asked?.amount ?? {}),
     quotes: [quoteOf(wish, found)],
     turn: cart.turn,
     unit: amount.count?.unit,
-    isUnsure: found.isUnsure || wish.isUnsure,
+    isUnsure: found.isUnsure || wish.isUnsure || isWordsOnly,
     isTentative: wish.isTentative && !cart.offer?.sells,
     isBare: wish.isBare,
     isShaky: wish.isShaky,
@@ -83,7 +88,10 @@ function shareOf(item: Item, found: Found, wish: Wish): number | undefined {
 function addsTo(cart: Cart, item: Item, found: Found, wish: Wish): boolean {
   const areCounted = Boolean(item.amount.count && found.amount.count)
   if (areCounted && wish.placed.includes(item) && !found.isElliptic) return true
-  if (item.isTentative || (item.isUnsure && item.turn === cart.turn))
+  if (
+    (item.isTentative && !item.amount.count) ||
+    (item.isUnsure && item.turn === cart.turn)
+  )
     return false
   const isSmallerExtra =
     isManner(wish, "also") &&

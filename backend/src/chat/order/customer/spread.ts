@@ -4,7 +4,7 @@ import type { Product } from "../../catalogue/catalogue"
 import { overlap, productsOf } from "../../catalogue/products"
 import { piecesOf } from "../../catalogue/wording"
 import { type Trait, traits } from "../../words/lexicon"
-import { type Cart, drop, inStock } from "../cart"
+import { type Cart, drop, inFocus, inStock } from "../cart"
 import { isOpen, type Item, type Portion } from "../item"
 import { resolve, withTraitsOf } from "../products/resolve"
 import { isManner, place, type Wish } from "./place"
@@ -50,9 +50,12 @@ function listMeant(
   if (waiting.length > 1) return undefined
   const ordered =
     isManner(wish, "plain") || waiting.length ? [] : [...cart.items]
-  const list = [cart.focus, ordered, cart.listing].find(
-    (each) => each.length > 1,
-  )
+  const list = [
+    cart.focus,
+    ordered.length ? inFocus(cart) : [],
+    ordered,
+    cart.listing,
+  ].find((each) => each.length > 1)
   return list && overlap(productsOf(list), productsOf(cart.focus))
     ? list
     : undefined

@@ -3,7 +3,14 @@ import { describes, isNamed, type Mention } from "../../acts/mentions/mention"
 import { prefer, productsOf } from "../../catalogue/products"
 import type { Span } from "../../text/spans"
 import { synonymsOf } from "../../words/lexicon"
-import { type Cart, drop, inStock, itemsAmong, turnTo } from "../cart"
+import {
+  type Cart,
+  drop,
+  inStock,
+  itemsAmong,
+  turnsSince,
+  turnTo,
+} from "../cart"
 import { areSiblings, isOpen, type Item, qtyIn, query, topicOf } from "../item"
 import type { Found } from "../products/resolve"
 import { addItem, isManner, place, type Wish, wishOf } from "./place"
@@ -46,6 +53,23 @@ function placeUnknown(
     cart.focus = cart.focus.map((topic) => ({ ...topic, isUnsure: true }))
 }
 
+/** A bare count straight after a written list may be for any of its entries. */
+function listCounted(cart: Cart, mention: Mention, wish: Wish): Item[] {
+  if (describes(mention) || !isManner(wish, "plain", "more", "instead", "only"))
+    return []
+  const entries = cart.items.filter(
+    ({ turn, isBare, amount }) =>
+      turn === cart.turn && isBare && amount.count?.isTallied,
+  )
+  const isUnprompted =
+    !wish.placed.length && turnsSince(cart, "askedOfGoods") > 0
+  return entries.length > 1 &&
+    isUnprompted &&
+    wish.focused.includes(entries.at(-1)!)
+    ? entries
+    : []
+}
+
 function takeMention(cart: Cart, said: Mention, wish: Wish): void {
   if (
     said.isEach ||
@@ -56,7 +80,12 @@ function takeMention(cart: Cart, said: Mention, wish: Wish): void {
   const found = mention && wanted(cart, mention, wish)
   if (!mention || !found) return
   if (!found.products.length) return placeUnknown(cart, mention, found, wish)
-  place(cart, found, wish)
+  const listed = productsOf(listCounted(cart, mention, wish))
+  if (listed.length)
+    wish.placed.push(
+      addItem(cart, { ...found, products: listed, isUnsure: true }, wish),
+    )
+  else place(cart, found, wish)
   const item = wish.placed.at(-1)!
   if (item.isUnsure) item.alias = mention.strange ?? item.alias
   shareTraits(cart, mention, wish)
@@ -130,7 +159,9 @@ export function takeOrder(cart: Cart, order: Span & Ordering): void {
   )
   const wasSettled =
     compares && !cart.items.some((each) => isOpen(each) || each.isUnsure)
-  const early = cart.items.find((each) => !each.products.length && !each.alias)
+  const early = cart.items.find(
+    (each) => !each.products.length && !each.alias && !cart.asked.length,
+  )
   const size = cart.items.length
   if (early) claimEarlyCount(cart, early, wish)
 

@@ -6,6 +6,7 @@ import {
   isForeign,
   isNamed,
   type Mention,
+  opensName,
 } from "../../acts/mentions/mention"
 import {
   familiesOf,
@@ -41,7 +42,14 @@ function topicIn(cart: Cart, mention: Mention): Topic | undefined {
     !isNamed(mention) &&
     ((!found.isElliptic && !measure) ||
       (misfits.length > 0 && !mention.words.length))
-  if (isStray || !found.products.length) return undefined
+  const [word, another] = mention.words
+  const isOtherWord =
+    mention.strange &&
+    cart.focus.length > 0 &&
+    word &&
+    !another &&
+    !opensName(word.term)
+  if (isStray || isOtherWord || !found.products.length) return undefined
   const isVague =
     isNamed(mention) &&
     isOpen(found) &&
@@ -69,6 +77,14 @@ export function ask(
   goods: Mention[],
   { isPast = false, isEither = false } = {},
 ): void {
+  // "เมมขายแยกไหม กล้องมีอยู่แล้ว" is still about the first.
+  if (
+    isPast &&
+    cart.asked.length &&
+    !turnsSince(cart, "askedOfGoods") &&
+    !cart.items.length
+  )
+    return
   const topics = goods.flatMap((mention) => {
     const topic = topicIn(cart, mention)
     if (topic?.products.length) turnTo(cart, [topic])

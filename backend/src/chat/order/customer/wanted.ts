@@ -148,11 +148,14 @@ function isSlight(
   cart: Cart,
   mention: Mention,
   { products, isElliptic }: Found,
+  wish: Wish,
 ): boolean {
   const [word, another] = mention.words
   if (!word || another || isElliptic || mention.count || mention.measure)
     return false
-  const isShort = word.text.length < 4 && !word.trait && !word.term.isCode
+  const trailsOrder = wish.isShaky && wish.placed.length > 0
+  const isShort =
+    word.text.length < (trailsOrder ? 6 : 4) && !word.trait && !word.term.isCode
   return (
     isShort &&
     !opensName(word.term, products) &&
@@ -176,6 +179,13 @@ export function wanted(
   if (isOtherNumber(cart, mention, found, wish)) return undefined
   if (wish.isTentative && !count && !found.isElliptic && !isNamed(mention))
     return undefined
+  // "รับอีกใบไหม", and then "ใบเดียวพอ" of the one that they have.
+  const hasEnough =
+    cart.offer?.manner === "more" &&
+    isManner(wish, "only") &&
+    !describes(mention) &&
+    !cart.offer.topics.some((each) => qtyIn(each) > 1)
+  if (hasEnough && !isOrdered(cart, found.products)) return undefined
   // "เข็มขัดสีดำ" is none of the black goods.
   const isOtherGoods =
     strange &&
@@ -183,7 +193,7 @@ export function wanted(
     isForeign(mention) &&
     said.every(({ trait }) => trait && trait !== "figure")
   if (isOtherGoods) found.products = []
-  if (isSlight(cart, mention, found)) {
+  if (isSlight(cart, mention, found, wish)) {
     if (wish.isShaky || wish.isBare || wish.goods.length > 1) return undefined
     found.isUnsure = true
   }

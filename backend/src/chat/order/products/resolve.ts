@@ -182,7 +182,11 @@ function meantBy(cart: Cart, mention: Mention, contexts: Product[][]): Meant {
   if (strange && said.some(({ trait }) => !trait))
     return meantAnywhere(cart, mention)
   if (position !== undefined) {
-    const listed = cart.listing.at(position)?.products ?? []
+    const listed =
+      (cart.listing.length > Math.max(1, position) || cart.items.length < 2
+        ? cart.listing
+        : cart.items
+      ).at(position)?.products ?? []
     return {
       products: fit(listed, mention, cart.minorPerUnit, false),
       isElliptic: true,

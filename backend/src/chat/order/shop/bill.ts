@@ -5,6 +5,7 @@ import { overlap, productsOf } from "../../catalogue/products"
 import { type Cart, drop, isOrdered, turnsSince, turnTo } from "../cart"
 import { isOpen, type Item, itemFrom, qtyIn, type Topic } from "../item"
 import { qtyOf, sizeIn } from "../products/amounts"
+import { followNewSum } from "./mend"
 import {
   agrees,
   costOf,
@@ -252,16 +253,16 @@ export function hearBill(cart: Cart, bill: Bill): void {
   const sum = { ...bill, subtotals: subtotalsOf(bill, cart.minorPerUnit) }
   sum.isSum &&= bill.total !== undefined || !isOnlyPrice(cart, sum)
   if (cart.recap?.turn === cart.turn) cart.recap.bill = bill
-  if (sum.isSum && (bill.total !== undefined || !cart.bill)) cart.bill = sum
+  if (sum.isSum && (bill.total !== undefined || cart.bill?.total === undefined))
+    cart.bill = sum
   focusOnPrice(cart, sum)
   const isPriceList = !sum.isSum && !bill.fees.length && bill.amounts.length > 1
-  if (
-    isPriceList ||
-    cart.items.length > MOST_ITEMS_SOLVED ||
-    solve(cart, sum) ||
-    !sum.isSum
-  )
-    return
-  recount(cart, sum)
-  nameByPrice(cart, sum)
+  if (isPriceList || cart.items.length > MOST_ITEMS_SOLVED) return
+  if (!solve(cart, sum) && sum.isSum) {
+    recount(cart, sum)
+    nameByPrice(cart, sum)
+    followNewSum(cart, sum)
+  }
+  const subtotal = subtotalOf(cart.items)
+  if (subtotal && sum.subtotals.has(subtotal)) cart.summed = subtotal
 }

@@ -1,9 +1,15 @@
 // The shop's account of the order settles what the customer's left open.
 import type { Telling } from "../../acts/act"
-import { overlap, productsOf, shared } from "../../catalogue/products"
+import { LARGEST_BARE_COUNT } from "../../acts/tokens/numbers"
+import { overlap, prefer, productsOf, shared } from "../../catalogue/products"
 import { type Cart, isOrdered, itemsAmong } from "../cart"
 import { isOpen, type Item, qtyIn, statesQty } from "../item"
 import type { Found } from "../products/resolve"
+
+/** "ใช้ 2 ผืนพอดี", of goods that the customer has only named. */
+function advisesCount(item: Item, { amount }: Found): boolean {
+  return Boolean(item.isTentative && !item.amount.count && amount.count?.unit)
+}
 
 /** The echoes that are this item, or its breakdown, and that agree with its count. */
 function echoesOf(cart: Cart, item: Item, echoes: Found[]): Found[] {
@@ -20,7 +26,7 @@ function echoesOf(cart: Cart, item: Item, echoes: Found[]): Found[] {
   const agrees = sum === qtyIn({ products: echo.products, amount: item.amount })
   const holds = another
     ? agrees && isOpen(item)
-    : agrees || (item.isUnsure && !echo.isElliptic)
+    : agrees || (echo.isElliptic ? advisesCount(item, echo) : item.isUnsure)
   return holds ? own : []
 }
 
@@ -30,7 +36,9 @@ function settledBy(item: Item, echo: Found): Item {
     ...item,
     products: shared(item.products, echo.products),
     amount: isCounted ? echo.amount : item.amount,
-    isUnsure: item.isUnsure && echo.isUnsure,
+    isUnsure:
+      (item.isUnsure && echo.isUnsure) ||
+      (advisesCount(item, echo) && qtyIn(echo) !== 1),
     isShaky: item.isShaky && !isCounted,
     quotes:
       isOpen(item) || item.isUnsure
@@ -97,7 +105,13 @@ export function hearEcho(
       (topics.length > 1 || cart.items.length < 2)
     )
   }
-  const entries = topics.filter(isEntry)
+  const entries = topics
+    .filter(isEntry)
+    .filter((entry) => !entry.isUnsure || qtyIn(entry) <= LARGEST_BARE_COUNT)
+    .map((entry) => ({
+      ...entry,
+      products: prefer(entry.products, (each) => isOrdered(cart, [each])),
+    }))
   if (entries.length)
     cart.recap = { topics: entries, turn: cart.turn, history: cart.history }
 }

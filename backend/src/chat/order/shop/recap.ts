@@ -58,18 +58,22 @@ export function letStand(cart: Cart, recap: Recap): void {
     return
   const isAll = isWhole(recap, cart.minorPerUnit)
   const matched = new Set<Item>()
-  const added: Topic[] = []
+  const added = recap.topics.filter(
+    ({ products }) => !isOrdered(cart, products),
+  )
   for (const entry of recap.topics) {
     const own = itemsAmong(cart, entry.products)
     const [item, another] = prefer(
       own.filter((each) => !matched.has(each)),
       (each) => !isLoose(each),
     )
-    if (!own.length) added.push(entry)
     if (!item) continue
     const isOfSeveral = another && !isLoose(another)
     for (const each of isOfSeveral ? own : [item]) matched.add(each)
-    if (!isOfSeveral && (isAll ? yieldsTo(recap, item) : isLoose(item)))
+    if (
+      !isOfSeveral &&
+      (isAll ? added.length > 0 || yieldsTo(recap, item) : isLoose(item))
+    )
       takeEntry(item, entry)
   }
   if (!isAll) return

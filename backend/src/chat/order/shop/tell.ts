@@ -53,9 +53,15 @@ function hearOffer(
 /** The order was made elsewhere, as in a live sale, and the recap waits for a yes. */
 function claimsOrder(cart: Cart, telling: Telling): boolean {
   const { recap } = cart
+  const entries = recap?.topics ?? []
+  const isDrawnUp =
+    cart.turn > 1 &&
+    entries.length > 2 &&
+    entries.every(({ amount }) => amount.count) &&
+    familyCount(productsOf(entries)) >= entries.length
   const asksToConfirm =
     telling.purpose === "echo" &&
-    (telling.isBilled || (telling.isQuestion && !telling.sells))
+    (telling.isBilled || isDrawnUp || (telling.isQuestion && !telling.sells))
   if (!recap || !asksToConfirm || cart.items.length || cart.asked.length)
     return false
   cart.items = recap.topics.map((topic) =>
@@ -143,7 +149,12 @@ export function tell(cart: Cart, telling: Telling): void {
       purpose === "list" ? { measure: topic.amount.measure } : topic.amount
     return products.length ? { ...topic, products, amount } : []
   })
-  if (purpose === "echo") hearEcho(cart, topics, telling)
+  if (purpose === "echo")
+    hearEcho(
+      cart,
+      cart.items.length ? topics : withoutContents(topics, []),
+      telling,
+    )
   moot(cart, topics)
   if (purpose === "offer") hearOffer(cart, topics, telling)
   else if (!claimsOrder(cart, telling))

@@ -131,7 +131,10 @@ describe("the chat", () => {
       contact: { ...FRIEND, email: "s@example.com" },
       address: CHIANG_MAI,
     }
-    const draft = paste(paste(pickCustomer(blank, malee), told), told)
+    const draft = [{ contact: FRIEND }, told, told].reduce(
+      (rest, each) => paste(rest, each),
+      pickCustomer(blank, malee),
+    )
     expect(detailsOf(draft)).toMatchObject({
       name: malee.name,
       email: malee.email,

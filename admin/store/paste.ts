@@ -2,6 +2,7 @@
 // worked out there, and never here.
 import { limits } from "@chat-orders/common/rules/limits"
 import type { ChatReading } from "@chat-orders/common/schemas/chat"
+import { phoneValue } from "@/lib/address-form"
 import { refile, refill } from "./buyer"
 import {
   followChat,
@@ -65,7 +66,8 @@ function namesRecipient(draft: Draft, reading: ChatReading): boolean {
   const shown = detailsOf(draft)
   if (isSameName(contact.name, shown.recipient_name)) return true
   // A phone that was the buyer's until staff corrected it is nobody's.
-  const corrected = contact.phone === draft.heard?.contact.phone
+  const corrected =
+    phoneValue(contact.phone, draft.country) === draft.overruled.phone
   return Boolean(
     contact.phone && !corrected && !isSameName(contact.name, shown.name),
   )

@@ -1,4 +1,3 @@
-import { countItems } from "@chat-orders/common/rules/totals"
 import { type ComponentProps, type ReactNode, useState } from "react"
 import { Notice } from "@/components/ui/notice"
 import { t } from "@/lib/i18n"
@@ -16,14 +15,15 @@ function summaryOf(draft: Draft): Look {
   if (!heard || awaitsReading(draft)) {
     return { kind: "info", message: t("wizard.reading") }
   }
-  const count = countItems(heard.goods.filter(({ quotes }) => quotes[0]))
+  const ordered =
+    heard.choices[0] ?? heard.goods.some(({ quotes }) => quotes[0])
   const found = [
-    ...(count > 0 ? [t("common.items", { count })] : []),
-    ...[
-      ...topicNames.filter((topic) => toldOf(draft, topic)),
-      ...methodKinds.filter((kind) => heard[`${kind}_method_id`]),
-    ].map((part) => t(`wizard.found_${part}`)),
-  ].join(", ")
+    ...(ordered ? ["goods" as const] : []),
+    ...topicNames.filter((topic) => toldOf(draft, topic)),
+    ...methodKinds.filter((kind) => heard[`${kind}_method_id`]),
+  ]
+    .map((part) => t(`wizard.found_${part}`))
+    .join(", ")
   if (found) return { kind: "info", message: t("wizard.fromChat", { found }) }
   return [...heard.used, ...heard.unread, ...heard.goods].length > 0
     ? { kind: "info", message: t("wizard.messageRead") }

@@ -34,6 +34,7 @@ export const chatWords = defineWords({
   },
   readEnd: { en: "Read the end", th: "อ่านช่วงท้าย" },
   fromChat: { en: "From chat: {{found}}", th: "จากแชต: {{found}}" },
+  found_goods: { en: "products", th: "สินค้า" },
   found_name: { en: "name", th: "ชื่อ" },
   found_phone: { en: "phone", th: "เบอร์โทร" },
   found_email: { en: "email", th: "อีเมล" },

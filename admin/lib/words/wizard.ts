@@ -90,7 +90,7 @@ export const wizardWords = defineWords({
     th: "จองสินค้าได้เลย ใช้แค่ชื่อ",
   },
   laterChosen: {
-    en: "A name is enough. The invoice link asks the customer for the rest",
+    en: "A name is enough. The invoice asks for the rest",
     th: "ใส่แค่ชื่อก็พอ ลูกค้าจะกรอกข้อมูลที่เหลือในลิงก์ใบแจ้งหนี้",
   },
   enterNow: { en: "Enter now", th: "กรอกเอง" },

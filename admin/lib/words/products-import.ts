@@ -80,6 +80,11 @@ export const importWords = defineWords({
     en: "For stock kept in several places",
     th: "สำหรับสต็อกที่เก็บไว้หลายที่",
   },
+  eachVariant: { en: "Each is a variant", th: "แต่ละคอลัมน์คือหนึ่งตัวเลือก" },
+  eachVariantCaption: {
+    en: "For counts under colours or sizes",
+    th: "สำหรับจำนวนที่แยกตามสีหรือไซซ์",
+  },
   repeats: { en: "Repeated rows", th: "แถวที่ซ้ำ" },
   skipRepeats: {
     en: "Keep the first row of each",

@@ -40,6 +40,11 @@ function choicesFor(
       caption: t("products.addUpCaption"),
       answers: giving((at) => (at === 0 ? "stock" : "extra_stock")),
     })
+    choices.push({
+      label: t("products.eachVariant"),
+      caption: t("products.eachVariantCaption"),
+      answers: giving(() => "variant_stock"),
+    })
   }
   if (kind === "repeats") {
     choices.push({

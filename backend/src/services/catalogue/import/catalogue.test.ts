@@ -153,3 +153,39 @@ describe("a plain sheet", () => {
     await expect(read(file)).rejects.toThrow(message)
   })
 })
+
+test("any table is read or refused, and accounts for every row that it reads", async () => {
+  // prettier-ignore
+  const title = fc.constantFrom(
+    "Name", "ราคา", "SKU", "คงเหลือ", "สี", "Handle", "Type", "Parent", "Sale price",
+    "Product ID", "catId", "Status", "Aliases", "__proto__", "x", "",
+  )
+  // prettier-ignore
+  const cell = fc.constantFrom(
+    "", "-", "1", "1.290", "-3", "หมวก", "รวม", "variation", "id:1", "〃", "#N/A", "9".repeat(30),
+  )
+  const rows = fc.array(fc.array(cell, { minLength: 5, maxLength: 6 }), {
+    maxLength: 5,
+  })
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(title, { minLength: 5, maxLength: 5 }),
+      rows,
+      async (header, body) => {
+        const plan = await read([header, ...body].map(String)).catch(
+          (error) => {
+            expect(error.status).toBe(400)
+          },
+        )
+        if (!plan) return
+        const skipped = plan.skipped.map((remark) => parseInt(remark))
+        const seen = [...plan.created.map(({ row }) => row), ...skipped].sort()
+        const filled = [header, ...body].flatMap((cells, at) =>
+          cells.some(Boolean) ? at + 1 : [],
+        )
+        expect(seen).toEqual(filled.filter((row) => row >= seen[0]))
+      },
+    ),
+    { seed: 4, numRuns: 150 },
+  )
+})

@@ -124,6 +124,10 @@ export const warningReasons = {
     en: `Stock ${quoted(typed)} is read as ${count} to sell`,
     th: `จำนวนคงเหลือ ${quoted(typed)} นับเป็น ${count} หน่วยขาย`,
   }),
+  severalSizes: (typed: string): Wording => ({
+    en: `${quoted(typed)} comes in as one variant. Give each size its own row to count them apart`,
+    th: `${quoted(typed)} จะเป็นตัวเลือกเดียว หากต้องการนับสต็อกแยกไซส์ โปรดแยกเป็นคนละแถว`,
+  }),
   dateAsVariant: (typed: string): Wording => ({
     en: `The variant ${quoted(typed)} is a date. A spreadsheet may have made it from a size such as 3-4`,
     th: `ตัวเลือก ${quoted(typed)} เป็นวันที่ โปรแกรมตารางอาจแปลงมาจากไซส์ เช่น 3-4`,

@@ -11,6 +11,8 @@ test.each([
   ["ราคาส่ง,ราคาปลีก,จำนวน", 20, 30],
   ["ทุน,ขาย,คงเหลือ", 20, 30],
   ["สต้อก,ราคาต้นละ", 20, 10],
+  ["ราคาหลังลด,ราคาก่อนลด,จำนวนต่อแพ็ค", 10, 9],
+  ["ราคารวม VAT,คงเหลือ", 10, 20],
   ["ราคาซื้อ,ราคาขาย,มูลค่าคงเหลือ,คงเหลือ", 20, 40],
   ["ราคาป้าย,ราคาขาย,สต็อกขั้นต่ำ,สต็อก", 20, 40],
   ["จำนวน,ราคา/หน่วย,ราคารวม", 20, 10],
@@ -155,4 +157,14 @@ test.each([
 test("a full price holds where the selling price is left out", async () => {
   const { prices } = await read(["ชื่อ,ราคาเต็ม,ราคาขาย", "ก,50,40", "ข,60,-"])
   expect(prices).toEqual([4000, 6000])
+})
+
+test("codes under Item are SKUs, and sizes in one cell are reported", async () => {
+  const { created, warnings } = await read([
+    "Item,Description,Size,Price",
+    'A-101,Tee,"S, M",5',
+    "A-102,Bag,,6",
+  ])
+  expect(created[0]).toMatchObject({ sku: "A-101", name: "Tee" })
+  expect(warnings).toEqual(like(/^2 .*one variant/))
 })

@@ -90,7 +90,10 @@ class Mapper {
 
   /** Gives a field the filled column with the most preferred title. */
   prefer(field: ImportField): void {
-    const titled = this.titled(field).filter(({ values }) => values.length > 0)
+    const skus = field === "name" ? this.columns.get("sku") : []
+    const titled = this.titled(field).filter(
+      (column) => column.values.length > 0 && !skus?.includes(column),
+    )
     this.decide(
       field,
       titled.filter(({ rank }) => rank === titled[0]?.rank),
@@ -220,6 +223,11 @@ export function mapColumns(
   currency: Currency,
 ): Mapping {
   const mapper = new Mapper(table, choices)
+  // "Item" may head the codes, and "Description" the names.
+  const [item, description] = mapper.titled("name")
+  if (item && description && isCodes(item) && !mapper.titled("sku")[0]) {
+    mapper.decide("sku", [item])
+  }
   for (const field of [
     "sku",
     "name",

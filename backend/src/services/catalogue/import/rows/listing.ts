@@ -57,6 +57,7 @@ const LOST_LETTERS = /(^|\s)\?{3,}|\uFFFD|à[¸¹]|(เธ[^อ].?){3}/
 const SHORTENED = /^\d([.,]\d+)?E\+\d+$/i
 /** What stands in for the option of a product that has none. */
 const NO_OPTION = /^(default( title)?|ค่าเริ่มต้น|ไม่มี(ตัวเลือก)?|ไม่ระบุ)$/i
+const SEVERAL_SIZES = /\b(X*S|M|L), ?(S|M|X*L)\b/i
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|ERROR!)$/
 
 /** The sale price while it is lower and its dates hold, else the regular. */
@@ -225,6 +226,9 @@ export function toListing(
   if (price?.minor === 0) warnings.push(warningReasons.free)
   if (variant && /\d{4}-\d\d-\d\d/.test(variant)) {
     warnings.push(warningReasons.dateAsVariant(variant))
+  }
+  if (variant && SEVERAL_SIZES.test(variant)) {
+    warnings.push(warningReasons.severalSizes(variant))
   }
   return {
     row,

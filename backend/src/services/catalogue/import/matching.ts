@@ -78,6 +78,21 @@ const RULES: Rule[] = [
   byName,
 ]
 
+/** Each key's one item, or null for several. With `among`, only its keys. */
+function singles<Item extends Identifiable>(
+  items: Item[],
+  { key }: Rule,
+  among?: Map<string, unknown>,
+): Map<string, Item | null> {
+  const found = new Map<string, Item | null>()
+  for (const item of among?.size === 0 ? [] : items) {
+    const value = key(item)
+    if (!value || among?.has(value) === false) continue
+    found.set(value, found.has(value) ? null : item)
+  }
+  return found
+}
+
 /** Bounds the work when thousands of products share one SKU or name. */
 const MOST_LOOKALIKES = 100
 
@@ -112,11 +127,10 @@ export function matchProducts<
   const free = new Set(products)
   for (const rule of RULES) {
     if (!free.size || matches.size === rows.length) return matches
-    const stored = grouped(products, rule)
-    for (const [key, [row, otherRow]] of grouped(rows, rule)) {
-      const [product, otherProduct] = stored.get(key) ?? []
-      if (!row || !product || otherRow || otherProduct) continue
-      if (matches.has(row) || !free.has(product)) continue
+    const stored = singles(products, rule)
+    for (const [key, row] of singles(rows, rule, stored)) {
+      const product = stored.get(key)
+      if (!row || !product || matches.has(row) || !free.has(product)) continue
       if (rule.allows?.(row, product) === false) continue
       matches.set(row, product)
       free.delete(product)

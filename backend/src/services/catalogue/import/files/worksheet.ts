@@ -72,11 +72,10 @@ function columnOf(address: string): number {
 class Grid {
   readonly rows = new Map<number, SheetRow>()
   private size = 0
+  private last?: SheetRow
 
   set(row: number, column: number, cell: Cell): void {
-    if (!this.rows.has(row)) this.rows.set(row, { row, cells: [] })
-    if (this.rows.size > MOST_ROWS) throw tooManyRows()
-    const { cells = [] } = this.rows.get(row) ?? {}
+    const { cells } = this.rows.get(row) ?? this.start(row)
     this.spend(column + 1 - cells.length)
     while (cells.length < column) cells.push("")
     cells[column] = cell
@@ -95,6 +94,15 @@ class Grid {
       this.set(row, column, cell)
       ;(spanned.merged ??= []).push(column)
     }
+  }
+
+  private start(row: number): SheetRow {
+    if (this.rows.size === MOST_ROWS) throw tooManyRows()
+    // A copy has none of the spare room of an array that grew.
+    if (this.last) this.last.cells = this.last.cells.slice()
+    this.last = { row, cells: [] }
+    this.rows.set(row, this.last)
+    return this.last
   }
 
   private spend(cells: number): void {

@@ -72,7 +72,9 @@ export default function SignInScreen(): ReactNode {
           <Text variant="title" tone="cocoa" heading={1}>
             {t("common.appName")}
           </Text>
-          <Text tone="cocoa">{t("signIn.tagline")}</Text>
+          <Text tone="cocoa" className="px-6 text-center">
+            {t("signIn.tagline")}
+          </Text>
         </View>
         <View className="w-full max-w-md gap-4 self-center px-6 py-8">
           <Text variant="sheetTitle" heading={2} className="text-center">

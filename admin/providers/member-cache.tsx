@@ -1,4 +1,8 @@
-import { focusManager, QueryClient } from "@tanstack/react-query"
+import {
+  focusManager,
+  QueryClient,
+  useIsRestoring,
+} from "@tanstack/react-query"
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client"
 import { type ReactNode, useEffect, useState } from "react"
 import { AppState } from "react-native"
@@ -36,6 +40,11 @@ function newQueryClient(): QueryClient {
   })
 }
 
+/** Otherwise the first screen would be drawn twice, once with a spinner. */
+function OnceRestored({ children }: { children: ReactNode }): ReactNode {
+  return useIsRestoring() ? null : children
+}
+
 type MemberCacheProps = { memberId: string; children: ReactNode }
 
 /** One member's server data. Mount it with the member's id as its `key`. */
@@ -64,7 +73,7 @@ export function MemberCache({
       }}
       onSuccess={() => void client.invalidateQueries()}
     >
-      {children}
+      <OnceRestored>{children}</OnceRestored>
     </PersistQueryClientProvider>
   )
 }

@@ -5,7 +5,6 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useIsRestoring,
   useQueryClient,
 } from "@tanstack/react-query"
 import { useShop } from "@/providers/member"
@@ -47,9 +46,9 @@ export function usePaged<Item extends { id: string | number }>({
 }: PagedOptions<Item>): Paged<Item> {
   const client = useQueryClient()
   const { country } = useShop()
-  const [online, restoring] = [useOnline(), useIsRestoring()]
+  const online = useOnline()
   const [topic, kind, filter] = key
-  const local = kind === "list" && !online && !restoring && enabled !== false
+  const local = kind === "list" && !online && enabled !== false
   return useInfiniteQuery({
     queryKey: local ? ["offline", ...key] : key,
     queryFn: ({ pageParam, signal }) =>

@@ -49,9 +49,9 @@ export function Notice({
   return (
     <View
       role={kind === "danger" ? "alert" : "status"}
-      className={`flex-row items-center rounded-lg border ${look.box} ${className}`}
+      className={`flex-row flex-wrap items-center justify-end rounded-lg border ${look.box} ${className}`}
     >
-      <View className="flex-1 flex-row gap-2 px-3 py-2.5">
+      <View className="shrink grow basis-[62%] flex-row gap-2 px-3 py-2.5">
         <Icon name={icon ?? look.icon} tone={look.tone} />
         <Text
           variant="caption"

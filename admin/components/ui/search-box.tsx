@@ -28,6 +28,8 @@ export function SearchBox({
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={limits.searchLength}
+        // Its label is its placeholder, which cannot wrap.
+        maxFontSizeMultiplier={1.25}
         className="flex-1 px-2"
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

@@ -24,9 +24,13 @@ export function SectionCard({
     <View className="rounded-xl bg-card shadow-sm">
       {title !== undefined && (
         <View
-          className={`flex-row items-center gap-2 px-4 ${action ? "pt-2" : "pt-4"}`}
+          className={`flex-row flex-wrap items-center gap-x-2 px-4 ${action ? "pt-2" : "pt-4"}`}
         >
-          <Text variant="cardTitle" heading={2} className="flex-1">
+          <Text
+            variant="cardTitle"
+            heading={2}
+            className="shrink grow basis-1/2"
+          >
             {title}
           </Text>
           {action}

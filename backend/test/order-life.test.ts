@@ -213,6 +213,6 @@ describe("the time limit on unpaid orders", () => {
     expect(await shop.stock(shirt)).toEqual([5, 0])
     const page = (await shop.owner.get(`/invoice/${order.invoice_token}`)).body
     expect(page).toContain("This order was cancelled")
-    expect(page).not.toMatch(/<form|promptpay\.png/)
+    expect(page).not.toMatch(/Amount due|000-0-00000-0|promptpay\.png/)
   })
 })

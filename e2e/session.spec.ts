@@ -10,7 +10,7 @@ import {
 import { client, ok, PASSWORD } from "./support/server"
 import { expect, test } from "./support/test"
 
-const resetPassword = (shop, { id }) =>
+const endSessionsOf = (shop, { id }) =>
   ok(shop.owner.post(`/members/${id}/password`, { password: PASSWORD }))
 
 test("Sign in shows each problem inline", async ({ page, shop }) => {
@@ -48,7 +48,7 @@ test("a 401 returns to Sign in, and the next member sees nothing cached", async 
   await signInAs(page, member.email)
   await expect.poll(() => storedBy(page)).toContain("Malee Test")
 
-  await resetPassword(shop, member)
+  await endSessionsOf(shop, member)
   await expect(page.getByText("Your session ended")).toBeVisible()
   await expect(page.getByLabel("Email")).toHaveValue(member.email)
   await expect
@@ -70,7 +70,7 @@ test("drafts outlast an ended session, but leave with a removed member", async (
   const { member } = await shop.hire()
   await signInAs(page, member.email, "/new-order")
   await button(page, "Add one: Shirt").click()
-  await resetPassword(shop, member)
+  await endSessionsOf(shop, member)
   await expect(page.getByText("your drafts are kept")).toBeVisible()
   await submitSignIn(page, member.email)
   await expect(page.getByRole("tablist")).toBeVisible()

@@ -34,8 +34,9 @@ function catchUpWith(client: QueryClient, list: Query): void {
   const cache = client.getQueryCache()
   for (const record of cache.findAll({ queryKey: [topic, "one"] })) {
     const row = rows.get(record.queryKey[2] as string)
-    // One that is on show reads for itself.
-    if (!row || record.isActive()) continue
+    const readsForItself =
+      record.isActive() || record.state.fetchStatus !== "idle"
+    if (!row || readsForItself) continue
     const held = record.state.data as typeof row | undefined
     if (topic !== "orders") client.setQueryData(record.queryKey, row)
     else if ((held?.revision ?? 0) < (row.revision ?? 0)) cache.remove(record)

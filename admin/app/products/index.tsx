@@ -48,7 +48,7 @@ function CatalogueRow({ product }: { product: Product }): ReactNode {
           {product.name}
         </Text>
         {details !== "" && (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2}>
             {details}
           </Text>
         )}
@@ -76,7 +76,7 @@ export default function CatalogueScreen(): ReactNode {
       title={t("products.title")}
       layout="fixed"
       footer={
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <Button
             look="outlined"
             icon="document-text-outline"

@@ -12,8 +12,8 @@ export function Band({ title, action, children }: BandProps): ReactNode {
   return (
     <View className="gap-3 border-b border-rule bg-card p-4 md:rounded-xl md:border">
       {title !== undefined && (
-        <View className="flex-row items-center gap-2">
-          <Text variant="cardTitle" heading={2} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Text variant="cardTitle" heading={2} className="shrink">
             {title}
           </Text>
           {action && <View className="-my-2 -mr-2">{action}</View>}

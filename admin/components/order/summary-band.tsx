@@ -41,10 +41,10 @@ export function SummaryBand({ order, children }: SummaryBandProps): ReactNode {
   const tone = order.balance_minor < 0 ? "notice" : "body"
   return (
     <Band>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3">
         <SourceIcon source={order.source} size={28} />
-        <View className="flex-1">
-          <Text variant="row" numberOfLines={1}>
+        <View className="shrink grow basis-[35%]">
+          <Text variant="row" numberOfLines={2}>
             {order.customer.name}
           </Text>
           <Text variant="caption">
@@ -52,7 +52,7 @@ export function SummaryBand({ order, children }: SummaryBandProps): ReactNode {
             {t("common.items", { count: order.item_count })}
           </Text>
         </View>
-        <View className="items-end">
+        <View className="ml-auto items-end">
           <Text variant="title">{money(order.total_minor)}</Text>
           <StatusPill status={order.status} />
         </View>

@@ -79,7 +79,7 @@ export function SettingsRow({
   trailing,
 }: SettingsRowProps): ReactNode {
   const hasControl = Boolean(toggle ?? trailing)
-  const layout = `min-h-[60px] flex-1 flex-row items-center gap-3 py-3 pl-4 ${hasControl ? "" : "pr-4"}`
+  const layout = `min-h-[60px] shrink grow basis-2/3 flex-row items-center gap-3 py-3 pl-4 ${hasControl ? "" : "pr-4"}`
   const content = (
     <>
       {icon && (
@@ -101,7 +101,9 @@ export function SettingsRow({
   )
 
   return (
-    <View className="flex-row items-center">
+    <View
+      className={`flex-row items-center justify-end ${trailing ? "flex-wrap" : ""}`}
+    >
       {onPress ? (
         <Tappable
           label={[title, caption, value].filter(Boolean).join(", ")}

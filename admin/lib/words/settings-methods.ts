@@ -7,8 +7,8 @@ export const methodWords = defineWords({
   addDelivery: { en: "Add delivery method", th: "เพิ่มวิธีจัดส่ง" },
   editDelivery: { en: "Edit delivery method", th: "แก้ไขวิธีจัดส่ง" },
   deliveryExample: {
-    en: "EMS, Flash Express, pick-up…",
-    th: "EMS, Flash Express, รับเองที่ร้าน…",
+    en: "EMS, Flash…",
+    th: "EMS, Flash…",
   },
   fee: { en: "Fee ({{currency}})", th: "ค่าส่ง ({{currency}})" },
   feeHint: { en: "Enter 0 for free delivery", th: "กรอก 0 หากส่งฟรี" },

@@ -1,3 +1,5 @@
+import { customerReports, staffMoves } from "./order-support"
+import { NO_ADDRESS, otherMethods, placePaid } from "./packing-support"
 import { expectAccessible } from "./support/access"
 import { button, shown, signInAs } from "./support/app"
 import { ok } from "./support/server"
@@ -82,4 +84,66 @@ test("new orders, statuses and the badge change live", async ({
   await expect(button(page, "Confirm payment")).toBeVisible()
   await ok(shop.owner.post(`/orders/${order.id}/confirm-payment`, {}))
   await expect(button(page, "Mark shipped")).toBeVisible()
+})
+
+test("debts, missing details and a slip on a shipped order each have a filter", async ({
+  page,
+  shop,
+}) => {
+  const shirt = await shop.product(9)
+  const deposit = await shop.place([[shirt, 2]])
+  await customerReports(deposit, "100")
+  await staffMoves(shop, deposit, "accept-part-payment")
+  await staffMoves(shop, await placePaid(shop, [[shirt, 2]]), "return", {
+    lines: [{ product_id: shirt.id, qty: 1 }],
+    restock: true,
+  })
+  await placePaid(shop, [[shirt, 1]], NO_ADDRESS)
+  const shipped = await placePaid(shop, [[shirt, 1]])
+  await staffMoves(shop, shipped, "ship")
+  await customerReports(shipped, "20")
+  await signInAs(page, shop.email, "/")
+
+  await page.getByRole("radio", { name: "Payment review (1)" }).click()
+  await expect(rows(page)).toHaveText([/#4.*Shipped.*Check the transfer/])
+  for (const [name, found] of [
+    ["Owes us", /#1.*฿240\.00 remaining/],
+    ["We owe", /#2.*1 × Shirt.*Post.*owes the customer ฿150\.00/],
+    ["Missing details", /#3.*No address yet/],
+  ]) {
+    await button(page, "More filters").click()
+    await page.getByRole("radio", { name }).click()
+    await expect(page.getByRole("radio", { name })).toBeChecked()
+    await expect(rows(page)).toHaveText([found])
+  }
+  await expect(button(page, /^Mark shipped/)).toBeHidden()
+})
+
+test("a row's footer makes the next move, and a double tap makes only one", async ({
+  page,
+  shop,
+}) => {
+  const { cash, pickup } = await otherMethods(shop)
+  const order = await shop.place([[await shop.product(9), 1]], {
+    ...cash,
+    ...pickup,
+  })
+  await page.clock.setFixedTime(Date.now())
+  await signInAs(page, shop.email, "/")
+  const moves = []
+  page.on("request", (request) => {
+    if (request.url().includes(`${order.id}/`))
+      moves.push(request.url().split("/").pop())
+  })
+
+  await button(page, "Handed over #1").click()
+  await button(page, "Mark cash collected #1").click()
+  await expect(rows(page)).toHaveText([/Handed over.*฿150\.00 to collect/])
+  expect((await shop.order(order)).balance_minor).toBe(15000)
+
+  await page.clock.setFixedTime(Date.now() + 1000)
+  await button(page, "Mark cash collected #1").click()
+  await button(page, "Undo").click()
+  await expect.poll(() => moves).toEqual(["ship", "collect", "undo-payment"])
+  await expect(button(page, "Mark cash collected #1")).toBeVisible()
 })

@@ -8,8 +8,10 @@ import { MemberProvider } from "@/providers/member"
 import { useSession } from "@/providers/session"
 import { Tabs } from "./(tabs)/_layout"
 import { customerRoutes } from "./customers/_routes"
+import { dayRoutes } from "./day/_routes"
 import { newOrderRoutes } from "./new-order/_routes"
 import { orderRoutes } from "./orders/_routes"
+import { packingRoutes } from "./packing/_routes"
 import { productRoutes } from "./products/_routes"
 import { settingsRoutes } from "./settings/_routes"
 import SharedScreen from "./shared"
@@ -39,6 +41,8 @@ const RootStack = createNativeStackNavigator({
   },
   groups: {
     orders: { if: useSignedIn, ...orderRoutes },
+    packing: { if: useSignedIn, ...packingRoutes },
+    day: { if: useSignedIn, ...dayRoutes },
     newOrder: { if: useSignedIn, ...newOrderRoutes },
     customers: { if: useSignedIn, ...customerRoutes },
     products: { if: useSignedIn, ...productRoutes },

@@ -1,17 +1,18 @@
-import {
-  type OrderStatus,
-  orderStatuses,
-} from "@chat-orders/common/rules/order-status"
-import { statusWords } from "@chat-orders/common/words/order"
 import { useNavigation } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
-import { ScrollView, View } from "react-native"
+import { View } from "react-native"
 import { DraftShelf } from "@/components/drafts/draft-shelf"
 import { UnreadableDrafts } from "@/components/drafts/unreadable-drafts"
 import { PasteOrderButton } from "@/components/new-order/paste-button"
+import {
+  FilterChips,
+  type ListFilter,
+  MoreFilters,
+  queryFor,
+} from "@/components/orders/filters"
 import { OrderRow } from "@/components/orders/order-row"
 import { NextStep } from "@/components/settings/next-step"
-import { Chip, ChoiceGroup } from "@/components/ui/choices"
+import { Button, IconButton } from "@/components/ui/button"
 import { Icon } from "@/components/ui/icon"
 import { PagedList } from "@/components/ui/paged-list"
 import { Screen } from "@/components/ui/screen"
@@ -19,61 +20,63 @@ import { SearchBox } from "@/components/ui/search-box"
 import { EmptyState } from "@/components/ui/states"
 import { Tappable } from "@/components/ui/tappable"
 import { useDebounced } from "@/lib/debounce"
-import { language, t } from "@/lib/i18n"
+import { t } from "@/lib/i18n"
 import { useMember } from "@/providers/member"
 import { useOrders } from "@/queries/orders"
 
-const FILTERS = [undefined, ...orderStatuses]
-
 export default function OrdersScreen(): ReactNode {
   const navigation = useNavigation()
-  const [status, setStatus] = useState<OrderStatus>()
+  const [filter, setFilter] = useState<ListFilter>()
   const [search, setSearch] = useState("")
   const q = useDebounced(search).trim()
-  const orders = useOrders({ status, q })
+  const orders = useOrders({ ...queryFor(filter), q })
   const { role } = useMember()
-  const narrowed = Boolean(status ?? q)
+  const narrowed = Boolean(filter ?? q)
 
   function handleNewOrder(): void {
     navigation.navigate("NewOrder")
   }
 
   function handleShowAll(): void {
-    setStatus(undefined)
+    setFilter(undefined)
     setSearch("")
   }
 
   return (
-    <Screen title={t("orders.title")} layout="fixed">
-      <SearchBox
-        label={t("orders.search")}
-        value={search}
-        onChangeText={setSearch}
-        className="mx-4 mt-3"
-      />
-      <View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          <ChoiceGroup
-            label={t("orders.filter")}
-            className="flex-row gap-2 px-4 py-1.5"
-          >
-            {FILTERS.map((filter) => (
-              <Chip
-                key={filter ?? "all"}
-                label={filter ? statusWords[filter][language] : t("common.all")}
-                chosen={filter === status}
-                onPress={() => setStatus(filter)}
-              />
-            ))}
-          </ChoiceGroup>
-        </ScrollView>
+    <Screen
+      title={t("orders.title")}
+      layout="fixed"
+      actions={
+        <>
+          {role === "owner" && (
+            <IconButton
+              icon="calculator-outline"
+              label={t("orders.figures")}
+              onPress={() => navigation.navigate("Day")}
+            />
+          )}
+          <Button
+            compact
+            look="soft"
+            icon="cube-outline"
+            label={t("orders.packing")}
+            onPress={() => navigation.navigate("Packing")}
+          />
+        </>
+      }
+    >
+      <View className="ml-4 mr-2 mt-3 flex-row items-center gap-1">
+        <SearchBox
+          label={t("orders.search")}
+          value={search}
+          onChangeText={setSearch}
+          className="flex-1"
+        />
+        <MoreFilters filter={filter} onChange={setFilter} />
       </View>
+      <FilterChips filter={filter} onChange={setFilter} />
       <PagedList
-        startsOverWith={`${status} ${q}`}
+        startsOverWith={`${filter} ${q}`}
         query={orders}
         renderRow={(order) => <OrderRow order={order} />}
         header={

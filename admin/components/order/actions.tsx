@@ -7,6 +7,7 @@ import type { Member } from "@chat-orders/common/schemas/account"
 import type { Order } from "@chat-orders/common/schemas/order"
 import type { ComponentProps, ComponentType, ReactNode } from "react"
 import { View } from "react-native"
+import { OneLabelSheet } from "@/components/packing/label-sheet"
 import { Button } from "@/components/ui/button"
 import { Icon, type IconName } from "@/components/ui/icon"
 import { Tappable } from "@/components/ui/tappable"
@@ -45,6 +46,7 @@ function canUndo(order: Order, member: Member): boolean {
 export const LEADING_ACTIONS = ["ship", "collect"] as const
 
 const RARE_ACTIONS = [
+  "printLabel",
   "enterSlip",
   "correct",
   "undo",
@@ -68,6 +70,12 @@ const ACTIONS: Record<ActionName, Action> = {
     label: () => t("order.collect"),
     allowed: can("collected"),
     Sheet: CollectSheet,
+  },
+  printLabel: {
+    icon: "print-outline",
+    label: () => t("orders.printLabels", { count: 1 }),
+    allowed: can("shipped"),
+    Sheet: OneLabelSheet,
   },
   enterSlip: {
     icon: "receipt-outline",

@@ -1,13 +1,12 @@
 import { canMove } from "@chat-orders/common/rules/order-moves"
 import {
   awaitsConfirmation,
-  cashToCollect,
-  isUnpaid,
   paysOnDelivery,
 } from "@chat-orders/common/rules/order-status"
 import type { OrderSummary } from "@chat-orders/common/schemas/order"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { owedWords } from "@/components/orders/owed-words"
 import { SourceIcon } from "@/components/orders/source-icon"
 import { StatusPill } from "@/components/orders/status-pill"
 import { Icon } from "@/components/ui/icon"
@@ -17,20 +16,7 @@ import { t } from "@/lib/i18n"
 import { useDisplay } from "@/providers/member"
 import { ActionButton, type ActionProps, LEADING_ACTIONS } from "./actions"
 import { Band } from "./band"
-import type { Money } from "./effects"
 import { mainAction } from "./main-action"
-
-/** Nothing, where the status and the total already tell. */
-function owedWords(order: OrderSummary, money: Money): string | undefined {
-  const { balance_minor, total_minor } = order
-  const amount = money(Math.abs(balance_minor))
-  if (balance_minor < 0) return t("order.toRefund", { amount })
-  if (cashToCollect(order) > 0) return t("order.toCollect", { amount })
-  const simplyUnpaid = isUnpaid(order) && balance_minor === total_minor
-  return balance_minor > 0 && !simplyUnpaid
-    ? t("order.remaining", { amount })
-    : undefined
-}
 
 type SummaryBandProps = { order: OrderSummary; children?: ReactNode }
 
@@ -54,7 +40,7 @@ export function SummaryBand({ order, children }: SummaryBandProps): ReactNode {
         </View>
         <View className="ml-auto items-end">
           <Text variant="title">{money(order.total_minor)}</Text>
-          <StatusPill status={order.status} />
+          <StatusPill status={order.status} pickup={order.pickup} />
         </View>
       </View>
       {owed && (

@@ -1,17 +1,19 @@
 import { canMove } from "@chat-orders/common/rules/order-moves"
 import type { OrderSummary } from "@chat-orders/common/schemas/order"
-import { statusWords } from "@chat-orders/common/words/order"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Icon } from "@/components/ui/icon"
 import { Tappable } from "@/components/ui/tappable"
 import { Text } from "@/components/ui/text"
-import { language, t } from "@/lib/i18n"
+import { t } from "@/lib/i18n"
 import { useDisplay } from "@/providers/member"
+import { RowFooter } from "./row-footer"
+import { RowNotes, useRowNotes } from "./row-notes"
 import { SourceIcon } from "./source-icon"
-import { StatusPill } from "./status-pill"
+import { statusLabel, StatusPill } from "./status-pill"
 
+/** What staff must open the order to deal with. */
 function nextAction(order: OrderSummary): string | null {
   if (order.has_stray_payment) return t("orders.strayPayment")
   return canMove(order, "payment_confirmed") ? t("orders.checkTransfer") : null
@@ -21,6 +23,7 @@ function nextAction(order: OrderSummary): string | null {
 export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
   const navigation = useNavigation()
   const { money, moment } = useDisplay()
+  const notes = useRowNotes(order)
   const action = nextAction(order)
   const tone = order.has_stray_payment ? "danger" : "action"
   const items = t("common.items", { count: order.item_count })
@@ -28,52 +31,57 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
   const spoken = [
     `#${order.number}`,
     moment(order.created_at),
-    statusWords[order.status][language],
+    statusLabel(order),
     order.customer.name,
     items,
     money(order.total_minor),
+    ...notes.map(({ text }) => text),
     action,
     t(`common.${order.source}`),
   ]
 
+  function handleOpen(): void {
+    navigation.navigate("Order", { id: order.id })
+  }
+
   return (
-    <Tappable
-      label={spoken.filter(Boolean).join(", ")}
-      onPress={() => navigation.navigate("Order", { id: order.id })}
-      className="rounded-lg bg-card shadow-sm"
-    >
-      <View className="gap-2 px-4 py-3">
-        <View className="flex-row items-start justify-between gap-3">
-          <View className="shrink">
-            <Text variant="cardTitle">#{order.number}</Text>
-            <Text variant="caption">{moment(order.created_at)}</Text>
+    <View className="rounded-lg bg-card shadow-sm">
+      <Tappable label={spoken.filter(Boolean).join(", ")} onPress={handleOpen}>
+        <View className="gap-2 px-4 py-3">
+          <View className="flex-row flex-wrap items-start justify-between gap-x-3">
+            <View className="shrink">
+              <Text variant="cardTitle">#{order.number}</Text>
+              <Text variant="caption">{moment(order.created_at)}</Text>
+            </View>
+            <StatusPill status={order.status} pickup={order.pickup} />
           </View>
-          <StatusPill status={order.status} />
+          <View className="flex-row items-center gap-3">
+            <SourceIcon source={order.source} size={24} />
+            <View className="flex-1">
+              <Text variant="row" numberOfLines={2}>
+                {order.customer.name}
+              </Text>
+              <Text variant="caption">{items}</Text>
+            </View>
+            <Text variant="total">{money(order.total_minor)}</Text>
+          </View>
+          <RowNotes notes={notes} />
         </View>
-        <View className="flex-row items-center gap-3">
-          <SourceIcon source={order.source} size={24} />
-          <View className="flex-1">
-            <Text variant="row" numberOfLines={1}>
-              {order.customer.name}
+        {action && (
+          <View className="flex-row items-center gap-2 border-t border-inset px-4 py-2.5">
+            <Text
+              variant="caption"
+              weight="semibold"
+              tone={tone}
+              className="flex-1"
+            >
+              {action}
             </Text>
-            <Text variant="caption">{items}</Text>
+            <Icon name="chevron-forward" size={16} tone={tone} />
           </View>
-          <Text variant="total">{money(order.total_minor)}</Text>
-        </View>
-      </View>
-      {action && (
-        <View className="flex-row items-center gap-2 border-t border-inset px-4 py-2.5">
-          <Text
-            variant="caption"
-            weight="semibold"
-            tone={tone}
-            className="flex-1"
-          >
-            {action}
-          </Text>
-          <Icon name="chevron-forward" size={16} tone={tone} />
-        </View>
-      )}
-    </Tappable>
+        )}
+      </Tappable>
+      {!action && <RowFooter order={order} onOpen={handleOpen} />}
+    </View>
   )
 }

@@ -4,9 +4,17 @@ import { statusWords } from "@chat-orders/common/words/order"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Text } from "@/components/ui/text"
-import { language } from "@/lib/i18n"
+import { language, t } from "@/lib/i18n"
 
-export function StatusPill({ status }: { status: OrderStatus }): ReactNode {
+type StatusPillProps = { status: OrderStatus; pickup?: boolean }
+
+export function statusLabel({ status, pickup }: StatusPillProps): string {
+  return status === "shipped" && pickup
+    ? t("order.handedOver")
+    : statusWords[status][language]
+}
+
+export function StatusPill({ status, pickup }: StatusPillProps): ReactNode {
   const { ground, text } = statusColours[status]
   return (
     <View
@@ -14,7 +22,7 @@ export function StatusPill({ status }: { status: OrderStatus }): ReactNode {
       style={{ backgroundColor: ground }}
     >
       <Text variant="badge" style={{ color: text }}>
-        {statusWords[status][language]}
+        {statusLabel({ status, pickup })}
       </Text>
     </View>
   )

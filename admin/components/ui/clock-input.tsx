@@ -4,6 +4,7 @@ import DateTimePicker, {
 } from "@react-native-community/datetimepicker"
 import type { ReactNode } from "react"
 import { Platform, View } from "react-native"
+import { displayDay } from "@/lib/days"
 import { language } from "@/lib/i18n"
 import { Button } from "./button"
 
@@ -12,6 +13,8 @@ export type ClockInputProps = {
   /** A wall-clock reading, YYYY-MM-DDTHH:mm. */
   value: string
   onChange: (value: string) => void
+  /** Makes the reading YYYY-MM-DD. */
+  dayOnly?: boolean
 }
 
 /** The pickers run in UTC, so the phone's own zone never shifts the reading. */
@@ -21,9 +24,11 @@ export function ClockInput({
   label,
   value,
   onChange,
+  dayOnly,
 }: ClockInputProps): ReactNode {
-  const reading = new Date(`${value}:00Z`)
-  const report = (date: Date): void => onChange(date.toISOString().slice(0, 16))
+  const reading = new Date(dayOnly ? value : `${value}:00Z`)
+  const report = (date: Date): void =>
+    onChange(date.toISOString().slice(0, dayOnly ? 10 : 16))
 
   function ask(
     mode: "date" | "time",
@@ -40,14 +45,22 @@ export function ClockInput({
   }
 
   if (Platform.OS === "android") {
-    const shown = displayMoment(reading, language, timeZoneName)
+    const shown = dayOnly
+      ? displayDay(value)
+      : displayMoment(reading, language, timeZoneName)
     return (
       <Button
         look="outlined"
         icon="calendar-outline"
         label={shown}
         spokenLabel={`${label}, ${shown}`}
-        onPress={() => ask("date", reading, (day) => ask("time", day, report))}
+        onPress={() =>
+          ask(
+            "date",
+            reading,
+            dayOnly ? report : (day) => ask("time", day, report),
+          )
+        }
       />
     )
   }
@@ -55,7 +68,7 @@ export function ClockInput({
     <View className="min-h-11 items-start justify-center">
       <DateTimePicker
         accessibilityLabel={label}
-        mode="datetime"
+        mode={dayOnly ? "date" : "datetime"}
         themeVariant="light"
         value={reading}
         timeZoneName={timeZoneName}

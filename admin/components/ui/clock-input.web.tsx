@@ -6,10 +6,11 @@ export function ClockInput({
   label,
   value,
   onChange,
+  dayOnly,
 }: ClockInputProps): ReactNode {
   return (
     <input
-      type="datetime-local"
+      type={dayOnly ? "date" : "datetime-local"}
       aria-label={label}
       value={value}
       onChange={(event) => onChange(event.target.value)}

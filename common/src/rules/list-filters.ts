@@ -27,6 +27,10 @@ const FLAGS: Record<OrderFlag, (order: OrderSummary) => boolean> = {
   lacks_details: (order) => order.lacks_details,
 }
 
+export function hasFlag(order: OrderSummary, flag: OrderFlag): boolean {
+  return FLAGS[flag](order)
+}
+
 function textsOf(order: KnownOrder): (string | null | undefined)[] {
   const { customer, address_snapshot: address } = order
   const phones = [customer.phone, address?.recipient_phone]
@@ -45,7 +49,7 @@ export function filterOrders(
 ): KnownOrder[] {
   const among = orders
     .filter((order) => !status || order.status === status)
-    .filter((order) => !flag || FLAGS[flag](order))
+    .filter((order) => !flag || hasFlag(order, flag))
     .filter((order) => !customer_id || order.customer.id === customer_id)
     .sort((a, b) => b.number - a.number)
   const { number, isAll } = numberSearch(q)

@@ -1,0 +1,26 @@
+import { defineWords } from "./define"
+
+export const dayWords = defineWords({
+  figures: { en: "Day's figures", th: "สรุปยอดรายวัน" },
+  day: { en: "Day", th: "วันที่" },
+  today: { en: "Today", th: "วันนี้" },
+  dayBefore: { en: "Day before", th: "วันก่อนหน้า" },
+  dayAfter: { en: "Day after", th: "วันถัดไป" },
+  placed: { en: "Orders placed", th: "ออเดอร์ใหม่" },
+  placedTotal: { en: "Their total", th: "ยอดขาย" },
+  stillOwed: { en: "Still owed", th: "ค้างชำระ" },
+  owedBack: { en: "Owed back", th: "รอคืนเงิน" },
+  onAllDays: { en: "All days: {{amount}}", th: "รวมทุกวัน {{amount}}" },
+  received: { en: "Money received", th: "เงินที่ได้รับ" },
+  givenBack: { en: "Given back", th: "คืนเงินแล้ว" },
+  net: { en: "Net", th: "สุทธิ" },
+  exports: { en: "Export as CSV", th: "ส่งออกเป็น CSV" },
+  period: { en: "Period", th: "ช่วงเวลา" },
+  "period.day": { en: "This day", th: "วันที่เลือก" },
+  "period.month": { en: "Month", th: "ทั้งเดือน" },
+  "period.chosen": { en: "Other dates", th: "กำหนดเอง" },
+  firstDay: { en: "First day", th: "วันแรก" },
+  lastDay: { en: "Last day", th: "วันสุดท้าย" },
+  "export.orders": { en: "Export orders", th: "ส่งออกออเดอร์" },
+  "export.payments": { en: "Export payments", th: "ส่งออกการชำระเงิน" },
+})

@@ -150,8 +150,9 @@ test("orders that cannot ship are named with the reason, and the rest ship", asy
   await button(page, "Ship").click()
   await paste(page, 3, "EF000000001TH\nEF000000002TH\nEF000000003TH")
   await expect(page.getByText(/more numbers than rows/)).toBeVisible()
+  const twoBoxes = "EF000000011TH, EF000000012TH"
   await field(page, 1).focus()
-  await page.keyboard.type("ONE\nTHREE\nFOUR")
+  await page.keyboard.type(`${twoBoxes}\nTHREE\nFOUR`)
   await staffMoves(shop, orders[3], "cancel")
   await button(page, "Mark 4 shipped").click()
 
@@ -163,7 +164,7 @@ test("orders that cannot ship are named with the reason, and the rest ship", asy
   await button(page, "Back to packing").click()
   await expect(shown(page, "0 of 1 selected")).toBeVisible()
   expect(await outcomes(shop, orders)).toEqual([
-    ["shipped", "ONE"],
+    ["shipped", twoBoxes],
     ["shipped", null],
     ["shipped", "THREE"],
     ["cancelled", null],

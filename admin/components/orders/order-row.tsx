@@ -13,9 +13,13 @@ import { RowNotes, useRowNotes } from "./row-notes"
 import { SourceIcon } from "./source-icon"
 import { statusLabel, StatusPill } from "./status-pill"
 
+function owesStrayPayment(order: OrderSummary): boolean {
+  return order.has_stray_payment && order.balance_minor < 0
+}
+
 /** What staff must open the order to deal with. */
 function nextAction(order: OrderSummary): string | null {
-  if (order.has_stray_payment) return t("orders.strayPayment")
+  if (owesStrayPayment(order)) return t("orders.strayPayment")
   return canMove(order, "payment_confirmed") ? t("orders.checkTransfer") : null
 }
 
@@ -25,7 +29,7 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
   const { money, moment } = useDisplay()
   const notes = useRowNotes(order)
   const action = nextAction(order)
-  const tone = order.has_stray_payment ? "danger" : "action"
+  const tone = owesStrayPayment(order) ? "danger" : "action"
   const items = t("common.items", { count: order.item_count })
   // In the order shown, so that voice control finds the row by what is seen.
   const spoken = [

@@ -40,7 +40,7 @@ function TrackingInput({
   tracking,
 }: TrackingInputProps): ReactNode {
   const {
-    field: { ref, value, onChange },
+    field: { ref, value },
     fieldState,
   } = useController({ control: tracking.form.control, name: order.id })
   return (
@@ -63,10 +63,7 @@ function TrackingInput({
       blurOnSubmit
       enterKeyHint="next"
       onSubmitEditing={() => tracking.focusAfter(order)}
-      onChangeText={(text) => {
-        onChange(text)
-        tracking.spread(order, text)
-      }}
+      onChangeText={(text) => tracking.take(order, text)}
     />
   )
 }

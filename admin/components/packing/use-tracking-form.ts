@@ -18,8 +18,8 @@ const schema = z.record(z.string(), trackingField)
 export type TrackingForm = {
   /** Its fields are named by order id. */
   form: UseFormReturn<z.input<typeof schema>, unknown, z.output<typeof schema>>
-  /** Spreads a column that was pasted into this order's field over the rows. */
-  spread: (order: Order, text: string) => void
+  /** Takes a field's new text. A pasted column is spread over the rows. */
+  take: (order: Order, text: string) => void
   keepInput: (order: Order, input: TextInput | null) => void
   focusAfter: (order: Order) => void
 }
@@ -40,13 +40,6 @@ export function useTrackingForm(orders: Order[]): TrackingForm {
   }
 
   function spread(order: Order, text: string): void {
-    if (form.getFieldState(order.id).error) form.clearErrors(order.id)
-    if (!isColumn(text)) {
-      // One cell of a spreadsheet is copied with its line break.
-      if (text.includes("\n")) put(order, text.trim())
-      return
-    }
-    put(order, "")
     const numbers = rows.map(({ number }) => number)
     const reading = readTrackingColumn(text, numbers, rows.indexOf(order))
     if ("problem" in reading) {
@@ -66,6 +59,16 @@ export function useTrackingForm(orders: Order[]): TrackingForm {
     )
   }
 
+  function take(order: Order, text: string): void {
+    if (form.getFieldState(order.id).error) form.clearErrors(order.id)
+    const broken = text.includes("\n")
+    // A number added beside another is for a second box of the same order.
+    const added = !broken && Boolean(form.getValues(order.id))
+    if (!added && isColumn(text)) return spread(order, text)
+    // One cell of a spreadsheet is copied with its line break.
+    put(order, broken ? text.trim() : text)
+  }
+
   function keepInput({ id }: Order, input: TextInput | null): void {
     inputs.current.set(id, input)
   }
@@ -76,5 +79,5 @@ export function useTrackingForm(orders: Order[]): TrackingForm {
     if (next) inputs.current.get(next.id)?.focus()
   }
 
-  return { form, spread, keepInput, focusAfter }
+  return { form, take, keepInput, focusAfter }
 }

@@ -1,6 +1,5 @@
 // A column of tracking numbers, as copied from a courier's sheet or message.
 import { stripInvisible, toAsciiDigits } from "./text"
-import { trackingOf } from "./tracking"
 
 export type ColumnProblem = "too_many" | "gaps" | "unclear" | "unknown_order"
 

@@ -26,11 +26,12 @@ export function useReadMessage(
 }
 
 async function readPastes(draft: Draft, shopId: string): Promise<Answer> {
+  const shop_names = await shopNamesOf(shopId)
   const read = (pastes: string[]): Promise<ChatReading> =>
     chatApi.read({
       text: pastes.at(-1) ?? "",
       earlier: pastes.slice(0, -1),
-      shop_names: shopNamesOf(shopId),
+      shop_names,
     })
   const pastes = conversationOf(draft)
   const [reading, opening] = await Promise.all([

@@ -12,18 +12,29 @@ export const useShopNames = create<Partial<Record<string, string[]>>>()(
   }),
 )
 
-export function shopNamesOf(shopId: string): string[] {
+/** It waits for the device, since the first read may be what loads this store. */
+export async function shopNamesOf(shopId: string): Promise<string[]> {
+  if (!useShopNames.persist.hasHydrated())
+    await useShopNames.persist.rehydrate()
   return useShopNames.getState()[shopId] ?? []
 }
 
-export function forgetShopName(shopId: string, name: string): void {
-  useShopNames.setState({
-    [shopId]: shopNamesOf(shopId).filter((known) => known !== name),
-  })
+export async function forgetShopName(
+  shopId: string,
+  name: string,
+): Promise<void> {
+  const names = await shopNamesOf(shopId)
+  useShopNames.setState({ [shopId]: names.filter((known) => known !== name) })
 }
 
-export function rememberShopName(shopId: string, name: string): void {
-  const names = [...shopNamesOf(shopId), name.slice(0, limits.nameLength)]
+export async function rememberShopName(
+  shopId: string,
+  name: string,
+): Promise<void> {
+  const names = [
+    ...(await shopNamesOf(shopId)),
+    name.slice(0, limits.nameLength),
+  ]
   useShopNames.setState({
     [shopId]: [...new Set(names)].slice(-limits.chatPastes),
   })

@@ -51,9 +51,13 @@ function CartBar(): ReactNode {
         accessible
         aria-live="polite"
         testID="cart-bar"
-        className="flex-row items-center gap-2"
+        className="flex-row flex-wrap items-center justify-end gap-x-2"
       >
-        <Text variant="row" tone={short ? "danger" : "body"} className="flex-1">
+        <Text
+          variant="row"
+          tone={short ? "danger" : "body"}
+          className="shrink grow"
+        >
           {short
             ? t("wizard.notEnough")
             : t("common.items", { count: countItems(lines) })}

@@ -79,7 +79,7 @@ function DraftRow({ draft, onDiscard }: DraftRowProps): ReactNode {
           <Text
             variant="caption"
             tone={draft.unanswered ? "notice" : "muted"}
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {caption}
           </Text>

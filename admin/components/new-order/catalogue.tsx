@@ -1,5 +1,6 @@
 import type { Product } from "@chat-orders/common/schemas/product"
 import { useIsFocused } from "@react-navigation/native"
+import { useIsRestoring } from "@tanstack/react-query"
 import { type ReactElement, type ReactNode, useMemo, useState } from "react"
 import { PagedList } from "@/components/ui/paged-list"
 import { ListScroll } from "@/components/ui/screen"
@@ -69,9 +70,10 @@ function useCartSection(searching: boolean): Offer[] {
 
 /** Settled once, since other staff's orders would reshuffle it. */
 function useRecentSection(): Product[] {
-  const { data, isFetching } = useRecentProducts()
+  const { data, isFetching, isStale } = useRecentProducts()
+  const fresh = !useIsRestoring() && !isFetching && !isStale
   const [kept, setKept] = useState<Product[]>()
-  if (!kept && data && !isFetching) setKept(data)
+  if (!kept && data && fresh) setKept(data)
   const shown = kept ?? data
   const current = useProductsByIds(shown?.map(({ id }) => id) ?? []).data
   return useMemo(

@@ -55,8 +55,8 @@ function ShopNames(): ReactNode {
   const pastes = useDraft((draft) => draft.pastes)
   const names = useShopNames((all) => all[shopId])
 
-  function handleForget(name: string): void {
-    forgetShopName(shopId, name)
+  async function handleForget(name: string): Promise<void> {
+    await forgetShopName(shopId, name)
     void change((draft) =>
       readAgain({ ...draft, answers: without(draft.answers, ["who_is_shop"]) }),
     )

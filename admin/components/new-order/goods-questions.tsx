@@ -30,8 +30,8 @@ export function WhoIsShop({ question }: Asking<"who_is_shop">): ReactNode {
   const { change } = useDraftHandle()
   const shopId = useShop().id
 
-  function handlePick(name: string): void {
-    rememberShopName(shopId, name)
+  async function handlePick(name: string): Promise<void> {
+    await rememberShopName(shopId, name)
     void change((draft) => readAgain(dismiss(draft, question.key)))
   }
 
@@ -65,6 +65,7 @@ export function WhichProduct({ question }: Asking<"choice">): ReactNode {
         <Candidate
           key={offer.product_id}
           offer={offer}
+          qty={qty}
           onPick={() => change((draft) => pickProduct(draft, question, offer))}
         />
       ))}
@@ -74,11 +75,17 @@ export function WhichProduct({ question }: Asking<"choice">): ReactNode {
 
 type FinderProps = {
   quote?: string
+  qty: number
   onPick: (offer: Offer) => void
   onClose: () => void
 }
 
-function ProductFinder({ quote, onPick, onClose }: FinderProps): ReactNode {
+function ProductFinder({
+  quote,
+  qty,
+  onPick,
+  onClose,
+}: FinderProps): ReactNode {
   const [search, setSearch] = useState("")
   const agreed = useDraft((draft) => draft.agreed)
   const query = useProducts({ q: search, active: true })
@@ -98,6 +105,7 @@ function ProductFinder({ quote, onPick, onClose }: FinderProps): ReactNode {
             <Candidate
               key={product.id}
               offer={offerOf(product, agreed)}
+              qty={qty}
               onPick={onPick}
             />
           )) ?? <Unloaded query={query} />}
@@ -115,7 +123,7 @@ function ProductFinder({ quote, onPick, onClose }: FinderProps): ReactNode {
 export function NotUnderstood({ question }: Asking<"unread">): ReactNode {
   const { change } = useDraftHandle()
   const [finding, setFinding] = useState(false)
-  const { key, text } = question
+  const { key, text, qty } = question
   return (
     <QuestionCard
       title={t("wizard.mark_unread")}
@@ -130,6 +138,7 @@ export function NotUnderstood({ question }: Asking<"unread">): ReactNode {
     >
       {finding && (
         <ProductFinder
+          qty={qty}
           quote={text}
           onPick={(offer) =>
             change((draft) => pickProduct(draft, question, offer))

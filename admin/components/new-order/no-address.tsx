@@ -70,7 +70,10 @@ export function PickupChoice(): ReactNode {
   }
 
   return (
-    <ChoiceGroup label={t("wizard.handover")} className="-my-1 flex-row gap-2">
+    <ChoiceGroup
+      label={t("wizard.handover")}
+      className="-my-1 flex-row flex-wrap gap-x-2"
+    >
       {[false, true].map((inPerson) => (
         <Chip
           key={String(inPerson)}

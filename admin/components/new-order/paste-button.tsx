@@ -101,7 +101,13 @@ export function PasteOrderButton({
         className={`h-14 flex-row items-center gap-2 rounded-full bg-action-soft px-5 shadow-md ${className}`}
       >
         <Icon name="clipboard-outline" size={22} tone="action" />
-        <Text variant="row" weight="semibold" tone="action" numberOfLines={1}>
+        <Text
+          variant="row"
+          weight="semibold"
+          tone="action"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
           {t("wizard.paste")}
         </Text>
       </Tappable>

@@ -5,8 +5,10 @@ import { Icon } from "@/components/ui/icon"
 import { Tappable } from "@/components/ui/tappable"
 import { Text } from "@/components/ui/text"
 import { Thumbnail } from "@/components/ui/thumbnail"
+import { t } from "@/lib/i18n"
 import { useDisplay } from "@/providers/member"
-import { labelOf } from "@/store/cart"
+import { labelOf, lineFor } from "@/store/cart"
+import { useDraft } from "@/store/current-draft"
 import type { Offer } from "@/store/draft"
 import { stockWords } from "./product-row"
 
@@ -102,7 +104,7 @@ export function OptionRow({
         <Text variant="caption" weight="semibold" tone={tone}>
           {title}
         </Text>
-        <Text variant="caption" tone="muted-strong" numberOfLines={1}>
+        <Text variant="caption" tone="muted-strong" numberOfLines={2}>
           {caption}
         </Text>
       </View>
@@ -115,14 +117,21 @@ export function OptionRow({
   )
 }
 
-type CandidateProps = { offer: Offer; onPick: (offer: Offer) => void }
+type CandidateProps = {
+  offer: Offer
+  qty: number
+  onPick: (offer: Offer) => void
+}
 
-export function Candidate({ offer, onPick }: CandidateProps): ReactNode {
+/** A pick adds `qty`, so a product that is in the cart says what that comes to. */
+export function Candidate({ offer, qty, onPick }: CandidateProps): ReactNode {
   const { money } = useDisplay()
+  const had = useDraft((draft) => lineFor(draft, offer.product_id)?.qty)
+  const makes = had ? ` · ${t("wizard.makes", { qty: had + qty })}` : ""
   return (
     <OptionRow
       title={labelOf(offer)}
-      caption={stockWords(offer)}
+      caption={stockWords(offer) + makes}
       value={money(offer.unit_price_minor)}
       leading={<Thumbnail url={offer.image_url} size={40} />}
       disabled={offer.available === 0}

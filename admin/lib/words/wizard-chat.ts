@@ -61,6 +61,10 @@ export const chatWords = defineWords({
     en: "Add this? × {{qty, number}}",
     th: "เพิ่มสินค้านี้หรือไม่ × {{qty, number}}",
   },
+  makes: {
+    en: "makes {{qty, number}} in all",
+    th: "รวมเป็น {{qty, number}}",
+  },
   skip: { en: "Skip", th: "ข้าม" },
   findProduct: { en: "Find product", th: "เลือกสินค้า" },
   rememberAs: {

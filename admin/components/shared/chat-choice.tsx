@@ -1,3 +1,4 @@
+import { countItems } from "@chat-orders/common/rules/totals"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { useShallow } from "zustand/react/shallow"
@@ -48,7 +49,7 @@ export function ChatChoice({ chat, actions }: ChatChoiceProps): ReactNode {
               key={draft.id}
               icon="document-text-outline"
               title={titleOf(draft)}
-              caption={stateOf(draft)}
+              caption={`${t("common.items", { count: countItems(draft.lines) })} · ${stateOf(draft)}`}
               onPress={() => open(chat, draft)}
             />
           ))}

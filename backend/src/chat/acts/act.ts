@@ -115,7 +115,7 @@ export type ShopAct = Span &
     | { kind: "soldOut" | "short" | "hasOnly"; goods: Mention[] }
     | { kind: "bill"; bill: Bill }
     /** It asks something beside the goods, or for a number that is no count. */
-    | { kind: "asksAside" | "asksOther" | "shipped" }
+    | { kind: "asksAside" | "asksOther" | "shipped" | "calledOff" }
   )
 
 /** What one turn does. */

@@ -15,7 +15,8 @@ import { deliveryWays } from "../words/methods"
 import { anyPattern, DETAIL_PHRASES } from "../words/phrases"
 import type { CustomerAct } from "./act"
 
-const POSTCODE = /(?<![\d/-]|(?:ห้อง|เลขที่|room) ?)[1-9]\d{4}(?![\d/-])/
+const POSTCODE =
+  /(?<![\d/-]|(?:ห้อง|เลขที่|ยอด|รวม|โอน|room) ?)[1-9]\d{4}(?![\d/-])/
 const DETAIL = anyPattern([
   String.raw`(?:\d[ ().-]{0,3}){8}|@|${POSTCODE.source}|กทม|กรุงเทพ|bangkok`,
   `(?<![ก-๛])${ANY_PREFIX}`,

@@ -96,6 +96,8 @@ export class Catalogue {
   /** The first two letters of each key, and the first of each code. */
   private readonly keyOpenings = new Set<string>()
   private readonly codeOpenings = new Set<string>()
+  /** Wordings that no product has any longer. They stay indexed. */
+  private readonly unused = new Set<Wording>()
   private added = 0
   private wordingCount = 0
 
@@ -142,7 +144,10 @@ export class Catalogue {
           : NO_ALIASES,
       }
       this.products.set(id, product)
-      for (const wording of wordingsOf(product)) wording.products.push(product)
+      for (const wording of wordingsOf(product)) {
+        wording.products.push(product)
+        this.unused.delete(wording)
+      }
       for (const code of codesOf(sku)) {
         this.byCode.add(code, product)
         this.codeOpenings.add(code.charAt(0))
@@ -155,16 +160,19 @@ export class Catalogue {
     if (!product) return
     this.products.delete(id)
     this.commonTerms.clear()
-    for (const { products } of wordingsOf(product)) {
-      products.splice(products.indexOf(product), 1)
+    for (const wording of wordingsOf(product)) {
+      wording.products = wording.products.filter((each) => each !== product)
+      if (!wording.products.length) this.unused.add(wording)
     }
     for (const code of codesOf(product.sku)) this.byCode.remove(code, product)
   }
 
   /** `key` is a loose spelling or a figure. */
   wordingsWith(key: string): Wording[] {
-    if (!this.byKey.has(key)) return []
-    return this.byKey.get(key).filter(({ products }) => products.length > 0)
+    const all = this.byKey.get(key)
+    return this.unused.size
+      ? all.filter(({ products }) => products.length > 0)
+      : all
   }
 
   /** Finds a word that the dictionary left inside another. A large shop goes without. */
@@ -220,6 +228,6 @@ export class Catalogue {
   }
 }
 
-export function wordingsOf({ name, variant, aliases }: Product): Wording[] {
+function wordingsOf({ name, variant, aliases }: Product): Wording[] {
   return [name, variant, ...aliases]
 }

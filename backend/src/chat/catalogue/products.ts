@@ -1,4 +1,4 @@
-// Sets of products, as arrays that are never changed.
+// Sets of products, as arrays. Only a wording's own ever changes, by growing.
 import type { Product } from "./catalogue"
 
 /** So many products say too little to be worth following. */
@@ -10,7 +10,8 @@ const sets = new WeakMap<Product[], Set<Product>>()
 
 function isOneOf(products: Product[], product: Product): boolean {
   if (products.length < FEW) return products.includes(product)
-  if (!sets.has(products)) sets.set(products, new Set(products))
+  if (sets.get(products)?.size !== products.length)
+    sets.set(products, new Set(products))
   return sets.get(products)!.has(product)
 }
 

@@ -163,17 +163,14 @@ export class Terms {
         !traits.has(form) &&
         !numberWords.has(form) &&
         !units.has(form)
-      if (mayBeInside)
-        exact.push(
-          ...this.catalogue
-            .wordingsHolding(form)
-            .filter((each) => !exact.includes(each)),
-        )
-      return exact.length ? { form, exact } : []
+      const all = mayBeInside
+        ? exact.concat(this.catalogue.wordingsHolding(form))
+        : exact
+      return all.length ? { form, all } : []
     })
     if (!found.length) return undefined
     const forms = found.map(({ form }) => form)
-    return new Term(forms, [...new Set(found.flatMap(({ exact }) => exact))])
+    return new Term(forms, [...new Set(found.flatMap(({ all }) => all))])
   }
 
   private nearest(text: string): string[] | undefined {

@@ -8,7 +8,7 @@ import type { Span } from "../text/spans"
 import { type Cart, drop, itemsAmong, type Recap, turnsSince } from "./cart"
 import { isOpen, type Item, itemFrom, qtyIn } from "./item"
 import { changesToFit } from "./shop/mend"
-import { isWhole } from "./shop/recap"
+import { isWhole, yieldsTo } from "./shop/recap"
 import { agrees, subtotalOf, subtotalsOf } from "./shop/sums"
 
 export type Quoter = (span: Span) => Quote
@@ -62,7 +62,7 @@ function recapDoubts(
     )
       continue
     note(entry.quote, entry.products, qtyIn(entry), item ? qtyIn(item) : 0)
-    if (item) item.isUnsure ||= item.isInferred || !item.amount.count
+    if (item) item.isUnsure ||= yieldsTo(recap, item)
     else if (isSumOff || isAll)
       cart.items.push(itemFrom(entry, recap.turn, { isUnsure: true }))
   }

@@ -12,6 +12,8 @@ export type Topic = {
   quote: Span
   /** The words may have meant other goods. */
   isUnsure?: boolean
+  /** They leave out the name, and were completed from other goods. */
+  isElliptic?: boolean
 }
 
 /** Goods that the customer wants. It is a line once it is sure and has one product. */

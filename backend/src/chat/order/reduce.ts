@@ -15,7 +15,7 @@ import { remove, replace, replaceAll } from "./customer/changes"
 import { isManner } from "./customer/place"
 import { takeOrder } from "./customer/take-order"
 import { ask, doubt, remark } from "./customer/talk"
-import { qtyIn, topicOf } from "./item"
+import { qtyIn, query, topicOf } from "./item"
 import {
   acceptMethods,
   hearMethod,
@@ -145,6 +145,16 @@ function hearShop(state: State, act: ShopAct): void {
     case "asksOther":
       cart.offer = { topics: [], asksOther: true }
       return
+    case "calledOff":
+      return query(
+        cart.givenUp.length
+          ? []
+          : cart.items.filter(
+              ({ turn, amount }) =>
+                turn < cart.turn - 1 && !amount.count?.isDerived,
+            ),
+        act,
+      )
     case "shipped":
       return startAnew(state)
   }
@@ -169,6 +179,7 @@ function isOverruled(
   at: number,
   acts: CustomerAct[],
 ): boolean {
+  if (act.kind === "withdraw") return isOneOf(acts[at - 1], "defer")
   if (act.kind === "callOff") {
     const saysWhat = (later: CustomerAct): unknown =>
       later.kind === "order"
@@ -217,7 +228,8 @@ function heedObjection(cart: Cart, objection: Span, acts: CustomerAct[]): void {
       "goods" in act && act.kind !== "remove" ? act.goods : [],
     )
     .filter((each) => !isForeign(each))
-  if (named.length) doubt(cart, named, objection)
+  if (named.length || acts.some(({ kind }) => kind === "change"))
+    doubt(cart, named, objection)
 }
 
 function hearCustomersTurn(state: State, acts: CustomerAct[]): void {

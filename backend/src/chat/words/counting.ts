@@ -110,7 +110,7 @@ export const ordinals = {
 export const ranks = [
   {
     rank: 0,
-    words: "เล็ก เล็กสุด จิ๋ว ถูกสุด small smaller smallest little cheapest",
+    words: "เล็ก เล็กสุด จิ๋ว ถูกสุด small smaller smallest little cheaper cheapest",
   },
   { rank: 0.5, words: "กลาง medium middle" },
   { rank: 1, words: "ใหญ่ ใหญ่สุด จัมโบ้ big bigger biggest large larger largest" },

@@ -9,9 +9,9 @@ export const openers = {
     ขอรับ ขอสั่ง ขอซื้อ ขอจอง ขอลอง cf f want wanna take order buy need get reserve book
     confirm grab send_me give_me get_me i'll_have ill_have go_with go_for i'd_like
     would_like id_like i'd_love would_love put_aside i'll_try i'll_do can_i_have
-    could_i_have may_i_have เก็บไว้ กันไว้ เก็บให้ กันให้ ประสงค์ throw_in ตกลงเอา`,
+    could_i_have may_i_have เก็บไว้ กันไว้ เก็บเลย เก็บให้ กันให้ ประสงค์ throw_in ตกลงเอา`,
   /** Asks for goods, or for anything else. */
-  request: `ขอ รบกวน ฝาก ใส่มา ใส่เพิ่ม หยิบ try`,
+  request: `ขอ รบกวน ฝาก ใส่มา ใส่เพิ่ม หยิบ try i'll`,
   /** Wants, but may only be asking. */
   fancy: `สนใจ อยากได้ อยากลอง อยากสั่ง อยากซื้อ interested interested_in`,
   /** On top of what was ordered. */
@@ -22,7 +22,7 @@ export const openers = {
     do_not_want don't_need dont_need do_not_need no_need no_longer_want
     no_longer_need take_out take_off leave_out no_more won't_need ปล่อย ไม่ได้สั่ง ไม่ได้เอา ไม่ได้เอฟ didn't_order อย่าเอา ไม่แนะนำ`,
   /** The same, and with no goods it means the whole order. */
-  callOff: `ยกเลิก แคนเซิล แคนเซิ่ล cancel nevermind never_mind สละสิทธิ์ ยังไม่ได้สั่ง ปล่อยหลุด`,
+  callOff: `ยกเลิก แคนเซิล แคนเซิ่ล cancel nevermind never_mind สละสิทธิ์ ไม่ต้องทำแล้ว cc ปล่อยหลุด`,
   not: `ไม่ ไม่ใช่ ไม่ใส่ ยกเว้น no not don't dont without except `,
   /** What follows gives way. */
   insteadOf: `แทนที่ instead_of rather_than in_place_of`,
@@ -34,9 +34,9 @@ export const openers = {
     คิดอีกที คิดดูอีกที no_wait i_mean i_meant actually on_second_thought changed_my_mind หมายถึง หมายถึงว่า`,
   /** What follows is what the customer settles for. */
   then: `งั้น ถ้างั้น ถ้าอย่างนั้น งั้นก็ in_that_case`,
-  only: `แค่ เฉพาะ เอาแต่ only just`,
+  only: `แค่ เฉพาะ รับแต่ ขอแต่ เอาแต่ only just`,
   /** What is left, of the shop's stock or of the order. */
-  left: `เหลือ เหลือแค่ เหลือแต่ มีแค่ มีแต่ only_have`,
+  left: `เหลือ เหลือแค่ เหลือแต่ มีแค่ ทันแค่ ได้แค่ มีแต่ only_have`,
   keep: `คงไว้ ยังเอา ยังรับ keep`,
   /** What follows repeats the order. */
   recap: `สรุป ทวน รวมเป็น รายการ recap to_confirm summary ทั้งหมดเป็น`,
@@ -61,7 +61,7 @@ export const openers = {
   takeAll: `เอาหมด เหมาหมด รับหมด เอามาหมด เอามาให้หมด มีเท่าไหร่เอา มีเท่าไรเอา เอาเท่าที่มี take_them_all`,
   /** Puts off deciding. */
   ponder: `คิดดูก่อน ขอคิด คิดก่อน ดูก่อน ขอดูก่อน ปรึกษา ตัดสินใจก่อน ทักมาใหม่ ทักใหม่ ทักไปใหม่ มาใหม่นะ
-    ถามเฉย ถามไว้ ถามดู แค่ถาม ยังไม่ตัดสินใจ รอเงินเดือน เงินเดือนออก
+    ถามเฉย ถามไว้ ถามดู แค่ถาม ยังไม่ได้สั่ง ยังไม่ตัดสินใจ รอเงินเดือน เงินเดือนออก
     think_about let_me_think get_back just_asking just_looking just_checking let_you_know กลับไปดู กลับไปคิด ไปวัด ขอถามแฟน ถามแฟนก่อน ถามแม่ก่อน`,
   /** Back to this order, from the past or from a condition. */
   now: `รอบนี้ คราวนี้ ครั้งนี้ วันนี้ ตอนนี้ งวดนี้ ล็อตนี้ เที่ยวนี้ ถ้ามี ถ้ายังมี ถ้าได้ ถ้าทัน ถ้ามีของ แต่ ส่วน this_time
@@ -94,7 +94,7 @@ export const closers = {
   asMany: `เท่ากัน same_amount same_quantity`,
   soldOut: `หมด ของหมด หมดแล้ว ไม่มี ไม่มีขาย ไม่ได้ขาย ไม่ได้ทำ เลิกขาย เลิกผลิต ขาดตลาด ขาดสต็อก ของขาด ยังไม่เข้า
     ไม่เหลือ ไม่พอ sold_out out_of_stock don't_have dont_have no_have don't_sell
-    don't_carry not_available unavailable is_out are_out ขาด หมดเกลี้ยง เกลี้ยงแต่ มีคนได้ไป คนอื่นได้ไป มีคนจอง มีคนเอฟ ขายไปแล้ว ไม่ได้จำหน่าย เกลี้ยงเลย เกลี้ยงแล้ว finish finished บ่มี ม่ายมี`,
+    don't_carry not_available unavailable is_out are_out ขาด หมดเกลี้ยง เกลี้ยงแต่ เกลี้ยงตู้ เกลี้ยงร้าน มีคนได้ไป คนอื่นได้ไป มีคนจอง มีคนเอฟ ขายไปแล้ว ไม่ได้จำหน่าย เกลี้ยงเลย เกลี้ยงแล้ว finish finished บ่มี ม่ายมี`,
   /** About goods that the customer already has. */
   remark: `ที่ซื้อ ที่ส่งมา ซื้อไป ซื้อมา ได้มา ได้ของ ยังไม่ได้ของ ยังไม่ได้รับ ยังไม่ถึง ชำรุด ส่งผิด ส่งมาผิด
     ไม่ครบ ถึงไหน ถึงแล้ว ส่งยัง ส่งหรือยัง มีแล้ว มีอยู่แล้ว ยังไม่หมด ยังเหลือ ใกล้หมด จะหมด ใช้หมด กินหมด
@@ -111,8 +111,8 @@ export const others = {
   end: `ค่ะ คะ ค่า ค้า ค๊ะ ค๊า คร่า คร้า ค่ะะ ค้าบ คร้าบ ครับ คับ ครัช ครับผม คับผม ฮะ ฮับ จ้า จ้ะ จ๊ะ จ่ะ จร้า จ๊า งับ
     ขอรับ เจ้า เด้อ please pls plz ka kha krub krab kub khrap เน้อ เด้อค่ะ นะคะ นะครับ นะจ๊ะ`,
   yes: `ได้ ได้เลย โอเค โอเช เค เคร เคค ตกลง ใช่ ถูกต้อง ถูกแล้ว ตามนั้น ตามนี้ ครบ ok okay okk oke k yes yeah yep
-    yup sure alright correct deal perfect sounds_good 👍 👌 ดีเลย ดีค่ะ ดีครับ ก็ดี เยี่ยม great no_worries`,
-  no: `ไม่เป็นไร ไม่ดีกว่า ไม่ละ ไม่ล่ะ แค่นี้ เท่านี้ แค่นั้น ไม่สนใจ ไม่ชอบ no_thanks no_thank_you nope that's_all
+    yup sure alright correct deal perfect sounds_good go_on go_ahead 👍 👌 ดีเลย ดีค่ะ ดีครับ ก็ดี เยี่ยม great no_worries`,
+  no: `ไม่เป็นไร ไม่ดีกว่า ไม่ละ ไม่ล่ะ แค่นี้ เอาเท่าที่สั่ง เท่านี้ แค่นั้น ไม่สนใจ ไม่ชอบ no_thanks no_thank_you nope that's_all
     thats_all that's_it`,
   each: `อย่างละ สีละ ไซส์ละ ไซซ์ละ ไซละ แบบละ รสละ กลิ่นละ ลายละ ขนาดละ เบอร์ละ รุ่นละ ชนิดละ สูตรละ ไส้ละ
     พันธุ์ละ น้ำหนักละ เรื่องละ each of_each`,
@@ -136,7 +136,7 @@ export const others = {
   /** The same for the number before it. */
   afterFigure: `% วัน โมง ทุ่ม นาที ชั่วโมง ชม เดือน ปี ขวบ อาทิตย์ สัปดาห์ ครั้ง รอบ คน ท่าน น มื้อ
     มกรา กุมภา มีนา เมษา พฤษภา มิถุนา กรกฎา สิงหา กันยา ตุลา พฤศจิกา ธันวา day days week
-    weeks month months year years hour hours minutes am pm st nd rd th times yo yrs kids people`,
+    weeks month months year years hour hours minutes am pm st nd rd th times yo yrs kids person people`,
   dozen: `โหล dozen dozens`,
   /** Points at goods without naming them. */
   this: `นี้ นี่ นั้น นั่น เนี้ย นี้แหละ it that this them those these`,

@@ -39,6 +39,8 @@ export const CUSTOMER_NEWS = {
     ),
   ]),
   object: new RegExp(`^(?!.*(?:${ABOUT_DETAILS}|\\d{5})).*?${OBJECTION}`, "i"),
+  /** Agrees to a change that only the shop has spelt out. */
+  change: /เปลี่ยน(?:ตาม|เลย|ก็ได้|ให้(?:เลย|หน่อย|ด้วย))/,
   sameAddress: /(?<!ไม่ใช่|ไม่เอา)(?:ที่อยู่|ส่งที่|ส่ง)(?:เดิม|เหมือนเดิม)|same address/i,
   gift: anyPattern([
     `(?:ส่ง|ซื้อ|สั่ง)[^ ]{0,12}(?:ให้|ฝาก)(?:คุณ)?${RELATIVE}`,
@@ -54,6 +56,7 @@ export const SHOP_PHRASES = {
     "(?:เลขพัสดุ|เลขแทร|tracking).{0,12}[a-z\\d]{8}",
     "\\b[a-z]{2,4}\\d{4}[a-z\\d]{5,}\\b|\\bshipped\\b",
   ]),
+  calledOff: /ยกเลิก(?:ออเดอร์|รายการ)?(?:ให้|เรียบร้อย)|order (?:is )?cancel+ed/i,
   /** Asks for a number that is no count of goods. */
   asksOtherNumber:
     /กี่(?:ขวบ|เดือน|ปี|คน|ท่าน|โมง|วัน)|(?:มี|เลี้ยง)[^ ]{0,12}กี่|(?:อายุ|หนัก|สูง|งบ|กว้าง|ยาว)[^ ]{0,10}(?:เท่าไ|กี่)/,
@@ -83,7 +86,7 @@ export const BILL_PHRASES = {
   totalAfter:
     /^ ?(?:baht |thb |บาท ?)?(?:(?:in )?total|รวม(?:ค่า)?ส่ง(?![^ ]* ?\d))/i,
   feeBefore: new RegExp(`${FEE}(?!.{0,12}(?:ฟรี|free))[^\\d\\n]{0,12}$`, "i"),
-  unitPrice: /ละ|each|per\b/i,
+  unitPrice: /(?<!อย่าง|แ)ละ|each|per\b/i,
   includesFee:
     /(?<!ไม่)[รฮ]วม(?:ค่า|ส่ง)|ปลายทาง|ยอดโอน|incl|with (?:ship|deliv)/i,
 }
@@ -116,7 +119,7 @@ export const IDIOMS = {
   /** After one of these, a classifier alone is one: อีกตัว, สักขวด. */
   impliesOne: oneOf("อีก สัก ซัก ยก a an another"),
   /** A unit that is one of itself with no number: ถุงโล, ขีดละ 55. */
-  wholeUnit: oneOf("โล กิโล ขีด ลิตร kilo"),
+  wholeUnit: oneOf("โล กิโล ขีด ลิตร ปอนด์ kilo"),
   /** "ทั้งสองสี" is both, and not two. */
   allOf: oneOf("ทั้ง all"),
   /** A polite ending too, in the north. */
@@ -127,11 +130,15 @@ export const IDIOMS = {
   thatsAll: oneOf("แค่นี้ เท่านี้ แค่นั้น that's_all thats_all that's_it"),
   /** Classifiers that name no goods, so that "เอาใบครับ" is one. */
   onlyCounts: oneOf("ใบ ตัว อัน ชิ้น"),
+  /** After these, นี้ points at no goods. */
+  day: oneOf("จันทร์ อังคาร พุธ พฤหัส ศุกร์ เสาร์ อาทิตย์ เดือน ปี คืน เย็น บ่าย เช้า ช่วง แถว"),
   beforeOrdinal: oneOf("อัน ตัว แบบ อย่าง รุ่น สี ชุด เรื่อง ลาย รส กลิ่น the"),
   beforePosition: oneOf("ที่ ข้อ"),
   article: oneOf("the this that which"),
   /** Classifiers that suit any goods. */
   anyUnit: oneOf("ชิ้น อัน โหล"),
+  /** Classifiers that hold as many as the shop says. */
+  crate: oneOf("ลัง แพ็ค กล่อง กระสอบ มัด"),
   laughter: /^5{3,}$/,
   month: /^ ?(?:[มกพสตธ]|มี|เม|มิ)\.[คพย]/,
 }
@@ -144,7 +151,7 @@ export const DETAIL_PHRASES = {
   ]),
   /** These name an account, or ask about the shop. */
   notTheCustomer:
-    /(?:โอน|บัญชี|บช).*ชื่อ.*(?:ใช่|ถูก|หรอ)|ชื่อบัญชี|(?:สลิป|โอน)[^ ]{0,12}ชื่อ|ชื่อ(?:คน|ผู้)โอน|ร้านอยู่|หน้าร้าน/,
+    /(?:โอน|บัญชี|บช).*ชื่อ.*(?:ใช่|ถูก|หรอ)|ชื่อบัญชี|(?:ใบเสร็จ|บิล|ใบกำกับ)[^ ]{0,8}ชื่อ|(?:สลิป|โอน)[^ ]{0,12}ชื่อ|ชื่อ(?:คน|ผู้)โอน|ร้านอยู่|หน้าร้าน/,
   shopAsks:
     /(?:ขอ|แจ้ง|รบกวน).{0,8}(?:ชื่อ|ที่อยู่)|ชื่อ(?:อะไร|ผู้รับ|ด้วย)|ตำบล|อำเภอ|จังหวัด|\b(?:name|address)\b/i,
   /** Labels of one form that holds two people or addresses. */

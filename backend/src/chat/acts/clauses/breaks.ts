@@ -72,7 +72,11 @@ export function breaksBeforeMention(here: Position, mention: Mention): boolean {
   )
     return true
   if (!isThai(textOf(source, { start: last.start, end: mention.end })))
-    return false
+    return (
+      mention.gap > Gap.space &&
+      Boolean(isNamed(mention) || mention.measure) &&
+      isPreamble(clause)
+    )
   if (
     has(clause, "soldOut") &&
     (hasObject || IDIOMS.usedUp.test(textOf(source, clause)))

@@ -29,7 +29,11 @@ export function answerIn(clause: Clause): Deed | undefined {
       !has(clause, "gift", "aside", "less")
     return echoesShop ? { kind: "soldOut", goods: [] } : undefined
   }
-  if (has(clause, "if", "have") || isQuestion(clause))
+  if (
+    has(clause, "if") ||
+    (has(clause, "have") && !has(clause, "callOff")) ||
+    isQuestion(clause)
+  )
     return { kind: "ask", goods: [] }
   if (
     has(clause, "resume") ||
@@ -43,9 +47,18 @@ export function answerIn(clause: Clause): Deed | undefined {
   if (has(clause, "ponder", "notYet")) return { kind: "defer" }
   if (has(clause, "ordered") && has(clause, "want"))
     return { kind: "decline", isEnough: true }
-  if (has(clause, "later")) return { kind: "decline" }
+  if (has(clause, "later"))
+    return has(clause, "aside") ? undefined : { kind: "decline" }
+  if (
+    has(clause, "cancel") &&
+    has(clause, "ordered") &&
+    clause.wordsUntilVerb === clause.otherWords
+  )
+    return { kind: "callOff" }
   if (has(clause, "cancel", "out"))
-    return isBare && !has(clause, "mayI") ? { kind: "withdraw" } : undefined
+    return isBare && !has(clause, "mayI", "same")
+      ? { kind: "withdraw" }
+      : undefined
   if (has(clause, "no") || (isBare && has(clause, "not", "enough")))
     return { kind: "decline", isEnough: has(clause, "enough") }
   const force = acceptance(clause)

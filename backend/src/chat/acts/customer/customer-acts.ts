@@ -30,6 +30,15 @@ import {
 /** "ลด 20" asks for a discount, where "ลด 2" may take two off. */
 const SMALLEST_DISCOUNT = 10
 
+function isCountedList(clause: Clause): boolean {
+  const { goods } = clause
+  return (
+    goods.length > 1 &&
+    !isQuestion(clause) &&
+    goods.every((each) => each.count && isNamed(each))
+  )
+}
+
 function refusalIn(clause: Clause): Deed[] {
   const { subjects, goods } = clause
   if (isQuestion(clause) && !hasVerb(clause))
@@ -72,7 +81,8 @@ function changeIn(clause: Clause): Deed[] {
     "better",
     "settle",
   )
-  const isTerse = !isQuestion(clause) && !clause.otherWords
+  const isTerse =
+    (!isQuestion(clause) && !clause.otherWords) || isCountedList(clause)
   if (has(clause, "which") || !(isAsked || isTerse)) return askAbout(all)
 
   const saysToWhat =
@@ -144,7 +154,8 @@ function deedsIn(clause: Clause): Deed[] {
     return [...askAbout(all), { kind: "accept", force: "all" }]
   if (looksBack(clause)) return askAbout(all, true)
   if (has(clause, "if", "ask")) return askAbout(all)
-  if (has(clause, "soldOut"))
+  // After a counted list, หมด is "all of them".
+  if (has(clause, "soldOut") && !isCountedList(clause))
     return isQuestion(clause)
       ? [{ kind: "soldOut", goods: all }]
       : askAbout(all)

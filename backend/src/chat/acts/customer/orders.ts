@@ -170,6 +170,28 @@ export function orderIn(clause: Clause): Deed[] {
     !has(clause, "fancy") &&
     goods.some(isNamed) &&
     (clause.wordsUntilGoods > 0 || otherWords > 3)
+  const [first, ...rest] = goods
+  // The words ahead of a list cast doubt only on its first entry.
+  if (
+    isInPassing &&
+    otherWords === clause.wordsUntilGoods &&
+    hasAmount(first!) &&
+    rest.length &&
+    rest.every((each) => isNamed(each) && hasAmount(each))
+  ) {
+    const list = {
+      ...clause,
+      start: rest[0]!.start,
+      goods: rest,
+      subjects: [],
+      otherWords: 0,
+      wordsUntilGoods: 0,
+    }
+    return [
+      ...orderIn({ ...clause, end: first!.end, goods: [first!] }),
+      ...orderIn(list),
+    ]
+  }
   const isOutright = !isBare && goods.some(hasAmount) && goods.some(isNamed)
   const order: Deed = {
     kind: "order",

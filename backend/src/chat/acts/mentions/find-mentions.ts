@@ -85,7 +85,12 @@ function take(line: Gathering, token: Token): boolean {
     return takeUnknown(line, token)
   if (isPlain(token)) return term !== undefined && takeCommon(line, token, term)
   if (plays(token, "each", "every")) return takeSpread(line, token)
-  if (role === "this") return !line.open && (line.extend(token).points = true)
+  if (role === "this")
+    return (
+      !line.open &&
+      !IDIOMS.day.test(line.near(-1)?.text ?? "") &&
+      (line.extend(token).points = true)
+    )
   if (plays(token, "more", "less", "out") && takeInnerCue(line, token))
     return true
   if (!plays(token, "times", "beforePrice", "too", "codeLabel")) line.close()

@@ -10,6 +10,17 @@ import { Gathering, isCount } from "./gathering"
 import { endsName, isInName, isNamed, opensName } from "./mention"
 import { takeMisfit, takeTerm } from "./take-term"
 
+/** Two common words may be a variant of the goods that the chat is about: ติดมัน. */
+function isVariantInTopic(line: Gathering, term: Term, next?: Token): boolean {
+  const second = next?.isInPhrase && isGlued(next) ? next.term : undefined
+  return (
+    second !== undefined &&
+    term
+      .among(line.topic)
+      .some(({ variant }) => term.isIn(variant) && second.isIn(variant))
+  )
+}
+
 /** Whether it leads a stretch of some name that has a telling word: ที่วาง, ซักผ้า. */
 function leadsPhrase(line: Gathering, token: Token, term: Term): boolean {
   if (!token.isInPhrase) return false
@@ -25,7 +36,7 @@ function leadsPhrase(line: Gathering, token: Token, term: Term): boolean {
       !each.role &&
       rest.slice(0, at + 1).every((part) => isGlued(part) && part.term),
   )?.term
-  if (!telling) return false
+  if (!telling) return isVariantInTopic(line, term, rest[0])
   const both = telling.among(term.products)
   if (opensName(term, both)) return true
   if (!rest[0]!.isInPhrase || token.text === "สำหรับ") return false

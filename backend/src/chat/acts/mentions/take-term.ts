@@ -8,6 +8,8 @@ import { isGlued, isUnknown, plays, type Token } from "../tokens/token"
 import { Gathering, isCount } from "./gathering"
 import { endsName, isInName, isNamed, opensName } from "./mention"
 
+const LONGEST_UNKNOWN_NAME = 9
+
 /** A word from the middle of a name, with running text on both sides, is only a word. */
 function isInPassing(line: Gathering, token: Token, term: Term): boolean {
   const isRunningText = (other?: Token): boolean =>
@@ -45,7 +47,12 @@ function meetUnknownWords(line: Gathering, token: Token, term: Term): void {
     token.trait ||
     !isInName(term, term.products) ||
     (line.touchesOpen(token) && !opensName(term))
-  if (areOfIt) return
+  const isRemark =
+    open.strange.text.length > LONGEST_UNKNOWN_NAME &&
+    isThai(open.strange.text) &&
+    !isGlued(token) &&
+    !token.trait
+  if (areOfIt && !isRemark) return
   if ((open.count ?? open.measure) && !line.isCounted) open.strange = undefined
   else line.close()
 }
@@ -118,18 +125,33 @@ function startsAnother(line: Gathering, token: Token, term: Term): boolean {
   return isComplete && opensName(term)
 }
 
+/** The ไฟ of ไฟคาดหัว was only found in the middle of กราไฟท์. */
+function followsScrap({ open }: Gathering, token: Token): boolean {
+  const [word, another] = open!.words
+  return (
+    !another &&
+    word!.text.length < 3 &&
+    !word!.trait &&
+    isGlued(token) &&
+    !token.trait &&
+    !isNamed(open!)
+  )
+}
+
 export function takeTerm(line: Gathering, token: Token, term: Term): boolean {
   if (isInPassing(line, token, term)) return false
   meetUnknownWords(line, token, term)
   if (
     line.isCounted ||
+    (line.wordsSinceOpen > 0 && line.open!.words[0]?.term === term) ||
     followsWeight(line, token, term) ||
     opensOtherName(line, token, term)
   )
     line.close()
   if (line.isNaming && !line.fitsOpen(term)) {
-    if (!startsAnother(line, token, term)) return takeMisfit(line, token)
-    line.close()
+    if (followsScrap(line, token)) line.open!.words = []
+    else if (startsAnother(line, token, term)) line.close()
+    else return takeMisfit(line, token)
   }
   return line.addWord(token, term)
 }

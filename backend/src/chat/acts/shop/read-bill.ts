@@ -4,6 +4,8 @@ import type { Bill } from "../act"
 
 /** A larger amount after a bare "+" is more goods, and no fee. */
 const LARGEST_ADDED_FEE = 100
+/** A number so many times smaller than another is a count beside a sum. */
+const COUNT_RATIO = 40
 
 /** The sums in one of the shop's turns. Its span is that of the total, if it has one. */
 export function readBill(text: string, offset: number): Bill {
@@ -25,8 +27,11 @@ export function readBill(text: string, offset: number): Bill {
       span = { start: index - (label?.length ?? 0), end }
     } else if (isAdded || BILL_PHRASES.feeBefore.test(lead)) fees.push(amount)
   }
-  const isLone =
-    amounts.length === fees.length + 1 && !BILL_PHRASES.unitPrice.test(text)
+  const sums = amounts.filter(
+    (amount) =>
+      !fees.includes(amount) && amount * COUNT_RATIO > Math.max(...amounts),
+  )
+  const isLone = sums.length === 1 && !BILL_PHRASES.unitPrice.test(text)
   return {
     start: offset + span.start,
     end: offset + span.end,

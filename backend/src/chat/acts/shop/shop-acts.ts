@@ -2,7 +2,7 @@
 // is sold out, and what the shop takes the order to be.
 import { cover, type Span } from "../../text/spans"
 import { isThai } from "../../text/spelling"
-import { BILL_PHRASES, SHOP_PHRASES } from "../../words/phrases"
+import { BILL_PHRASES, IDIOMS, SHOP_PHRASES } from "../../words/phrases"
 import type { Bill, ShopAct, Telling } from "../act"
 import {
   type Clause,
@@ -56,7 +56,10 @@ function lacksGoods(clause: Clause, text: string): boolean {
   if (all.some((each) => describes(each) || isForeign(each))) return true
   if (all.some(({ count }) => count) || SHOP_PHRASES.lacksOther.test(text))
     return false
-  return clause.otherWords < 2 || SHOP_PHRASES.lacksGoods.test(text)
+  return (
+    clause.otherWords < (IDIOMS.usedUp.test(text) || !isThai(text) ? 2 : 1) ||
+    SHOP_PHRASES.lacksGoods.test(text)
+  )
 }
 
 function stockActIn(turn: ShopTurn, clause: Clause): ShopAct | undefined {
@@ -221,9 +224,14 @@ function tellings(turn: ShopTurn, told: Clause[], said: Bill): ShopAct[] {
     ...said,
     isSum: said.total !== undefined || (said.isSum && !isPriceOfGoods),
   }
+  const isPriceOfOffer =
+    !bill.isSum &&
+    clauses.offer.some(
+      (clause) => clause.start < firstPrice && clause.goods.some(isNamed),
+    )
   const account = [
     ...tell("echo"),
-    ...(bill.amounts.length
+    ...(bill.amounts.length && !isPriceOfOffer
       ? [{ kind: "bill" as const, bill, start, end }]
       : []),
   ]
@@ -269,7 +277,8 @@ export function shopActs(turn: ShopTurn): ShopAct[] {
   acts.push(...tellings(turn, told, bill))
   if (SHOP_PHRASES.asksOtherNumber.test(text))
     acts.push({ kind: "asksOther", start, end })
-  if (SHOP_PHRASES.shipped.test(text))
-    acts.push({ kind: "shipped", start, end })
+  for (const kind of ["shipped", "calledOff"] as const) {
+    if (SHOP_PHRASES[kind].test(text)) acts.push({ kind, start, end })
+  }
   return acts
 }

@@ -115,7 +115,8 @@ function readNonNumber(
     IDIOMS.trailingOne.test(text) &&
     (!lead?.term || lead.role)
   const isLaughter = IDIOMS.laughter.test(text) && !plays(next, "currency")
-  if (isIdiom || isLaughter || (lead && isPronoun(line, at)))
+  const isDefinite = lead?.text === "the" && /^[a-z]/.test(text)
+  if (isIdiom || isLaughter || isDefinite || (lead && isPronoun(line, at)))
     return noise(at, "filler")
   const isTime =
     /^\d\d?\.[0-5]\d$/.test(text) &&

@@ -125,7 +125,7 @@ export function takeModel(
   at: number,
 ): Taken | undefined {
   const first = words[at]!
-  if (isThai(first.text)) return undefined
+  if (isThai(first.text) || first.text === "x") return undefined
   const isSpelledOut = words[at + 1]?.text === "in"
   const continues = (word: Word): boolean =>
     !isThai(word.text) && (isSpelledOut || isGlued(word))

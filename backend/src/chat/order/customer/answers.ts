@@ -53,6 +53,13 @@ export function callOff(cart: Cart): void {
 export function withdraw(cart: Cart, quote: Span): void {
   const { offer, items } = cart
   const focused = inFocus(cart)
+  // The shop would rather sell something else, so the no may be to both.
+  if (
+    offer?.manner === "instead" &&
+    !cart.lost &&
+    focused.some(({ isTouched }) => isTouched)
+  )
+    query(focused, quote)
   const answersShop =
     offer?.sells ||
     offer?.isQuestion ||
@@ -74,7 +81,14 @@ export function withdraw(cart: Cart, quote: Span): void {
 
 /** "ขอคิดดูก่อน". Said in one breath with an order, it is about other goods. */
 export function defer(cart: Cart, quote: Span): void {
-  const focused = inFocus(cart)
+  const [last] = inFocus(cart)
+  const isOfWholeList =
+    last && last.turn < cart.turn && cart.last.askedOfGoods < last.turn
+  const focused = isOfWholeList
+    ? cart.items.filter(
+        ({ turn, products }) => turn === last.turn && products.length,
+      )
+    : inFocus(cart)
   const isJustOrdered = ({ quotes, turn }: Item): boolean =>
     turn === cart.turn &&
     quotes.at(-1)!.end >= quote.start - SAME_BREATH &&
@@ -135,10 +149,21 @@ function takeOffer(
   cart.offer = undefined
   for (const topic of topics) {
     const products = inStock(cart, topic.products)
+    // "จองไว้ 2 ชุด ยืนยันไหม"
+    const recapped =
+      cart.recap?.turn === cart.turn - 1 &&
+      !cart.items.length &&
+      !topic.amount.count
+        ? cart.recap.topics
+        : []
+    const { amount } =
+      recapped.find(
+        (each) => !each.isElliptic && overlap(each.products, products),
+      ) ?? topic
     if (products.length)
       place(
         cart,
-        { ...topic, products, isUnsure: false, isElliptic: true },
+        { ...topic, products, amount, isUnsure: false, isElliptic: true },
         wish,
       )
     wish.placed.at(-1)?.quotes.unshift(topic.quote)

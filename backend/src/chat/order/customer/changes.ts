@@ -101,7 +101,7 @@ function recountItem(cart: Cart, item: Item, act: Replacing): void {
     unit !== item.unit &&
     !IDIOMS.anyUnit.test(unit) &&
     !describes(mention)
-  takeOrder(cart, { ...act, manner: "plain" })
+  takeOrder(cart, { ...act, manner: "plain", isScoped: true })
   if (isRepacked && familiesOf(item.products).length > 1) query([item], act)
 }
 
@@ -148,13 +148,27 @@ export function replace(cart: Cart, act: Replacing): void {
     ...new Set(from.flatMap((mention) => itemsReplaced(cart, mention))),
   ]
   const source = from.at(-1)!
+  if (
+    !items.length &&
+    goods.every((each) => each.isEvery && !describes(each))
+  ) {
+    return takeOrder(cart, { ...act, goods: from, manner: "instead" })
+  }
   if (!items.length) {
     ask(cart, from.filter(describes))
     if (source.count && !cart.items.length)
       cart.lost = { products: [], amount: source, quotes: [], turn: cart.turn }
     return takeOrder(cart, {
       ...act,
-      manner: cart.items.length && !isNamed(source) ? "instead" : "settling",
+      manner:
+        cart.items.length && !isNamed(source) && goods.some(describes)
+          ? "instead"
+          : "settling",
+      isUnsure:
+        cart.items.length > 0 &&
+        describes(source) &&
+        !isNamed(source) &&
+        !goods.some(describes),
     })
   }
   if (items.length > 1 && (goods.length > 1 || !goods.some(describes)))

@@ -4,7 +4,14 @@ import { type Amount, describes } from "../../acts/mentions/mention"
 import type { Product } from "../../catalogue/catalogue"
 import { overlap, prefer, productsOf, shared } from "../../catalogue/products"
 import type { Span } from "../../text/spans"
-import { type Cart, drop, inFocus, itemsAmong, turnsSince } from "../cart"
+import {
+  type Cart,
+  drop,
+  inFocus,
+  inStock,
+  itemsAmong,
+  turnsSince,
+} from "../cart"
 import {
   derived,
   isLoose,
@@ -48,17 +55,18 @@ export function addItem(cart: Cart, found: Found, wish: Wish): Item {
     ? cart.focus.find((topic) => overlap(topic.products, products))
     : undefined
   const isWordsOnly =
-    wish.isShaky &&
-    !amount.count &&
-    !wish.goods.some(describes) &&
-    !cart.offer?.sells
+    wish.isShaky && !amount.count && !wish.goods.some(describes) && !cart.offer
   const item: Item = {
     products,
     amount: (amount.count ?? amount.measure) ? amount : (asked?.amount ?? {}),
     quotes: [quoteOf(wish, found)],
     turn: cart.turn,
     unit: amount.count?.unit,
-    isUnsure: found.isUnsure || wish.isUnsure || isWordsOnly,
+    isUnsure:
+      found.isUnsure ||
+      wish.isUnsure ||
+      isWordsOnly ||
+      (isManner(wish, "only") && !inStock(cart, products).length),
     isTentative: wish.isTentative && !cart.offer?.sells,
     isBare: wish.isBare,
     isShaky: wish.isShaky,
@@ -106,6 +114,14 @@ function amountAfter(cart: Cart, item: Item, found: Found, wish: Wish): Amount {
   if (!isNarrower && addsTo(cart, item, found, wish))
     return derived(qtyIn(item) + qtyIn(found))
   const reweighs = found.amount.measure && !isNarrower && !item.amount.count
+  // "3 โล แพ็คละโล" says only how it is packed.
+  if (
+    wish.isTentative &&
+    item.turn === cart.turn &&
+    item.amount.measure &&
+    !found.amount.count
+  )
+    return item.amount
   return statesQty(found) || reweighs ? found.amount : item.amount
 }
 
@@ -206,6 +222,12 @@ function rivalsOf(
 function takeOver(item: Item, from: Item): void {
   item.quotes.unshift(...from.quotes)
   item.isTentative &&= from.isTentative
+  const [former, another] = from.products
+  if (former && !another)
+    item.products = prefer(
+      item.products,
+      (each) => each.variant === former.variant && areKin(each, former),
+    )
   if (statesQty(item)) return
   item.isInferred = true
   if (

@@ -1,11 +1,15 @@
 // "อย่างละ 2" and "ทุกสี": a count for each of several goods.
-import { describes, type Mention } from "../../acts/mentions/mention"
+import {
+  type Count,
+  describes,
+  type Mention,
+} from "../../acts/mentions/mention"
 import type { Product } from "../../catalogue/catalogue"
 import { overlap, productsOf } from "../../catalogue/products"
 import { piecesOf } from "../../catalogue/wording"
 import { type Trait, traits } from "../../words/lexicon"
 import { type Cart, drop, inFocus, inStock } from "../cart"
-import { isOpen, type Item, type Portion } from "../item"
+import { isOpen, type Item, type Portion, qtyIn } from "../item"
 import { resolve, withTraitsOf } from "../products/resolve"
 import { isManner, place, type Wish } from "./place"
 
@@ -25,7 +29,7 @@ function isOneRange(products: Product[]): boolean {
           .join(),
       ),
     )
-    return ways.size > 1 && ways.size < products.length
+    return ways.size > 1 && !ways.has("") && ways.size < products.length
   }
   return (
     products.length <= MOST_SPREAD &&
@@ -56,9 +60,17 @@ function listMeant(
     ordered,
     cart.listing,
   ].find((each) => each.length > 1)
-  return list && overlap(productsOf(list), productsOf(cart.focus))
+  const focus = productsOf(cart.focus)
+  return list && (!focus.length || overlap(productsOf(list), focus))
     ? list
     : undefined
+}
+
+/** "อย่างละครึ่ง" halves the count of the goods that are still open. */
+function countOfEach(cart: Cart, { count = { value: 1 } }: Mention): Count {
+  const halved =
+    count.value === 0.5 && !count.unit && cart.items.findLast(isOpen)
+  return halved ? { value: qtyIn(halved) / 2 } : count
 }
 
 export function shareTraits(
@@ -71,7 +83,7 @@ export function shareTraits(
 }
 
 export function spread(cart: Cart, mention: Mention, wish: Wish): void {
-  const count = mention.isEach ? (mention.count ?? { value: 1 }) : undefined
+  const count = mention.isEach ? countOfEach(cart, mention) : undefined
   const found = resolve(cart, { ...mention, count })
   const start = wish.placed.length
   if (describes(mention))
@@ -85,7 +97,12 @@ export function spread(cart: Cart, mention: Mention, wish: Wish): void {
     const manner = isManner(wish, "more") ? "more" : "also"
     place(
       cart,
-      { ...found, products, amount: { count } },
+      {
+        ...found,
+        products,
+        amount: { count },
+        isUnsure: found.isUnsure && !list,
+      },
       { ...wish, goods: [], manner },
     )
   }

@@ -1,6 +1,6 @@
 import type { Ordering } from "../../acts/act"
 import { describes, isNamed, type Mention } from "../../acts/mentions/mention"
-import { prefer, productsOf } from "../../catalogue/products"
+import { overlap, prefer, productsOf } from "../../catalogue/products"
 import type { Span } from "../../text/spans"
 import { synonymsOf } from "../../words/lexicon"
 import {
@@ -13,6 +13,7 @@ import {
 } from "../cart"
 import { areSiblings, isOpen, type Item, qtyIn, query, topicOf } from "../item"
 import type { Found } from "../products/resolve"
+import { sumOf } from "../shop/sums"
 import { addItem, isManner, place, type Wish, wishOf } from "./place"
 import { shareTraits, spread } from "./spread"
 import { inItsClause, wanted } from "./wanted"
@@ -57,6 +58,16 @@ function placeUnknown(
 function listCounted(cart: Cart, mention: Mention, wish: Wish): Item[] {
   if (describes(mention) || !isManner(wish, "plain", "more", "instead", "only"))
     return []
+  const total = sumOf(cart.items.map(qtyIn))
+  const mayBeTheirTotal =
+    cart.items.length > 1 && total > 4 && mention.count?.value === total
+  if (
+    mayBeTheirTotal &&
+    isManner(wish, "plain") &&
+    !wish.isScoped &&
+    wish.focused.some(({ amount }) => amount.count)
+  )
+    return cart.items
   const entries = cart.items.filter(
     ({ turn, isBare, amount }) =>
       turn === cart.turn && isBare && amount.count?.isTallied,
@@ -113,6 +124,13 @@ function dropTheRest(cart: Cart, wish: Wish, had: Map<Item, number>): void {
   )
   const others = rest.filter((each) => !siblings.includes(each))
   const isNew = placed.some((each) => !had.has(each))
+  if (
+    isNew &&
+    cart.offer?.sells &&
+    cart.offer.manner !== "instead" &&
+    overlap(productsOf(cart.offer.topics), productsOf(placed))
+  )
+    return
   drop(cart, siblings)
   const isOfOneFamily =
     wish.isScoped || (siblings.length > 0 && (isNew || !goods.some(isNamed)))

@@ -115,9 +115,11 @@ export function ask(
     goods.slice(1).every(({ isJoined }) => isJoined)
   cart.focus = either ? [either] : focusOf(topics, isList)
   cart.subject = last.products
-  cart.listing = turnsSince(cart, "askedOfGoods")
-    ? topics
-    : [...cart.listing.slice(-20), ...topics]
+  cart.listing =
+    turnsSince(cart, "askedOfGoods") >
+    (cart.items.length || turnsSince(cart, "shopTold") < 2 ? 0 : 2)
+      ? topics
+      : [...cart.listing.slice(-20), ...topics]
   cart.last.askedOfGoods = cart.turn
   if (!isPast) {
     cart.asked = [...cart.asked.slice(-20), ...topics]

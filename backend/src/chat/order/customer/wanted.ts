@@ -18,8 +18,8 @@ import {
   turnTo,
 } from "../cart"
 import { derived, isOpen, qtyIn, topicOf } from "../item"
-import { comesInPairs, sizeIn } from "../products/amounts"
-import { nearest } from "../products/likeness"
+import { comesInPairs, HEAVIEST_LOOSE, sizeIn } from "../products/amounts"
+import { nearest, plainest } from "../products/likeness"
 import { type Found, resolve, resolveOrdered } from "../products/resolve"
 import { isManner, type Wish } from "./place"
 
@@ -46,6 +46,10 @@ export function inItsClause(
   { placed }: Wish,
 ): Mention | undefined {
   const last = placed.at(-1)
+  const isStrayRank =
+    mention.rank !== undefined && !mention.words.length && !mention.count
+  if (last && !isOpen(last) && !mention.isJoined && isStrayRank)
+    return undefined
   if (!last || mention.isJoined || describes(mention))
     return asVariant(cart, mention)
   // "เซ็ตของขวัญไว้เยี่ยมพนักงาน 3 ชุด" counts the set, and not the word before the count.
@@ -133,10 +137,11 @@ function isOtherNumber(
   wish: Wish,
 ): boolean {
   const { measure, price, count } = mention
-  if (mention.words.length || !wish.isBare) return false
+  if (mention.words.length || !(wish.isBare || (measure && wish.isShaky)))
+    return false
   if (measure)
     return (
-      wish.isTentative === true &&
+      (wish.isTentative || measure.value > HEAVIEST_LOOSE) &&
       !products.some((each) => sizeIn(each, measure.unit))
     )
   if (describesUnpriced(mention)) return false
@@ -186,6 +191,22 @@ export function wanted(
     !describes(mention) &&
     !cart.offer.topics.some((each) => qtyIn(each) > 1)
   if (hasEnough && !isOrdered(cart, found.products)) return undefined
+  // "เตาแก๊ส 1 แก๊ส 6": a list does not count the same goods twice.
+  const isRepeat =
+    count &&
+    isNamed(mention) &&
+    !mention.isMore &&
+    wish.placed.some(
+      (each) =>
+        each.amount.count &&
+        !isOpen(each) &&
+        each.products[0] === found.products[0],
+    )
+  const others =
+    isRepeat && !isOpen(found)
+      ? mention.products.filter(({ name }) => name !== found.products[0]!.name)
+      : []
+  if (others.length) found.products = plainest(mention, others)
   // "เข็มขัดสีดำ" is none of the black goods.
   const isOtherGoods =
     strange &&

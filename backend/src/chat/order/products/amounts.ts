@@ -7,9 +7,12 @@ import { isThai } from "../../text/spelling"
 import { bulkUnits, pairedGoods } from "../../words/lexicon"
 
 const KILO = 1000
+/** A greater weight is more likely that of a person. */
+export const HEAVIEST_LOOSE = 30 * KILO
 const DOZEN = 12
 /** Among more families, a weight is no clue to which is meant. */
 const MOST_FAMILIES = 3
+const MOST_RANKED = 60
 
 function findFigure(
   { name, variant }: Product,
@@ -58,6 +61,14 @@ function makingUp(
 
 /** The smallest, middle or largest, by their measure or else their price. */
 function ofRank(products: Product[], rank: number): Product[] {
+  if (products.length <= MOST_RANKED && familyCount(products) > 2) {
+    return [...new Set(products.map(({ name }) => name))].flatMap((name) =>
+      ofRank(
+        products.filter((each) => each.name === name),
+        rank,
+      ),
+    )
+  }
   const unit = products[0] && findFigure(products[0], () => true)?.unit
   const sizes = new Set(products.map((each) => sizeIn(each, unit)))
   const bySize = sizes.size > 1 && !sizes.has(undefined)
@@ -129,7 +140,8 @@ export function qtyOf(
     const size = sizeIn(product, measure.unit)
     if (size) return (times * measure.value) / size
     // Goods with no weight of their own are sold by the kilo.
-    if (!count && measure.value % KILO === 0) return measure.value / KILO
+    if (!count && measure.value % KILO === 0 && measure.value <= HEAVIEST_LOOSE)
+      return measure.value / KILO
   }
   if (!count?.unit) return times
   if (count.unit === "โหล") {

@@ -29,8 +29,12 @@ function isSaidInFull(wording: Wording, forms: string[]): boolean {
 function namedInFull(products: Product[], forms: string[]): Product[] {
   const longest =
     products.length > MOST_COMPARED ? forms.join(" ").length : Infinity
-  const isSaid = (wording: Wording): boolean =>
-    wording.text.length <= longest && isSaidInFull(wording, forms)
+  const judged = new Map<Wording, boolean>()
+  const isSaid = (wording: Wording): boolean => {
+    if (wording.text.length > longest) return false
+    if (!judged.has(wording)) judged.set(wording, isSaidInFull(wording, forms))
+    return judged.get(wording)!
+  }
   return prefer(
     products,
     ({ name, aliases }) => isSaid(name) || aliases.some(isSaid),
@@ -61,11 +65,10 @@ function withoutLonger(products: Product[], forms: string[]): Product[] {
       forms.some((form) => form.endsWith(lastShared))
     )
   }
-  return prefer(
-    products,
-    (product) =>
-      !all.some((few) => outdoes(few, all[products.indexOf(product)]!)),
-  )
+  const isLonger = all.map((many) => all.some((few) => outdoes(few, many)))
+  return isLonger.includes(true)
+    ? products.filter((_, at) => !isLonger[at])
+    : products
 }
 
 export function isBundle({ name, variant }: Product): boolean {

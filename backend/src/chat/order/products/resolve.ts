@@ -9,6 +9,7 @@ import type { Product } from "../../catalogue/catalogue"
 import {
   familiesOf,
   familyCount,
+  overlap,
   prefer,
   productsOf,
   shared,
@@ -21,9 +22,7 @@ import { fit } from "./amounts"
 import { areKin, nearest, plainest } from "./likeness"
 
 export type Found = Topic & {
-  /** It leaves out the name, and was completed from other goods. */
-  isElliptic?: boolean
-  isPriced?: boolean
+  price?: number
 }
 type Meant = Pick<Found, "products" | "isElliptic" | "isUnsure">
 
@@ -84,6 +83,7 @@ function meantIn(
   const kin = kinOf(mention, context)
   if (!kin.length) return undefined
   const isElliptic = isEllipticIn(mention, kin)
+  if (!isElliptic && !overlap(context, kin)) return undefined
   const own = mention.words.length
     ? plainest(mention, isElliptic ? kin : undefined)
     : kin
@@ -217,7 +217,7 @@ export function resolve(
     quote: { start, end },
     isUnsure: isUnsure || misfits.length > 0 || strange !== undefined,
     isElliptic,
-    isPriced: price !== undefined,
+    price,
   }
 }
 

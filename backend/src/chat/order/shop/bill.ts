@@ -233,7 +233,15 @@ function isOnlyPrice(cart: Cart, { fees, subtotals }: Sum): boolean {
       turnsSince(cart, "askedOfGoods"),
       turnsSince(cart, "askedAside"),
     ) === 1
-  if (followsQuestion && latest.every(({ isTentative }) => isTentative))
+  const isNearLastSum =
+    cart.summed !== undefined &&
+    items.length > 1 &&
+    Math.abs(Math.max(...subtotals) - cart.summed) < cart.summed / 5
+  if (
+    followsQuestion &&
+    !isNearLastSum &&
+    latest.every(({ isTentative }) => isTentative)
+  )
     return true
   if (fees.length) return false
   const isUnitPrice = items.some(

@@ -2,13 +2,34 @@
 import type { Telling } from "../../acts/act"
 import { LARGEST_BARE_COUNT } from "../../acts/tokens/numbers"
 import { overlap, prefer, productsOf, shared } from "../../catalogue/products"
+import { IDIOMS } from "../../words/phrases"
 import { type Cart, isOrdered, itemsAmong } from "../cart"
-import { isOpen, type Item, qtyIn, statesQty } from "../item"
+import {
+  areSiblings,
+  isOpen,
+  type Item,
+  qtyIn,
+  query,
+  statesQty,
+} from "../item"
 import type { Found } from "../products/resolve"
+import { costOf } from "./sums"
 
 /** "ใช้ 2 ผืนพอดี", of goods that the customer has only named. */
 function advisesCount(item: Item, { amount }: Found): boolean {
   return Boolean(item.isTentative && !item.amount.count && amount.count?.unit)
+}
+
+/** The shop counts and prices goods that were ordered by the crate, or with no count. */
+function pricesCount(cart: Cart, item: Item, echo: Found): boolean {
+  const isUncounted =
+    !statesQty(item) ||
+    (IDIOMS.crate.test(item.unit ?? "") &&
+      item.unit !== echo.amount.count?.unit)
+  return (
+    isUncounted &&
+    costOf(echo.products[0], echo) === (echo.price ?? 0) * cart.minorPerUnit
+  )
 }
 
 /** The echoes that are this item, or its breakdown, and that agree with its count. */
@@ -26,7 +47,10 @@ function echoesOf(cart: Cart, item: Item, echoes: Found[]): Found[] {
   const agrees = sum === qtyIn({ products: echo.products, amount: item.amount })
   const holds = another
     ? agrees && isOpen(item)
-    : agrees || (echo.isElliptic ? advisesCount(item, echo) : item.isUnsure)
+    : agrees ||
+      (echo.isElliptic
+        ? advisesCount(item, echo)
+        : item.isUnsure || pricesCount(cart, item, echo))
   return holds ? own : []
 }
 
@@ -80,6 +104,40 @@ function nameUnknown(cart: Cart, echoes: Found[]): void {
   }
 }
 
+/** The shop counts out another variant than the one that was just inferred. */
+function queryOtherVariants(cart: Cart, echoes: Found[]): void {
+  const echoed = productsOf(echoes)
+  const unechoed = cart.items.filter(
+    (item) =>
+      item.isInferred &&
+      item.turn === cart.turn - 1 &&
+      !overlap(item.products, echoed),
+  )
+  for (const item of unechoed) {
+    const rival = echoes.find(
+      (echo) =>
+        echo.amount.count &&
+        areSiblings(echo, item) &&
+        qtyIn(echo) === qtyIn(item) &&
+        !isOrdered(cart, echo.products),
+    )
+    if (!rival) continue
+    item.products = productsOf([rival, item])
+    query([item], rival.quote)
+  }
+}
+
+/** An entry is of the variant that was ordered, and its price may say how many. */
+function asEntry(cart: Cart, echo: Found): Found {
+  const products = prefer(echo.products, (each) => isOrdered(cart, [each]))
+  const [item] = itemsAmong(cart, products)
+  const isItsCost =
+    item &&
+    !statesQty(echo) &&
+    costOf(item.products[0], item) === (echo.price ?? 0) * cart.minorPerUnit
+  return { ...echo, products, amount: isItsCost ? item.amount : echo.amount }
+}
+
 export function hearEcho(
   cart: Cart,
   topics: Found[],
@@ -93,11 +151,12 @@ export function hearEcho(
     if (parts.length) cart.items.splice(cart.items.indexOf(item), 1, ...parts)
   }
   nameUnknown(cart, echoes)
+  if (!sells) queryOtherVariants(cart, echoes)
 
   const isItemised = isBilled || topics.some(statesQty)
   const isEntry = (topic: Found): boolean => {
     if (!topic.isElliptic)
-      return statesQty(topic) || (isItemised && topic.isPriced === true)
+      return statesQty(topic) || (isItemised && topic.price !== undefined)
     // "2 ชิ้น 368" counts all the goods, and not those in focus.
     return (
       statesQty(topic) &&
@@ -108,10 +167,7 @@ export function hearEcho(
   const entries = topics
     .filter(isEntry)
     .filter((entry) => !entry.isUnsure || qtyIn(entry) <= LARGEST_BARE_COUNT)
-    .map((entry) => ({
-      ...entry,
-      products: prefer(entry.products, (each) => isOrdered(cart, [each])),
-    }))
+    .map((entry) => asEntry(cart, entry))
   if (entries.length)
     cart.recap = { topics: entries, turn: cart.turn, history: cart.history }
 }

@@ -44,7 +44,9 @@ export function changesToFit(
 
 /** The shop summed these same goods before, so the customer has changed them since. */
 export function followNewSum(cart: Cart, bill: Bill): void {
-  const subtotal = subtotalOf(cart.items)
+  const subtotal = subtotalOf(
+    cart.items.filter(({ products, isShaky }) => products.length || !isShaky),
+  )
   if (
     !subtotal ||
     subtotal !== cart.summed ||

@@ -29,7 +29,7 @@ export function isWhole(recap: Recap, minorPerUnit: number): boolean {
 }
 
 /** Goods that were talked over again before the recap are open. Those only just ordered stand. */
-function yieldsTo({ turn }: Recap, item: Item): boolean {
+export function yieldsTo({ turn }: Recap, item: Item): boolean {
   return (
     isLoose(item) ||
     item.turn < turn - 1 ||

@@ -11,6 +11,7 @@ import {
   turnsSince,
   turnTo,
 } from "../cart"
+import { SAME_BREATH } from "../customer/changes"
 import { derived, type Item, qtyIn, query } from "../item"
 import { areKin } from "../products/likeness"
 import { goodsTold } from "./told"
@@ -59,6 +60,14 @@ export function soldOut(cart: Cart, goods: Mention[], quote: Span): void {
       )
     : cart.focus
   const products = productsOf(topics)
+  // "เหลือ 2 ถุง วัตถุดิบหมด" gives the reason for a shortage.
+  const left = cart.stock.at(-1)
+  if (
+    left &&
+    left.quote.end > quote.start - SAME_BREATH &&
+    overlap(left.products, products)
+  )
+    return
   const { gone, areKnown } = itemsLacked(cart, goods, products)
   if (!goods.length && gone.length > 1 && areKnown) return query(gone, quote)
 

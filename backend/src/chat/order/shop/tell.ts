@@ -128,7 +128,12 @@ function hearStatement(cart: Cart, topics: Topic[], telling: Telling): void {
   const isProposal = isSpent || telling.sells || telling.isPriced
   cart.offer = { topics: [...earlier, ...(isProposal ? fresh : [])] }
   if (topics.length && telling.goods.some(describesUnpriced))
-    noteListing(cart, topics)
+    noteListing(
+      cart,
+      fresh.length === 1 && fresh[0] === topics[0] && !cart.items.length
+        ? fresh
+        : topics,
+    )
   remember(cart, productsOf(topics))
   cart.focus = focusAfter(cart, topics, fresh, telling, isSpent)
 }

@@ -15,7 +15,7 @@ test("a cache and a profile in older shapes neither crash the app nor sign out",
   const older = (await stored())
     .replace(/[0-9a-f]{32}/.exec(script)[0], "older")
     .replaceAll('"customer":', '"buyer":')
-  await page.goto("/app/favicon.ico")
+  await page.goto("/app/manifest.json")
   await page.evaluate((cache) => {
     localStorage["query-cache"] = cache
     localStorage["session-profile"] = JSON.stringify({ shop: "older" })
@@ -28,7 +28,7 @@ test("a draft that cannot be read is told of, and kept until it is discarded", a
   page,
   shop,
 }) => {
-  await signInAs(page, shop.email, "/favicon.ico")
+  await signInAs(page, shop.email, "/manifest.json")
   await page.evaluate(() => (localStorage["draft:cut"] = '{"lines":['))
   await page.goto("/app")
   const notice = page.getByText("1 draft cannot be opened")

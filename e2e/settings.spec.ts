@@ -15,6 +15,7 @@ test("acceptance 11, role limit: a staff member who opens Settings sees it block
   await page.getByRole("tab", { name: "Settings" }).click()
   await expect(shown(page, OWNERS_ONLY)).toBeVisible()
   await expect(page.getByRole("button")).toHaveText([
+    /Open on another phone/,
     /Change password/,
     /Sign out/,
   ])

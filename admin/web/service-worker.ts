@@ -25,9 +25,10 @@ async function takeShared({
   const [form, inbox] = [await request.formData(), await caches.open(INBOX)]
   // A form ends its lines with CRLF.
   const text = form.getAll("text").join("\n").replaceAll("\r\n", "\n")
-  const pictures = form
-    .getAll("picture")
-    .filter((part): part is File => part instanceof File && part.size > 0)
+  const parts: unknown[] = form.getAll("picture")
+  const pictures = parts.filter(
+    (part): part is File => part instanceof File && part.size > 0,
+  )
   for (const part of text.trim() ? [text, ...pictures] : pictures) {
     const name = nameForShared(part === text ? "text" : "picture")
     await inbox.put(name, new Response(part))

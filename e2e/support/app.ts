@@ -27,7 +27,7 @@ export async function signInAs(page, email, path?) {
     failOnStatusCode: true,
   })
   // Any light file of the server's will do, to reach its localStorage.
-  await page.goto("/app/favicon.ico")
+  await page.goto("/app/manifest.json")
   await page.evaluate(
     ({ token, ...profile }) => {
       localStorage["session-token"] = token

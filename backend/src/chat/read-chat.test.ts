@@ -193,11 +193,11 @@ test("each quote points into the paste that it came from", async () => {
   expect(used).toHaveLength(2)
 })
 
-test.each(["เพิ่มอีก 1", "เอา 5 ค่ะ"])(
-  "after a list, %s is a question",
-  async (text) => {
-    const reading = await readChat(["ชาไทย x2\nสบู่ขมิ้น x3", text], shop)
-    expect(cartOf(reading)).toEqual({ TEA: 2, SOAP: 3 })
-    expect(reading.choices).toMatchObject([{ product_ids: ["TEA", "SOAP"] }])
-  },
-)
+test.each([
+  ["เพิ่มอีก 1", { choices: [{ product_ids: ["TEA", "SOAP"] }] }],
+  ["เอา 5 ค่ะ", { unread: [{ qty: 5 }] }],
+])("after a list, %s is a question", async (text, question) => {
+  const reading = await readChat(["ชาไทย x2\nสบู่ขมิ้น x3", text], shop)
+  expect(cartOf(reading)).toEqual({ TEA: 2, SOAP: 3 })
+  expect(reading).toMatchObject(question)
+})

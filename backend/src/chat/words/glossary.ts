@@ -88,4 +88,25 @@ export const glossary = `
   ครก mortar, ปิ่นโต lunch_box tiffin, ไม้ถูพื้น ม็อบ mop, ถัง bucket, กระดาษกรอง filter_paper, เครื่องบด grinder, ตาชั่ง scale
   ลูกบอล บอล ball, เก็บ storage, น้ำ water, ใบไม้ leaf, ป่า wild forest, ภูเขา mountain, ธรรมชาติ natural
   ยาว long, สั้น short, กลม round, เหลี่ยม square, หนา thick, บาง thin, กันน้ำ waterproof
-  ผู้ชาย ชาย men, ผู้หญิง หญิง women, หัวใจ heart, ดาว star, พระจันทร์ moon`
+  ผู้ชาย ชาย men, ผู้หญิง หญิง women, หัวใจ heart, ดาว star, พระจันทร์ moon
+  กล้าม vest singlet tank_top, กางเกงใน กกน underwear briefs panties, สายเดี่ยว camisole, คาร์ดิแกน cardigan
+  สูท suit blazer, กันฝน raincoat, บอดี้สูท bodysuit romper onesie, เอี๊ยม overalls dungarees, นักเรียน uniform
+  ถุงน่อง tights stockings, ยางรัดผม scrunchie hair_tie, กำไลข้อเท้า สร้อยข้อเท้า anklet, เข็มกลัด brooch
+  คอนซีลเลอร์ concealer, ตะไบ file, ยาทาเล็บ nail_polish, รีมูฟเวอร์ น้ำยาล้าง remover, จมูกเล็บ cuticle
+  ขนตา lash lashes eyelash, สำลี cotton_pad, หวี comb, มีดโกน razor, โรลออน ระงับกลิ่น deodorant, ฟองน้ำ sponge
+  ก้านไม้หอม ก้านหอม reed, ทีไลท์ tealight, ตะไคร้หอม citronella, แพะ goat, ยุง mosquito, ทดลอง เทสเตอร์ tester sampler
+  น้ำมันปลา ฟิชออย ฟิชออยล์ fish_oil, แคลเซียม calcium, โพรไบโอติก โปรไบโอติก probiotic, ลูกประคบ compress
+  ท็อปเปอร์ topper, กันเปื้อน protector, โปร่ง sheer, หน้าต่าง window, ประตู door, ราว rail, มุ้ง mosquito_net
+  ผ้าคลุม cover, ถาด กระบะ tray, ที่รองแก้ว coaster, ลิ้นชัก drawer, ถังขยะ bin, กรอบรูป photo_frame
+  กุญแจ ล็อก ล็อค lock, ปั๊ม pump, หล่อลื่น lube lubricant, ปัดน้ำฝน wiper, ชิลด์ visor, ที่จับ ขาจับ ที่ยึด mount
+  กล้องติดรถ dashcam dash_cam, เมมโมรี่ memory, มอเตอร์ไซค์ มอไซค์ มอไซ motorbike motorcycle scooter
+  คาดหัว headlamp, ฟลายชีท ทาร์ป tarp flysheet, สมอบก peg, รอก reel, เหยื่อ lure bait, ตกปลา fishing, กบ frog
+  เป่าลม inflatable, พกพา portable, เข่า knee, ยางยืด resistance_band, กระโดด skipping jump, แก้วเชค เชคเกอร์ shaker
+  ตู้ปลา aquarium fish_tank, กรง cage, ที่ตัก scoop, นกแก้ว parrot, หงส์หยก budgie, แฮมสเตอร์ hamster, หญ้า grass hay
+  ลับเล็บ scratcher, ไม้สน pine, นิทาน storybook, สีเทียน crayon, สีน้ำ watercolour watercolor, ระบายสี colouring coloring
+  แบบฝึก workbook, สารานุกรม encyclopedia, บังคับ remote_control rc, ซองจดหมาย envelope, ตราปั๊ม stamp, กบเหลา sharpener
+  โคลด์บรูว์ สกัดเย็น cold_brew, ชาไทย ชาเย็น, หน้าไหม้ บาสก์ basque burnt, ลูกเกด raisin, โฮลวีต โฮลวีท whole_wheat wholemeal
+  โดนัท donut doughnut, วุ้น เยลลี่ jelly, ลูกอม candy, ข้าวโอ๊ต oat, น้ำส้มสายชู vinegar, ซีอิ๊ว soy_sauce, ถั่วเหลือง soy
+  วุ้นเส้น glass_noodle, ซี่โครง rib, แคบหมู crackling pork_rind, ดอง pickled, ไส้อั่ว sai_ua, ข้าวซอย khao_soi
+  น้ำพริก nam_prik nam_phrik, แหนม naem, หมูยอ moo_yor mu_yo, ปลาร้า pla_ra, ฮังเล hang_lay hung_lay
+  กะเพรา กระเพรา kaprao krapow basil, พะแนง แพนง panang, มัสมั่น massaman, ส้มตำ som_tam, ผัดไทย pad_thai`

@@ -166,7 +166,7 @@ export function replace(cart: Cart, act: Replacing): void {
           : "settling",
       isUnsure:
         cart.items.length > 0 &&
-        describes(source) &&
+        isSubstantial(source) &&
         !isNamed(source) &&
         !goods.some(describes),
     })

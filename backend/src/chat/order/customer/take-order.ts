@@ -92,9 +92,11 @@ function takeMention(cart: Cart, said: Mention, wish: Wish): void {
   if (!mention || !found) return
   if (!found.products.length) return placeUnknown(cart, mention, found, wish)
   const listed = productsOf(listCounted(cart, mention, wish))
+  // A pick adds to a line, so only a count that adds can be a choice.
+  const products = isManner(wish, "more") ? listed : []
   if (listed.length)
     wish.placed.push(
-      addItem(cart, { ...found, products: listed, isUnsure: true }, wish),
+      addItem(cart, { ...found, products, isUnsure: true }, wish),
     )
   else place(cart, found, wish)
   const item = wish.placed.at(-1)!

@@ -74,6 +74,11 @@ export function soldOut(cart: Cart, goods: Mention[], quote: Span): void {
   for (const product of areKnown ? products.slice(0, MOST_SOLD_OUT) : [])
     cart.soldOut.add(product)
   giveUp(cart, gone)
+  // Amid unknown words, a variant that was ordered may still be what is lacking.
+  const halfKnown = goods.filter(
+    (each) => isForeign(each) && each.words.some(({ trait }) => !trait),
+  )
+  if (!gone.length) query(itemsAmong(cart, productsOf(halfKnown)), quote)
   cart.lost = gone.at(-1) ??
     cart.lost ?? { products: [], amount: {}, quotes: [], turn: cart.turn }
   cart.asked = cart.asked.filter(

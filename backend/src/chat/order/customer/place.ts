@@ -48,7 +48,7 @@ function quoteOf({ start, end, goods }: Wish, found: Found): Span {
   return goods.length > 1 ? found.quote : { start, end }
 }
 
-export function addItem(cart: Cart, found: Found, wish: Wish): Item {
+export function enterIn(cart: Cart, found: Found, wish: Wish): Item {
   const { products, amount, isElliptic } = found
   // "5 ถุงเท่าไหร่", and then "เอาค่ะ".
   const asked = isElliptic
@@ -134,7 +134,7 @@ function update(cart: Cart, item: Item, said: Found, wish: Wish): Item {
   const share = isNarrower ? shareOf(item, found, wish) : undefined
   if (share) {
     item.amount = derived(had - share)
-    return addItem(
+    return enterIn(
       cart,
       { ...found, amount: derived(share) },
       { ...wish, isTentative: item.isTentative },
@@ -243,7 +243,7 @@ function takeOver(item: Item, from: Item): void {
 
 function placeNew(cart: Cart, found: Found, wish: Wish): Item {
   const { rivals, isSure } = rivalsOf(cart, found, wish)
-  const item = addItem(cart, found, wish)
+  const item = enterIn(cart, found, wish)
   const standsIn =
     !isManner(wish, "more") &&
     (found.isElliptic || isManner(wish, "instead", "rather", "settling"))

@@ -14,7 +14,7 @@ import {
 import { areSiblings, isOpen, type Item, qtyIn, query, topicOf } from "../item"
 import type { Found } from "../products/resolve"
 import { sumOf } from "../shop/sums"
-import { addItem, isManner, place, type Wish, wishOf } from "./place"
+import { enterIn, isManner, place, type Wish, wishOf } from "./place"
 import { shareTraits, spread } from "./spread"
 import { inItsClause, wanted } from "./wanted"
 
@@ -34,7 +34,7 @@ function placeUnknown(
     count &&
     cart.asked.length > 0 &&
     itemsAmong(cart, asked).every(({ isTentative }) => isTentative)
-  const item = addItem(
+  const item = enterIn(
     cart,
     { ...found, products: isGuessed ? asked : [], isUnsure: true },
     wish,
@@ -96,7 +96,7 @@ function takeMention(cart: Cart, said: Mention, wish: Wish): void {
   const products = isManner(wish, "more") ? listed : []
   if (listed.length)
     wish.placed.push(
-      addItem(cart, { ...found, products, isUnsure: true }, wish),
+      enterIn(cart, { ...found, products, isUnsure: true }, wish),
     )
   else place(cart, found, wish)
   const item = wish.placed.at(-1)!

@@ -68,6 +68,7 @@ export default function OrdersScreen(): ReactNode {
       <View className="ml-4 mr-2 mt-3 flex-row items-center gap-1">
         <SearchBox
           label={t("orders.search")}
+          placeholder={t("orders.searchBy")}
           value={search}
           onChangeText={setSearch}
           className="flex-1"

@@ -6,7 +6,7 @@ import { View } from "react-native"
 import { LabelSheet } from "@/components/packing/label-sheet"
 import { PackingRow } from "@/components/packing/packing-row"
 import { usePrinting } from "@/components/packing/use-printing"
-import { Button } from "@/components/ui/button"
+import { Button, IconButton } from "@/components/ui/button"
 import { PagedList } from "@/components/ui/paged-list"
 import { Screen } from "@/components/ui/screen"
 import { EmptyState } from "@/components/ui/states"
@@ -81,9 +81,8 @@ export default function PackingScreen(): ReactNode {
       actions={
         <>
           {ids.length > 0 && (
-            <Button
-              compact
-              look="plain"
+            <IconButton
+              icon="close"
               label={t("orders.selectNone")}
               onPress={() => change({ selection: {} })}
             />

@@ -17,25 +17,27 @@ type FigureProps = {
 
 function Figure({ icon, caption, figure, note }: FigureProps): ReactNode {
   return (
-    <View
-      accessible
-      testID="figure"
-      className="min-w-[45%] flex-1 gap-1 rounded-xl bg-card p-3 shadow-sm"
-    >
-      <View className="flex-row items-center gap-2">
-        <View className="h-8 w-8 items-center justify-center rounded-full bg-action-tint">
-          <Icon name={icon} size={18} tone="action" />
+    <View className="min-w-[50%] max-w-full grow p-1.5">
+      <View
+        accessible
+        testID="figure"
+        className="grow gap-1 rounded-xl bg-card p-3 shadow-sm"
+      >
+        <View className="flex-row items-center gap-2">
+          <View className="h-8 w-8 items-center justify-center rounded-full bg-action-tint">
+            <Icon name={icon} size={18} tone="action" />
+          </View>
+          <Text variant="caption" weight="medium">
+            {caption}
+          </Text>
         </View>
-        <Text variant="caption" weight="medium">
-          {caption}
-        </Text>
+        <Text variant="sheetTitle">{figure}</Text>
+        {note && (
+          <Text variant="badge" tone="muted">
+            {note}
+          </Text>
+        )}
       </View>
-      <Text variant="sheetTitle">{figure}</Text>
-      {note && (
-        <Text variant="badge" tone="muted">
-          {note}
-        </Text>
-      )}
     </View>
   )
 }
@@ -67,7 +69,7 @@ export function Figures({ figures }: { figures: DayFigures }): ReactNode {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
+      <View className="-m-1.5 flex-row flex-wrap">
         <Figure
           icon="receipt-outline"
           caption={t("orders.placed")}

@@ -59,15 +59,17 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
             </View>
             <StatusPill status={order.status} pickup={order.pickup} />
           </View>
-          <View className="flex-row items-center gap-3">
+          <View className="flex-row flex-wrap items-center gap-x-3">
             <SourceIcon source={order.source} size={24} />
-            <View className="flex-1">
+            <View className="min-w-[40%] flex-1">
               <Text variant="row" numberOfLines={2}>
                 {order.customer.name}
               </Text>
               <Text variant="caption">{items}</Text>
             </View>
-            <Text variant="total">{money(order.total_minor)}</Text>
+            <Text variant="total" className="ml-auto">
+              {money(order.total_minor)}
+            </Text>
           </View>
           <RowNotes notes={notes} />
         </View>

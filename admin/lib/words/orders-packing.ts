@@ -92,7 +92,7 @@ export const packingWords = defineWords({
     th: "เลือก {{count}} จาก {{rows}}",
   },
   selectAll: { en: "Select all", th: "เลือกทั้งหมด" },
-  selectNone: { en: "Clear", th: "ล้าง" },
+  selectNone: { en: "Clear selection", th: "ล้างที่เลือก" },
   noneSelected: { en: "No orders are selected", th: "ยังไม่ได้เลือกออเดอร์" },
   printLabels_one: { en: "Print label", th: "พิมพ์ใบปะหน้า" },
   printLabels_other: { en: "Print labels", th: "พิมพ์ใบปะหน้า" },

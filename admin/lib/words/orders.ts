@@ -15,6 +15,7 @@ export const ordersWords = defineWords({
     en: "Search number, name or phone",
     th: "ค้นหาเลขออเดอร์ ชื่อ หรือเบอร์โทร",
   },
+  searchBy: { en: "Number, name or phone", th: "เลขออเดอร์ ชื่อ หรือเบอร์โทร" },
   filter: { en: "Status", th: "สถานะ" },
   moreFilters: { en: "More filters", th: "ตัวกรองเพิ่มเติม" },
   "flag.owes_us": { en: "Owes us", th: "ลูกค้าค้างชำระ" },

@@ -1,6 +1,7 @@
 import type { Details } from "../read-details"
 import type { Span } from "../text/spans"
 import { CUSTOMER_NEWS } from "../words/phrases"
+import type { Clause } from "./clauses/clause"
 import type { Mention } from "./mentions/mention"
 
 /** How newly wanted goods stand to those that are already ordered. */
@@ -119,6 +120,6 @@ export type ShopAct = Span &
   )
 
 /** What one turn does. */
-export type Move = { daysLater: number } & (
+export type Move = { daysLater: number; clauses: Clause[] } & (
   { isShop: false; acts: CustomerAct[] } | { isShop: true; acts: ShopAct[] }
 )

@@ -80,7 +80,7 @@ export function readActs(
     return clausesIn(parts, rest)
   }
 
-  function actsOfCustomer(line: Line): CustomerAct[] {
+  function actsOfCustomer(line: Line, clauses: Clause[]): CustomerAct[] {
     const unread = textOf(rest, line)
     // Beside a phone or an address, "ไม่เอาแล้ว" and "พิมพ์สลับ" are about that.
     const isOfDetails = ({ kind }: CustomerAct): boolean =>
@@ -88,9 +88,7 @@ export function readActs(
       ["withdraw", "unclear", "defer"].includes(kind)
     return [
       ...newsIn(line),
-      ...clausesOf(line)
-        .flatMap(customerActs)
-        .filter((act) => !isOfDetails(act)),
+      ...clauses.flatMap(customerActs).filter((act) => !isOfDetails(act)),
       ...methodActs(
         findMethods,
         hasAddress(line) ? unread : line.text,
@@ -100,7 +98,7 @@ export function readActs(
     ]
   }
 
-  function actsOfShop(lines: Line[]): ShopAct[] {
+  function actsOfShop(lines: Line[], clauses: Clause[]): ShopAct[] {
     const { start, end } = around(lines)
     // Blank between the lines, so that no stamp is read and offsets hold.
     const text = lines.reduce(
@@ -108,14 +106,18 @@ export function readActs(
       "",
     )
     return [
-      ...shopActs({ start, end, text, clauses: lines.flatMap(clausesOf) }),
+      ...shopActs({ start, end, text, clauses }),
       { kind: "methods", ...shopMethods(findMethods, text, start), start, end },
     ]
   }
 
-  return turns.map(({ isShop, lines, daysLater }) =>
-    isShop
-      ? { isShop, daysLater, acts: actsOfShop(lines) }
-      : { isShop, daysLater, acts: lines.flatMap(actsOfCustomer) },
-  )
+  return turns.map(({ isShop, lines, daysLater }) => {
+    const byLine = lines.map(clausesOf)
+    const turn = { daysLater, clauses: byLine.flat() }
+    if (isShop) {
+      return { ...turn, isShop, acts: actsOfShop(lines, turn.clauses) }
+    }
+    const acts = lines.flatMap((line, at) => actsOfCustomer(line, byLine[at]!))
+    return { ...turn, isShop, acts }
+  })
 }

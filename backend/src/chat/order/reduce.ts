@@ -38,6 +38,8 @@ export type State = {
   isPaid: boolean
   /** The turn in hand is on a later day than the one before it. */
   isLaterDay: boolean
+  /** Is shown each act, with the cart as the act finds it. */
+  watch?: (cart: Cart, act: CustomerAct | ShopAct) => void
 }
 
 /** After so many silent days an order is over: one that was paid and addressed, and any. */
@@ -60,6 +62,7 @@ function startAnew(state: State): void {
 }
 
 function hearCustomer(state: State, act: CustomerAct): void {
+  state.watch?.(state.cart, act)
   const { cart, methods, people } = state
   switch (act.kind) {
     case "order":
@@ -125,6 +128,7 @@ function hearCustomer(state: State, act: CustomerAct): void {
 }
 
 function hearShop(state: State, act: ShopAct): void {
+  state.watch?.(state.cart, act)
   const { cart } = state
   switch (act.kind) {
     case "tell":
@@ -258,13 +262,18 @@ function hearCustomersTurn(state: State, acts: CustomerAct[]): void {
 }
 
 /** The third stage: plays the acts in order, to find the customer's last wish. */
-export function reduce(moves: Move[], shop: ShopFacts): State {
+export function reduce(
+  moves: Move[],
+  shop: ShopFacts,
+  watch?: State["watch"],
+): State {
   const state: State = {
     cart: emptyCart(shop),
     methods: noMethods(),
     people: nobody(),
     isPaid: false,
     isLaterDay: false,
+    watch,
   }
   for (const move of moves) {
     const isSettled = state.isPaid && state.people.address.province

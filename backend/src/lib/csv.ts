@@ -17,7 +17,10 @@ export function csvRows(rows: Cell[][], { first = false } = {}): string {
     cast: {
       // A tab at its end keeps a cell text, and does not show.
       string: (text) => (NUMBER_LIKE.test(text) ? `${text}\t` : text),
-      object: ({ figure }) => ({ value: figure, escape_formulas: false }),
+      object: ({ figure }) => ({
+        value: String(figure),
+        escape_formulas: false,
+      }),
     },
   })
 }

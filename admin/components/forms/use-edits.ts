@@ -33,7 +33,7 @@ export function useEdits(
     ) as Partial<Values>
 
   return {
-    patchOf: (values) => ({ ...edited(values), was: edited(seen) }),
+    patchOf: (values) => ({ ...edited(values), was: edited(seen) as FieldValues }),
     showing: (write) => ({ ...write, failure: write.failure ?? clash }),
     onFailure({ status, body }) {
       const { current } = body

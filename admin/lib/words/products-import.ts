@@ -66,6 +66,10 @@ export const importWords = defineWords({
   field_active: { en: "Status", th: "สถานะ" },
   field_aliases: { en: "Other names", th: "ชื่อเรียกอื่น" },
   field_extra_stock: { en: "More stock, added on", th: "สต็อกที่นำมาบวกเพิ่ม" },
+  field_variant_price: {
+    en: "Price of this size or colour",
+    th: "ราคาของไซซ์หรือสีนี้",
+  },
   field_variant_stock: {
     en: "Stock of this size or colour",
     th: "สต็อกของไซซ์หรือสีนี้",
@@ -82,8 +86,8 @@ export const importWords = defineWords({
   },
   eachVariant: { en: "Each is a variant", th: "แต่ละคอลัมน์คือหนึ่งตัวเลือก" },
   eachVariantCaption: {
-    en: "For counts under colours or sizes",
-    th: "สำหรับจำนวนที่แยกตามสีหรือไซซ์",
+    en: "For columns named after colours or sizes",
+    th: "สำหรับคอลัมน์ที่แยกตามสีหรือไซซ์",
   },
   repeats: { en: "Repeated rows", th: "แถวที่ซ้ำ" },
   skipRepeats: {

@@ -17,6 +17,8 @@ export const importFields = [
   "extra_stock",
   // The count of the variant that its title names, as under S, M and L.
   "variant_stock",
+  // Likewise its price.
+  "variant_price",
   "sale_starts",
   "sale_ends",
 ] as const
@@ -29,6 +31,7 @@ export const repeatableFields: readonly ImportField[] = [
   "active",
   "extra_stock",
   "variant_stock",
+  "variant_price",
 ]
 
 export const importSources = [

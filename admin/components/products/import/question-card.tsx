@@ -40,10 +40,12 @@ function choicesFor(
       caption: t("products.addUpCaption"),
       answers: giving((at) => (at === 0 ? "stock" : "extra_stock")),
     })
+  }
+  if ((field === "stock" || field === "price") && titles.length > 1) {
     choices.push({
       label: t("products.eachVariant"),
       caption: t("products.eachVariantCaption"),
-      answers: giving(() => "variant_stock"),
+      answers: giving(() => `variant_${field}`),
     })
   }
   if (kind === "repeats") {

@@ -2,7 +2,7 @@ import { setImmediate } from "node:timers/promises"
 import { limits } from "@chat-orders/common/rules/limits"
 import type { Currency } from "@chat-orders/common/rules/money"
 import type { DateTime } from "luxon"
-import { type Cell, folded, textOf } from "./cells"
+import { type Cell, folded, isBlank, textOf } from "./cells"
 import type { Choices } from "./columns/choices"
 import { mapColumns, type Mapping } from "./columns/mapping"
 import { isNumeric } from "./columns/values"
@@ -97,6 +97,28 @@ function tellingApart(
   )
 }
 
+/** A row with figures but no name may be a variant, under an unknown title. */
+function askAboutNameless(
+  rows: Table["rows"],
+  mapping: Mapping,
+  unknown: Column[],
+): Question | undefined {
+  const cellOf = cellReader(mapping)
+  for (const [at, row] of rows.entries()) {
+    const above = rows[at - 1]
+    if (!above || !isBlank(cellOf(row, "name"))) continue
+    const name = textOf(cellOf(above, "name"))
+    if (!name || [cellOf(row, "price"), cellOf(row, "stock")].every(isBlank))
+      continue
+    const columns = unknown.filter(({ index }) => {
+      const own = textOf(row.cells[index])
+      return own && own !== textOf(above.cells[index])
+    })
+    if (columns.length > 0) return variantQuestion({ name }, columns)
+  }
+  return undefined
+}
+
 /** What a table says of products, before it is compared with the shop's. */
 export async function readCatalogue(
   table: Table,
@@ -132,9 +154,20 @@ export async function readCatalogue(
       (column) => alike || (!column.meaning && !isNumeric(column)),
     )
     const columns = tellingApart(namesakes, possible, table)
-    if (namesakes[0] && columns.length > 0) {
-      questions.push(variantQuestion(namesakes[0][0], columns))
-    }
+    const totals = new Set(
+      skipped
+        .filter(({ reason }) => reason === skipReasons.total)
+        .map(({ row }) => row),
+    )
+    const question =
+      namesakes[0] && columns.length > 0
+        ? variantQuestion(namesakes[0][0], columns)
+        : askAboutNameless(
+            table.rows.filter(({ row }) => !totals.has(row)),
+            mapping,
+            unknown,
+          )
+    if (question) questions.push(question)
   }
 
   // In a shop's own sheet, one SKU under two names is likely a slip.

@@ -68,11 +68,17 @@ const YES =
   /^(1|true|yes|y|✓|✔|active|live|published?|unlisted|enabled|on|in ?stock|available|ใช่|จริง|มี(ของ|สินค้า)?|ปกติ|เปิด(ขาย|ใช้งาน)?|(วาง|พร้อม)?ขาย(อยู่)?|พร้อมส่ง|ใช้งาน)$/
 /** WooCommerce writes 0, -1 and 2 for private, draft and pending. */
 const NO =
-  /^(0|-1|2|false|no|n|inactive|unpublished|draft|archived|private|hidden|disabled|(seller |platform )?deactivated|deleted|suspended|frozen|discontinued|off|เท็จ|ไม่(ใช่|มี|ขาย|ใช้งาน)?|ปิด(การ)?(ขาย|ใช้งาน)?(แล้ว)?|(เลิก|งด|หยุด|พัก)ขาย(แล้ว)?|เลิกผลิต|ยกเลิก|ซ่อน|(แบบ|ฉบับ)ร่าง|(ถูก)?ระงับ)$/
+  /^(0|-1|2|false|no|n|inactive|unpublished|draft|archived|private|hidden|disabled|(seller |platform )?deactivated|deleted|suspended|frozen|discontinued|off|เท็จ|ไม่(ใช่|มี|ขาย|ใช้งาน)?|ปิด(การ)?(ขาย|ใช้งาน)?|(เลิก|งด|หยุด|พัก|(ยัง)?ไม่(เปิด|พร้อม)?)(การ)?ขาย|เลิกผลิต|ยกเลิก(การขาย)?|ซ่อน|(แบบ|ฉบับ)ร่าง|(ถูก)?ระงับ)$/
+
+const FORMAL_SELL = folded("จำหน่าย")
 
 export function flagOf(cell: Cell | undefined): boolean | undefined {
   // Data tools write 1 as 1.0, and TikTok Shop adds a code: "Live(1)".
-  const text = folded(textOf(cell)).replace(/[.,]0+$| ?\(\d+\)$/, "")
+  const text = folded(textOf(cell))
+    .replace(/[.,]0+$| ?\(\d+\)$/, "")
+    // จำหน่าย is the formal ขาย, and "already" or "for now" changes nothing.
+    .replace(FORMAL_SELL, "ขาย")
+    .replace(/ ?(แล้ว|ชั่วคราว)$/, "")
   if (YES.test(text)) return true
   return NO.test(text) ? false : undefined
 }

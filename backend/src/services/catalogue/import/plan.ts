@@ -230,7 +230,8 @@ function missingColumns({ columns, spare, questions }: Mapping): Question[] {
     ...columns.keys(),
     ...questions.map(({ field }) => field),
   ])
-  if (columns.get("sale_price")?.some(isNumeric)) given.add("price")
+  if (given.has("variant_price") || columns.get("sale_price")?.some(isNumeric))
+    given.add("price")
   const candidates = {
     name: [...spare, ...(columns.get("variant") ?? [])].filter(
       (column) => !isNumeric(column),

@@ -95,6 +95,10 @@ export const warningReasons = {
     en: "Its stock is shared with the other variations, so it has no count of its own",
     th: "ใช้สต็อกร่วมกับตัวเลือกอื่น จึงไม่มีจำนวนของตัวเอง",
   },
+  dashCount: {
+    en: "A dash in the stock column is read as 0",
+    th: "ขีด (-) ในช่องจำนวนถือเป็น 0",
+  },
   soldOut: {
     en: "Marked as out of stock, so it starts at 0",
     th: "ระบุว่าสินค้าหมด จึงเริ่มที่ 0",

@@ -39,6 +39,13 @@ export function secondTable(row: number): Refusal {
   })
 }
 
+export function tableBeside(letter: string): Refusal {
+  return unreadable({
+    en: `Column ${letter} belongs to a second table. Move its rows below the first table, or to a sheet of their own`,
+    th: `คอลัมน์ ${letter} เป็นอีกตารางหนึ่ง โปรดย้ายไปต่อท้ายตารางแรก หรือไปไว้อีกชีต`,
+  })
+}
+
 export function listsOrders(title: string): Refusal {
   return unreadable({
     en: `This file lists orders: it has the column "${title}". Export your products instead`,

@@ -76,6 +76,27 @@ function withoutInstructions(
   return rows.slice(Math.max(start, 0))
 }
 
+/** Where names and their figures come a second time, under the same titles. */
+function tableBeside(
+  { titles }: Header,
+  columns: Column[],
+): Column | undefined {
+  const filled = columns.filter(({ values }) => values.length > 0)
+  const again = ({ index }: Column): Column | undefined =>
+    filled.find(
+      (other) => other.index > index && titles[other.index] === titles[index],
+    )
+  const name = filled.find(({ meaning }) => meaning === "name")
+  const second = name && again(name)
+  if (!second) return undefined
+  const between = filled.filter(
+    ({ index }) => index > name.index && index < second.index,
+  )
+  return between.some((column) => column.meaning && again(column))
+    ? second
+    : undefined
+}
+
 function listsProducts({ score, recognised }: Header): boolean {
   return (
     score > 0 && !recognised.some((found) => found?.meaning === "order_number")
@@ -130,6 +151,8 @@ export async function readTable(
   const columns = columnsOf(header, rows)
   const orders = columns.find(({ meaning }) => meaning === "order_number")
   if (orders) throw refusals.listsOrders(orders.title)
+  const beside = tableBeside(header, columns)
+  if (beside) throw refusals.tableBeside(letterOf(beside.index))
   const sheets = headed.flatMap(({ sheet: { name }, header }) =>
     name === null ? [] : { name, products: listsProducts(header) },
   )

@@ -168,3 +168,76 @@ test("codes under Item are SKUs, and sizes in one cell are reported", async () =
   expect(created[0]).toMatchObject({ sku: "A-101", name: "Tee" })
   expect(warnings).toEqual(like(/^2 .*one variant/))
 })
+
+test("prices under sizes are variants, which share no count", async () => {
+  const { products, warnings, asks } = await read([
+    "เมนู,ราคา S,ราคา (M),ราคาไซส์ L (บาท),คงเหลือ",
+    "เค้กส้ม,250,390,550,4",
+    "ทาร์ต,-,60,,2",
+  ])
+  expect(asks).toEqual([])
+  expect(products).toEqual([
+    ["", "เค้กส้ม", "S", 25000, 9],
+    ["", "เค้กส้ม", "M", 39000, 9],
+    ["", "เค้กส้ม", "L", 55000, 9],
+    ["", "ทาร์ต", "M", 6000, 2],
+  ])
+  expect(warnings[0]).toMatch(/^2 .*stock/i)
+})
+
+test("each size takes its own price and count", async () => {
+  const { products } = await read([
+    "Name,Price S,Price M,Stock S,Stock M",
+    "Tee,100,120,3,0",
+  ])
+  expect(products).toEqual([
+    ["", "Tee", "S", 10000, 3],
+    ["", "Tee", "M", 12000, 0],
+  ])
+})
+
+test("the owner may say that each column prices a variant", async () => {
+  const file = ["เมนู,แก้ว,ขวด", "โกโก้,40,55"]
+  expect((await read(file)).asks).toContain("price: แก้ว,ขวด")
+  const columns = { แก้ว: "variant_price", ขวด: "variant_price" }
+  expect(await read(file, "THB", columns)).toMatchObject({
+    asks: [],
+    prices: [4000, 5500],
+  })
+})
+
+test("two tables side by side are refused, since one would be lost", async () => {
+  await expect(
+    read(["สินค้า,ราคา,,สินค้า,ราคา", "กำไล,99,,แหวน,79"]),
+  ).rejects.toThrow(/Column D/)
+})
+
+test("an unknown column that nameless rows fill is asked about", async () => {
+  const file = ["ชื่อสินค้า,น้ำหนัก,ราคา", "ทุเรียนทอด,100 กรัม,120", ",250 กรัม,280"]
+  expect((await read(file)).asks).toContain("variant: น้ำหนัก")
+  const { created } = await read(file, "THB", { น้ำหนัก: "variant" })
+  expect(created).toMatchObject([
+    { variant: "100 กรัม" },
+    { variant: "250 กรัม" },
+  ])
+})
+
+test("a dash is none left, whatever the opening count", async () => {
+  const { products, warnings } = await read([
+    "รายการขนม,ราคาไลฟ์,มี (ถุง)",
+    "ทองม้วน,35,18",
+    "ขนมผิง,30, - ",
+  ])
+  expect(products.map((product) => product.at(-1))).toEqual([18, 0])
+  expect(warnings).toEqual(like(/^3 A dash/))
+})
+
+test.each([
+  ["งดจำหน่าย", false],
+  ["ปิดการขายชั่วคราว", false],
+  ["ยังไม่เปิดขาย", false],
+  ["พร้อมจำหน่าย", true],
+])("the status %s means active: %s", async (status, active) => {
+  const reading = await read(["ชื่อ,ราคา,สถานะ", `ไขผึ้ง,90,${status}`])
+  expect(reading).toMatchObject({ created: [{ active }], warnings: [] })
+})

@@ -25,6 +25,8 @@ export type Mapping = {
 const CURRENCY_WORDS: Partial<Record<Currency, RegExp>> = {
   THB: /฿|บาท/, USD: /US\$|ดอลลาร์/, EUR: /€|ยูโร/, CNY: /หยวน|RMB/, JPY: /เยน/, KRW: /₩|วอน/,
 }
+// prettier-ignore
+const PRICES: Meaning[] = ["price", "list_price", "variant_price", "maybe_price"]
 /** Numbers that measure a product, and so are neither its price nor its stock. */
 const MEASURE =
   /น้ำหนัก|กรัม|กว้าง|ยาว|สูง|^อก|รอบอก|เอว|สะโพก|weight|width|length|height|gram/i
@@ -131,12 +133,20 @@ function mapPrices(mapper: Mapper, currency: Currency): void {
       .filter(
         (column) => stated(column).length > 0 && !isForeign(column, currency),
       )
+  const bySize = usable("variant_price")
   const [selling, list, sale] = [
-    usable("price"),
+    [...usable("price"), ...bySize],
     usable("list_price"),
     usable("sale_price"),
   ]
   const doubtful = usable("maybe_price").filter(hasFigures)
+
+  const prices = [...selling, ...list, ...sale, ...doubtful]
+  const allBySize = bySize.length > 1 && bySize.length === prices.length
+  if (allBySize && !mapper.columns.has("price")) {
+    mapper.give("variant_price", mapper.free(bySize))
+  }
+  if (mapper.columns.has("variant_price")) return
 
   // Beside a full price, a sheet may give a selling price only where it is lower.
   const filled = (cells: Cell[], columns: Column[]): boolean =>
@@ -155,9 +165,7 @@ function mapPrices(mapper: Mapper, currency: Currency): void {
     return mapper.decide("price", [...likely, ...afterCost], doubtful)
   }
   const [foreign] = mapper.free(
-    mapper
-      .titled("price", "list_price", "maybe_price")
-      .filter((column) => isForeign(column, currency)),
+    mapper.titled(...PRICES).filter((column) => isForeign(column, currency)),
   )
   if (foreign && !mapper.columns.has("price"))
     throw otherCurrency(row, foreign.title, currency)
@@ -174,7 +182,7 @@ function mapStock(mapper: Mapper): void {
 
   // With no price beside them, the numbers under S, M and L may be prices.
   const sizes = mapper.titled("variant_stock")
-  const priced = mapper.titled("price", "list_price", "maybe_price").length > 0
+  const priced = mapper.titled(...PRICES).length > 0
   if (sizes.length > 1 && priced && !mapper.columns.has("stock")) {
     mapper.give("variant_stock", mapper.free(sizes.filter(isNumeric)))
   }
@@ -244,7 +252,7 @@ export function mapColumns(
   mapStock(mapper)
   mapper.nameEmptyColumns()
   for (const field of repeatableFields) {
-    if (field === "variant_stock") continue
+    if (field === "variant_stock" || field === "variant_price") continue
     const titled = mapper.free(mapper.titled(field))
     mapper.give(field, field === "active" ? ofOneStore(titled, mapper) : titled)
     mapper.columns.get(field)?.sort(inReadingOrder)

@@ -12,12 +12,13 @@ const UNIT =
 const PRICE = "ราคา|prices?"
 const OF_PRICE = `${PRODUCT}|${UNIT}|ต่อ|ละ|per|บาท|thb|baht|in|variant`
 const SELLING =
-  "ขาย|ปลีก|จริง|ตั้ง|จำหน่าย|สุทธิ|หน้าร้าน|ออนไลน์|selling|sell|sales|retail|online"
+  "ขาย|ปลีก|จริง|ตั้ง|จำหน่าย|สุทธิ|หน้าร้าน|ออนไลน์|ไลฟ์|live|selling|sell|sales|retail|online"
 const STOCK = "ส[ตท]อ[กค]|stocks?|inventory|คงคลัง|คลัง"
 const AMOUNT = "จำนวน|จน|ปริมาณ|quantity|qty|count"
 const OF_STOCK = `${PRODUCT}|${UNIT}|${AMOUNT}|ยอด|ของ|ใน|ที่|มี|อยู่|ปัจจุบัน|ล่าสุด|รวม|in|current|level|total`
 const COLOUR = "สี|เฉด|colou?r|shade"
 const SIZE = "ไซ[สซดต]์?|ขนาด|size"
+const LETTER_SIZE = "x*s|m|x*l|#xl|f|freesize"
 const OPTION = "variant|variation|options?|ตัวเลือก|แบบ|รุ่น"
 const TRAIT =
   "กลิ่น|ไส้|เนื้อผ้า|รสชาติ|รส|ลาย|สูตร|ทรง|เบอร์|ความจุ|ความยาว|ปริมาตร|ขนาดบรรจุ|scent|fragrance|flavou?r|pattern|style|model|capacity"
@@ -30,7 +31,8 @@ export const ownSheet: Preset = {
   inherits: "above",
   titles: [
     ["order_number", /^(หมายเลข|เลขที่|รหัส)(คำสั่งซื้อ|ออเดอร์)$|^order(id|no|number)$|^lineitemname$/],
-    ["variant_stock", new RegExp(`^(?!sizes$)(${SIZE}|${STOCK}|${AMOUNT}|คงเหลือ){0,3}(x*s|m|x*l|#xl|f|freesize)$`), /^(ไซ[สซด]์|size|เบอร์)#$/],
+    ["variant_stock", new RegExp(`^(?!sizes$)(${SIZE}|${STOCK}|${AMOUNT}|คงเหลือ){0,3}(${LETTER_SIZE})$`), /^(ไซ[สซด]์|size|เบอร์)#$/],
+    ["variant_price", new RegExp(`^(ราคา|price)(${SIZE})?(${LETTER_SIZE}|เล็ก|กลาง|ใหญ่|ร้อน|เย็น|ปั่น)$`)],
     ["sku",
       "SKU", "รหัสสินค้า", only("sku", `${PRODUCT}|รหัส|เลข|code|no|variant|seller`),
       "Product code", "Item code", "Stock code", /^(item|part|article|style)(no|number)$/, "Code",
@@ -73,14 +75,14 @@ export const ownSheet: Preset = {
     ["stock_flow",
       /ขายแล้ว|ขายไป|ขายได้|ขายออก|(จำนวน|ยอด)(ที่)?ขาย|รับเข้า|รับมา|นำเข้า|ยกมา|เดือนก่อน|จ่ายออก|เบิก|ตั้งต้น|เริ่มต้น|จอง|^(เข้า|ออก|รับ|จ่าย|in|out)$/,
       /sold|received|opening|initial|reserved|incoming|onorder/],
-    ["stock", only(`${STOCK}|${AMOUNT}|พร้อมส่ง|พร้อมขาย`, OF_STOCK)],
+    ["stock", only(`${STOCK}|${AMOUNT}|พร้อมส่ง|พร้อมขาย`, OF_STOCK), /^มี(อยู่|ของ)?$/],
     ["maybe_price", new RegExp(`${PRICE}|^ขาย$|^บาท$`)],
     ["maybe_stock", new RegExp(`${STOCK}|เหลือ|จำนวน|quantity|qty|onhand`)],
     ["other",
       /^(ลำดับ(ที่)?|ที่|no|id|#?)$|หมวด|ประเภท|category|แบรนด์|ยี่ห้อ|brand|หมายเหตุ|note|remark|วัน|date|^หน่วย|^unit$/,
       /gtin|^ean|^upc|isbn|ค่าส่ง|shipping|vat|tax|ภาษี|supplier|vendor|^รวม$|^total$|^amount$/,
       /ลูกค้า|ผู้|ชื่อร้าน|พัสดุ|customer|shopname|storename/],
-    ["name", /^ชื่อ|name$/, "Item description", "Description", "รายละเอียดสินค้า", "รายละเอียด"],
+    ["name", /^ชื่อ|^รายการ(?!ที่)|name$/, "Item description", "Description", "รายละเอียดสินค้า", "รายละเอียด"],
     ["variant", /^(ขนาด|รุ่น|กลิ่น|ลาย)/],
   ],
 }

@@ -4,7 +4,7 @@ import type { Mapping } from "../columns/mapping"
 import type { Role } from "../columns/preset"
 import type { SheetRow } from "../files/sheet"
 import { skipReasons } from "../reasons"
-import type { Table } from "../table"
+import type { Column, Table } from "../table"
 import { skipTotals } from "./totals"
 
 /** A row by what its cells mean. What the file has no column for is undefined. */
@@ -104,21 +104,39 @@ export function readEntries(table: Table, mapping: Mapping): Entry[] {
   return entries
 }
 
-/** A row with a count under each of S, M and L is one product for each. */
+/** What stands before the option in a title such as "Stock size M". */
+const BEFORE_OPTION =
+  /^(ไซ[สซด]์|ขนาด|size|จำนวน|คงเหลือ|สต[็๊]อ[กค]|stock|qty|ราคา|price|\(.*\)|\s)+(?=.)/i
+
+/** A row's filled cells in these columns, by the option that each title names. */
+function byOption({ cells }: Entry, columns: Column[] = []): Map<string, Cell> {
+  const filled = new Map<string, Cell>()
+  for (const { index, title } of columns) {
+    const cell = cells[index] ?? ""
+    const option = title
+      .replace(/ ?\((บาท|฿|THB)\)$/i, "")
+      .replace(BEFORE_OPTION, "")
+      .replace(/^\((.*)\)$/, "$1")
+    if (!saysNothing(textOf(cell)))
+      filled.set(filled.has(option) ? title : option, cell)
+  }
+  return filled
+}
+
+/** A row with a count or price under each of S, M and L is one product for each. */
 export function eachVariant(entry: Entry, { columns }: Mapping): Entry[] {
-  const sizes = entry.skip ? [] : (columns.get("variant_stock") ?? [])
-  const variants = sizes
-    .filter(({ index }) => !saysNothing(textOf(entry.cells[index])))
-    .map(({ index, title }) => ({
-      ...entry,
-      options: [
-        ...(entry.options ?? []),
-        title.replace(
-          /^(ไซ[สซด]์|size|จำนวน|คงเหลือ|สต[็๊]อ[กค]|stock|qty|\(.*\)|\s)+(?=.)/i,
-          "",
-        ),
-      ],
-      stock: entry.cells[index],
-    }))
-  return variants.length > 0 ? variants : [entry]
+  const counted = columns.get("variant_stock")
+  const priced = columns.get("variant_price")
+  if (entry.skip || (!counted && !priced)) return [entry]
+  const [counts, prices] = [byOption(entry, counted), byOption(entry, priced)]
+  const options = [...new Set([...counts.keys(), ...prices.keys()])]
+  if (options.length === 0) return [entry]
+  const sharesCount = options.length > 1 && !isBlank(entry.stock)
+  return options.map((option) => ({
+    ...entry,
+    options: [...(entry.options ?? []), option],
+    price: prices.get(option) ?? entry.price,
+    stock: counts.get(option) ?? entry.stock,
+    pooled: !counts.has(option) && (entry.pooled || sharesCount),
+  }))
 }

@@ -124,6 +124,9 @@ function readPrice(
 function readStock(cell: Cell | undefined, style: Style): Stock {
   const typed = numeralOf(cell)
   if (/^\d{1,9}$/.test(typed)) return { count: Number(typed) }
+  // A spreadsheet's accounting format shows 0 so.
+  if (/^[-–—]$/.test(typed))
+    return { count: 0, warning: warningReasons.dashCount }
   if (saysNothing(typed)) return NO_COUNT
   if (isSoldOut(typed)) return { count: 0 }
   if (!/\d/.test(typed)) {

@@ -167,6 +167,66 @@ describe("who the customer is", () => {
     })
   })
 
+  describe("a phone that is already someone's", () => {
+    const customer = { phone: SOMCHAI.phone }
+    let somchai, before
+    beforeEach(async () => {
+      const { order } = await place({
+        customer: { ...SOMCHAI, email: "somchai@example.com" },
+        address: { ...ADDRESS, line1: "1 His Street" },
+      })
+      somchai = () => ok(shop.owner.get(`/customers/${order.customer_id}`))
+      before = await somchai()
+    })
+
+    test.each([
+      ["corrected", () => sale.correct({ customer })],
+      [
+        "edited",
+        () =>
+          sale.edit([[shirt, 2]], { customer: { ...customer, name: "Malee" } }),
+      ],
+      [
+        "corrected after the customer's own typo",
+        async () => {
+          const held = await place(LATER)
+          await ok(
+            held.customer.give({
+              ...ADDRESS,
+              name: "Ploy",
+              phone: MALEE.phone,
+            }),
+          )
+          return held.correct({
+            customer: { ...customer, id: sale.order.customer_id },
+          })
+        },
+      ],
+    ])("%s, mails them nothing and leaves their record", async (_, change) => {
+      expect(await ok(change())).toMatchObject({
+        customer: { id: before.id, email: null },
+        customer_unverified: true,
+        address_snapshot: { line1: ADDRESS.line1 },
+      })
+      expect(await somchai()).toEqual(before)
+    })
+
+    test("gets no mail though staff say that it is the same person", async () => {
+      const order = await ok(sale.correct({ customer, same_person: true }))
+      expect(order.customer).toMatchObject({ id: before.id, email: null })
+      expect(order.emails).toHaveLength(sale.order.emails.length)
+    })
+
+    test("keeps its name when an order joins it under another", async () => {
+      await ok((await place(LATER)).correct({ customer }))
+      await ok(sale.correct({ customer, same_person: true }))
+      expect(await somchai()).toMatchObject({
+        name: "Somchai",
+        email: before.email,
+      })
+    })
+  })
+
   test("an order with money stays with its payer", async () => {
     await pay()
     const phone = SOMCHAI.phone

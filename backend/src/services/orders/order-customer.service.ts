@@ -24,12 +24,56 @@ export type Party = {
   same_person?: boolean
 }
 
+type Buyer = OrderContact & { phone: string; address: Address | null }
+
+/** Only what differs from the order is deliberate. The rest may be out of date. */
+function isForRecord(
+  field: "name" | "phone" | "email",
+  customer: OrderContact,
+  order: Order,
+): boolean {
+  return (
+    customer[field] !== order.customer[field] &&
+    !customer.order_only?.some((only) => only === field)
+  )
+}
+
+/**
+ * For a phone that may be mistyped. A known one joins the order to that record,
+ * and leaves the record alone.
+ */
+export async function fileUnverified(
+  tx: Tx,
+  { shop_id }: Order,
+  { name, phone, email, address }: Buyer,
+): Promise<OrderChanges> {
+  const { count: created } = await tx.customer.createMany({
+    data: { shop_id, name, phone, email },
+    skipDuplicates: true,
+  })
+  const { id } = await tx.customer.findFirstOrThrow({
+    where: { shop_id, phone },
+  })
+  if (created && address) await prepared(tx, insertAddress(id, address))
+  return {
+    customer_id: id,
+    customer_name: name,
+    customer_phone: phone,
+    customer_unverified: !created,
+    address_snapshot: address,
+  }
+}
+
 /** Under the record of that phone, as a new order would be. */
 async function fileByPhone(
   tx: Tx,
   order: Order,
-  { customer, address }: Party,
+  { customer: given, address }: Party,
 ): Promise<OrderChanges> {
+  const order_only = (["name", "email"] as const).filter(
+    (field) => !isForRecord(field, given, order),
+  )
+  const customer = { ...given, order_only }
   const [filed] = await prepared<OrderChanges>(
     tx,
     sql`WITH ${customerClauses(order.shop_id, [{ customer, address }])}
@@ -42,7 +86,6 @@ async function fileByPhone(
   }
 }
 
-/** Only what differs from the order is deliberate. The rest may be out of date. */
 async function correctRecord(
   tx: Tx,
   order: Order,
@@ -50,10 +93,9 @@ async function correctRecord(
   { customer, address }: Party,
 ): Promise<void> {
   const changed = (field: "name" | "phone" | "email"): string | undefined =>
-    customer[field] === order.customer[field] ||
-    customer.order_only?.some((only) => only === field)
-      ? undefined
-      : (customer[field] ?? undefined)
+    isForRecord(field, customer, order)
+      ? (customer[field] ?? undefined)
+      : undefined
   const data = {
     name: changed("name"),
     phone: changed("phone"),
@@ -76,6 +118,30 @@ async function correctRecord(
   }
 }
 
+/**
+ * A new phone may be a stranger's, who must not get this name and address. So
+ * unless the order is now for someone else, mail goes only where staff say.
+ */
+async function refile(
+  tx: Tx,
+  order: Order,
+  party: Party,
+): Promise<OrderChanges> {
+  const { customer, address, same_person } = party
+  const { name, phone, email = null } = customer
+  if (same_person)
+    return fileByPhone(tx, order, { customer: { ...customer, email }, address })
+  const phoneAlone =
+    phone &&
+    name === order.customer.name &&
+    isDeepStrictEqual(address, order.address_snapshot)
+  if (!phoneAlone) return fileByPhone(tx, order, party)
+  return {
+    ...(await fileUnverified(tx, order, { name, phone, email, address })),
+    customer_email: email,
+  }
+}
+
 /** The first customer's link must show nothing of the second, nor the other way round. */
 async function handOver(
   tx: Tx,
@@ -94,7 +160,7 @@ async function handOver(
     )
   }
   return {
-    ...(await fileByPhone(tx, order, party)),
+    ...(await refile(tx, order, party)),
     invoice_token: randomToken(),
     link_revision: order.revision + 1,
     confirmed_at: null,
@@ -122,7 +188,7 @@ async function filing(
   if (order.customer_unverified) {
     // The customer may have mistyped a stranger's phone, whose record this then is.
     return newPhone
-      ? fileByPhone(tx, order, asNew)
+      ? refile(tx, order, asNew)
       : { customer_phone: phone, customer_email: email }
   }
   await correctRecord(tx, order, record, party)

@@ -19,7 +19,7 @@ import { prepared } from "../../lib/database/sql"
 import { parseInput } from "../../lib/parse"
 import { Refusal } from "../../lib/refusal"
 import { sha256 } from "../../lib/secrets"
-import { insertAddress } from "../customers/customer-filing"
+import { fileUnverified } from "./order-customer.service"
 import { insertEvent } from "./order-events"
 import {
   moveOrder,
@@ -71,29 +71,6 @@ function readDetails(
     language,
   )
   return { name, phone, address }
-}
-
-/** A known phone joins the order to that record, and leaves the record alone. */
-async function identify(
-  tx: Tx,
-  { shop_id }: Order,
-  { name, phone, address }: GivenDetails,
-): Promise<OrderChanges> {
-  const { count: created } = await tx.customer.createMany({
-    data: { shop_id, name, phone },
-    skipDuplicates: true,
-  })
-  const { id } = await tx.customer.findFirstOrThrow({
-    where: { shop_id, phone },
-  })
-  if (created && address) await prepared(tx, insertAddress(id, address))
-  return {
-    customer_id: id,
-    customer_name: name,
-    customer_phone: phone,
-    customer_unverified: !created,
-    address_snapshot: address,
-  }
 }
 
 /** Staff have said who buys. So another phone is the recipient's. */
@@ -149,7 +126,7 @@ async function takeDetails(
     request_hash: hashOf(posted.details),
     changes: order.customer.id
       ? addressTo(order, given)
-      : await identify(tx, order, given),
+      : await fileUnverified(tx, order, given),
   })
 }
 

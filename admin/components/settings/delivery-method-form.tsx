@@ -55,6 +55,15 @@ export function DeliveryMethodForm({
     onDone: finishing(() => leave(onDone)),
   })
 
+  function handlePickup(on: boolean): void {
+    pickup.onChange(on)
+    if (on && !form.getValues("fee_minor"))
+      form.setValue("fee_minor", "0", {
+        shouldDirty: true,
+        shouldValidate: true,
+      })
+  }
+
   return (
     <FormScreen
       title={title}
@@ -83,7 +92,7 @@ export function DeliveryMethodForm({
         <SettingsRow
           title={t("settings.pickup")}
           caption={t("settings.pickupHint")}
-          toggle={{ on: Boolean(pickup.value), onChange: pickup.onChange }}
+          toggle={{ on: Boolean(pickup.value), onChange: handlePickup }}
         />
       </SectionCard>
       {method && !leaving && (

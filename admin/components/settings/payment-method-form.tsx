@@ -20,13 +20,16 @@ import { MethodDeletion } from "./method-parts"
 
 type Typed = z.input<typeof paymentMethodInputSchema>
 
-/** Bank details typed before choosing another kind are hidden, so they must not count. */
+/**
+ * What the form shows is what counts: an empty label is its placeholder, and bank
+ * details typed before choosing another kind are dropped.
+ */
 const formSchema = z
-  .transform((typed: Typed): Typed =>
-    typed.kind === "bank_transfer"
-      ? typed
-      : { kind: typed.kind, label: typed.label },
-  )
+  .transform(({ kind, label, ...account }: Typed): Typed => ({
+    kind,
+    label: label || t(`settings.${kind}`),
+    ...(kind === "bank_transfer" && account),
+  }))
   .pipe(paymentMethodInputSchema)
 
 type TransferFieldsProps = {

@@ -21,7 +21,8 @@ export function RetireMethodSheet({
   const others = (usePaymentMethods().data ?? []).filter(
     ({ id, offered }) => offered && id !== method.id,
   )
-  const alike = others.find(({ kind }) => kind === method.kind) ?? others[0]
+  // Another kind is never assumed: with cash on delivery they would ship unpaid.
+  const alike = others.find(({ kind }) => kind === method.kind)
   const [replacement_id, setReplacementId] = useState(alike?.id ?? null)
   const save = useSavePaymentMethod({
     inline: true,
@@ -41,11 +42,15 @@ export function RetireMethodSheet({
     >
       <Text tone="body">{message}</Text>
       <ChoiceGroup label={t("settings.payment")}>
-        {others.map(({ id, label, account_number }) => (
+        {others.map(({ id, kind, label, account_number, promptpay_id }) => (
           <ChoiceRow
             key={id}
             label={label}
-            caption={account_number ?? undefined}
+            caption={
+              kind === "cash_on_delivery"
+                ? t("settings.shipsUnpaid")
+                : (account_number ?? promptpay_id ?? undefined)
+            }
             chosen={id === replacement_id}
             onPress={() => setReplacementId(id)}
           />

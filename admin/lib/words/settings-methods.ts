@@ -47,6 +47,10 @@ export const methodWords = defineWords({
   },
   retireQuestion: { en: "Switch off {{name}}?", th: "ปิดใช้ {{name}} หรือไม่" },
   retire: { en: "Switch off", th: "ปิดใช้งาน" },
+  shipsUnpaid: {
+    en: "They can then ship before they are paid",
+    th: "ออเดอร์เหล่านี้จะส่งได้ก่อนชำระเงิน",
+  },
   noReplacement: { en: "None for now", th: "ยังไม่เลือก" },
   noReplacementHint: {
     en: "Their invoices tell the customer to ask the shop how to pay",

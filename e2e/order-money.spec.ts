@@ -143,6 +143,32 @@ test("cash is collected, and a refund whose answer was lost is given once", asyn
   })
 })
 
+test("a deposit that is sent back is owed again, and a match by phone alone is pointed out", async ({
+  page,
+  shop,
+}) => {
+  const lines = [[await shop.product(3), 2]]
+  const { phone } = (
+    await shop.place([[await shop.product(1), 1]], {
+      customer: { name: "Somchai", phone: "0899990000" },
+    })
+  ).customer
+  const { id } = await shop.place(lines)
+  const order = await ok(
+    shop.owner.patch(`/orders/${id}`, { customer: { phone } }),
+  )
+  await customerReports(order, "100")
+  await staffMoves(shop, order, "accept-part-payment")
+  await open(page, shop, order)
+  await expect(shown(page, /^Matched to a saved customer/)).toBeVisible()
+
+  await chooseMore(page, "Record refund")
+  await page.getByLabel("Amount sent back").fill("100")
+  await button(sheet(page), "Record refund").click()
+  await expect(shown(page, "Refund recorded")).toBeVisible()
+  expect((await shop.order(order)).balance_minor).toBe(order.total_minor)
+})
+
 test("a slip for a cancelled order waits, and leads to its refund", async ({
   page,
   shop,

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { IconButton } from "@/components/ui/button"
+import { Notice } from "@/components/ui/notice"
 import { Tappable } from "@/components/ui/tappable"
 import { Text } from "@/components/ui/text"
 import { t } from "@/lib/i18n"
@@ -64,6 +65,9 @@ export function CustomerBand({ order }: { order: Order }): ReactNode {
           />
         )}
       </View>
+      {order.customer_unverified && (
+        <Notice kind="info" message={t("order.unverified")} />
+      )}
       <Fact label={t("order.payment")}>{order.payment_method_label}</Fact>
     </Band>
   )

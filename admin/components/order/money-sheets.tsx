@@ -48,7 +48,8 @@ export function RefundSheet(props: OrderSheetProps): ReactNode {
   const { order } = props
   const { money } = useDisplay()
   const { form, minor } = useAmountForm(-order.balance_minor, order.paid_minor)
-  const [gift, setGift] = useState(true)
+  // A deposit that goes back is no discount on what is still to pay.
+  const [gift, setGift] = useState(order.balance_minor <= 0)
   const refund = { move: "refunded", amount_minor: minor } as const
   const leavesOwing =
     Boolean(minor) && outcomeOf(order, refund).balance_minor > 0

@@ -14,11 +14,11 @@ export const slipWords = defineWords({
   },
   short: {
     en: "{{difference}} less than is due",
-    th: "น้อยกว่ายอดที่ต้องชำระ {{difference}}",
+    th: "ยอดโอนขาดไป {{difference}}",
   },
   over: {
     en: "{{difference}} more than is due",
-    th: "มากกว่ายอดที่ต้องชำระ {{difference}}",
+    th: "ยอดโอนเกินมา {{difference}}",
   },
   latePaid: {
     en: "Nothing more is due on this order. If the money arrived, confirm it and then refund it.",

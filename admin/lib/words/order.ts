@@ -122,6 +122,10 @@ export const orderWords = defineWords({
   customer: { en: "Customer", th: "ลูกค้า" },
   call: { en: "Call {{name}}", th: "โทรหา {{name}}" },
   mail: { en: "Email {{name}}", th: "ส่งอีเมลถึง {{name}}" },
+  unverified: {
+    en: "Matched to a saved customer by phone alone. Check that it is the same person.",
+    th: "จับคู่กับลูกค้าเดิมจากเบอร์โทรเท่านั้น โปรดตรวจว่าเป็นคนเดียวกัน",
+  },
   noPhone: { en: "No phone", th: "ไม่มีเบอร์โทร" },
   toPack: { en: "To pack", th: "รายการที่ต้องแพ็ก" },
   shipping: { en: "Delivery", th: "การจัดส่ง" },

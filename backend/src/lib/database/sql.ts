@@ -17,6 +17,14 @@ export function prepared<Row>(tx: Tx, query: Sql): Promise<Row[]> {
   return select(tx, sql`${raw(PREPARED)} ${query}`)
 }
 
+/**
+ * To stand after "id =" in a prepared statement. A planner that saw how few the
+ * ids are would plan the statement again each time.
+ */
+export function anyId(ids: string[]): Sql {
+  return sql`ANY(ARRAY(SELECT unnest(${ids}::uuid[])))`
+}
+
 /** Joins conditions with AND, passing over those that do not apply. */
 export function allOf(
   conditions: (Sql | false | "" | null | undefined)[],

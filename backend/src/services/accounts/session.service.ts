@@ -7,6 +7,7 @@ import type {
   SignInInput,
 } from "@chat-orders/common/schemas/account"
 import type { Shop } from "@chat-orders/common/schemas/shop"
+import { inBatches } from "../../lib/batches"
 import { changes } from "../../lib/changes"
 import { db, sessionKey } from "../../lib/database/connection"
 import { jsonRow, prepared, sql } from "../../lib/database/sql"
@@ -65,8 +66,7 @@ async function whyEnded({ memberId: id }: Claims): Promise<Refusal> {
   return signedOut(removed ? [id] : undefined)
 }
 
-/** Asks the database each time, so that an ended session ends at once. */
-export async function callerFor(token: string): Promise<Caller> {
+async function readCaller(token: string): Promise<Caller> {
   const claims = checkedTokens.memo(token)
   const [row] = await prepared<{ caller: Caller | null }>(
     db,
@@ -82,6 +82,22 @@ export async function callerFor(token: string): Promise<Caller> {
   )
   if (!row?.caller) throw await whyEnded(claims)
   return row.caller
+}
+
+const nextReading = inBatches<object, Caller>(
+  Infinity,
+  async (waiting, token) => {
+    const caller = await readCaller(token)
+    for (const { resolve } of waiting) resolve(caller)
+  },
+)
+
+/**
+ * Asks the database after each request has arrived, so that an ended session
+ * ends at once. A session's requests that arrive together share the answer.
+ */
+export function callerFor(token: string): Promise<Caller> {
+  return nextReading(token, {})
 }
 
 export function profileOf(caller: Caller): Profile {

@@ -18,6 +18,7 @@ import { db } from "../../lib/database/connection"
 import { isMatch, matchingRows } from "../../lib/database/search"
 import {
   allOf,
+  anyId,
   jsonRow,
   prepared,
   select,
@@ -57,7 +58,7 @@ async function summaries(ids: Sql): Promise<OrderSummary[]> {
   return prepared(
     db,
     sql`SELECT ${SUMMARY} FROM orders o ${WITH_UNITS}
-        WHERE o.id = ANY(${rows.map((row) => row.id)}::uuid[]) ORDER BY number DESC`,
+        WHERE o.id = ${anyId(rows.map((row) => row.id))} ORDER BY number DESC`,
   )
 }
 

@@ -1,7 +1,7 @@
 import { amountAsked } from "@chat-orders/common/rules/order-status"
 import type { Order } from "@chat-orders/common/schemas/order"
 import { db, type Tx } from "../../lib/database/connection"
-import { prepared, type Sql, sql } from "../../lib/database/sql"
+import { anyId, prepared, type Sql, sql } from "../../lib/database/sql"
 import { found } from "../../lib/refusal"
 import { settings } from "../../lib/settings"
 import { DETAIL, WHOLE_ORDERS } from "./order-columns"
@@ -50,7 +50,7 @@ export async function readOrders(
 ): Promise<Order[]> {
   const orders = await ordersWhere(
     db,
-    sql`o.id = ANY(${ids}::uuid[]) AND o.shop_id = ${shopId}::uuid`,
+    sql`o.id = ${anyId(ids)} AND o.shop_id = ${shopId}::uuid`,
   )
   return orders.sort((a, b) => a.number - b.number)
 }

@@ -15,7 +15,7 @@ import { totalsProblemWords } from "@chat-orders/common/words/order"
 import { requiredWords } from "@chat-orders/common/words/problems"
 import type { OrderLine } from "../../generated/prisma/client"
 import type { Tx } from "../../lib/database/connection"
-import { jsonList, jsonRow, prepared, sql } from "../../lib/database/sql"
+import { jsonList, prepared, sql } from "../../lib/database/sql"
 import { badField, found, Refusal } from "../../lib/refusal"
 import { isOffered } from "../accounts/method.service"
 import {

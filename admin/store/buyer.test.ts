@@ -208,3 +208,12 @@ describe("an edit", () => {
     })
   })
 })
+
+test("an edit is offered the record's address, unless a typed phone alone led to that record", () => {
+  const lineOffered = (unverified) => {
+    const draft = editing()
+    const agreed = { ...draft.agreed, address: null, unverified }
+    return detailsOf({ ...draft, agreed, customer: malee }).line1
+  }
+  expect([lineOffered(false), lineOffered(true)]).toEqual([BANGKOK.line1, ""])
+})

@@ -83,6 +83,7 @@ function agreedOn(order: Order): Agreed {
     number: order.number,
     revision: order.revision,
     customer: order.customer,
+    unverified: order.customer_unverified,
     address: order.address_snapshot,
     lines: order.lines.map((line) => ({
       product_id: line.product_id,

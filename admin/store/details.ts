@@ -68,6 +68,7 @@ export function personOf(draft: Draft): Agreed["customer"] | null {
 
 export function savedAddressesOf(draft: Draft): Known["addresses"] {
   const { customer } = draft
+  if (keptOrder(draft)?.unverified) return []
   return customer && customer.id === personOf(draft)?.id
     ? customer.addresses
     : []

@@ -86,6 +86,8 @@ const agreedSchema = z.object({
     phone: z.string().nullable(),
     email: z.string().nullable(),
   }),
+  /** That record may be a stranger's, whose addresses the order's link must not show. */
+  unverified: z.boolean().optional(),
   address: addressSchema.nullable(),
   lines: z.array(
     lineSchema.pick({

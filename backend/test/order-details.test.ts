@@ -325,7 +325,7 @@ test("searches find the recipient, tracking number, a corrected name and a phone
     address,
   })
   await pay(gift)
-  await gift.make("ship", { tracking_no: "EF582568151TH" })
+  await gift.make("ship", { tracking_no: "EF 5825 68151 TH" })
   await ok(
     shop.owner.patch(`/customers/${gift.order.customer_id}`, { name: "สมชาย" }),
   )

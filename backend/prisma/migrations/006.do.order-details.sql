@@ -30,7 +30,7 @@ ALTER TABLE orders
     customer_name || ' ' || dialled(customer_phone)
     || ' ' || coalesce(address_snapshot ->> 'recipient_name', '')
     || ' ' || dialled(address_snapshot ->> 'recipient_phone')
-    || ' ' || coalesce(tracking_no, ''))) STORED;
+    || ' ' || replace(coalesce(tracking_no, ''), ' ', ''))) STORED;
 CREATE INDEX orders_search ON orders USING gin (pieces(search_text))
   WITH (gin_pending_list_limit = 256);
 CREATE INDEX orders_lacking_details ON orders (shop_id, number)

@@ -37,7 +37,7 @@ function textsOf(order: KnownOrder): (string | null | undefined)[] {
   return [
     customer.name,
     address?.recipient_name,
-    order.tracking_no,
+    order.tracking_no?.replaceAll(" ", ""),
     ...phones.map((phone) => phone && dialled(phone)),
   ]
 }

@@ -1,7 +1,7 @@
 import { limits } from "@chat-orders/common/rules/limits"
 import fc from "fast-check"
 import { expect, test } from "vitest"
-import { dialogues } from "../../test/fixtures/chat/dialogues"
+import { dialogues, echoOf } from "../../test/fixtures/chat/dialogues"
 import { cartOf, shopFacts } from "../../test/fixtures/chat/shop-facts"
 import { sampleProducts } from "../demo/sample-catalogue"
 import { readChat } from "./read-chat"
@@ -57,13 +57,7 @@ test("small talk changes nothing", async () => {
 
 test("the shop's echo changes nothing", async () => {
   const holds = fc.asyncProperty(dialogue, async ({ lines, want }) => {
-    const echoes = sampleProducts
-      .filter(({ sku }) => want[sku])
-      .map(
-        ({ sku, name, variant }) =>
-          `11:00 ร้านผ้า ${name} ${variant ?? ""} x${want[sku]} นะคะ`,
-      )
-    expect(await cartAfter([...lines, ...echoes])).toEqual(want)
+    expect(await cartAfter([...lines, ...echoOf(want)])).toEqual(want)
   })
   await fc.assert(holds, SEEDED)
 })

@@ -5,13 +5,16 @@ import type {
 } from "@chat-orders/common/schemas/chat"
 import { readActs } from "./acts/read-acts"
 import { loadGazetteer } from "./gazetteer/gazetteer"
+import { crossCheck } from "./order/cross-check"
 import { goodsOf } from "./order/outcome"
 import { partiesOf, type People } from "./order/people"
-import { reduce } from "./order/reduce"
+import { reduce, type State } from "./order/reduce"
 import type { ShopFacts } from "./shop"
 import { textOf } from "./text/spans"
-import { readTurns } from "./turns/read-turns"
+import { type Conversation, readTurns } from "./turns/read-turns"
 import { transcribe, type Transcript } from "./turns/transcript"
+import { type Evidence, Witness } from "./weigh/evidence"
+import { decide } from "./weigh/verdict"
 
 /** A reading, before it is held against the shop's stock and customers. */
 export type Reading = Omit<
@@ -20,6 +23,12 @@ export type Reading = Omit<
 > & {
   /** The customer asks for the address of their last order. */
   wantsSameAddress: boolean
+}
+
+type Hearing = Pick<State, "methods" | "people"> & {
+  chat: Transcript
+  speakers: Omit<Conversation, "turns">
+  evidence: Evidence
 }
 
 const MOST_POSTCODES = 6
@@ -67,22 +76,34 @@ function tidyPassages(passages: Passage[], unread: Passage[]): Passage[] {
   return tidy
 }
 
+/** The stages that go by rules: turns, then acts, then the order that they leave. */
+export async function hearChat(
+  pastes: string[],
+  shop: ShopFacts,
+  shopNames: string[] = [],
+): Promise<Hearing> {
+  const gazetteer = shop.country === "TH" ? await loadGazetteer() : undefined
+  const chat = transcribe(pastes)
+  const { turns, ...speakers } = readTurns(chat.lines, shop, shopNames)
+  const moves = readActs(turns, chat.text, shop, gazetteer)
+  const witness = new Witness(moves, chat.text)
+  const { cart, methods, people } = reduce(moves, shop, witness.watch)
+  return { chat, speakers, methods, people, evidence: witness.testify(cart) }
+}
+
 /**
- * Reads a draft's pastes as one conversation: into turns, then acts, then the
- * order that they leave. `shopNames` are speakers known to be the shop.
+ * Reads a draft's pastes as one conversation, and weighs the evidence on its
+ * goods. `shopNames` are speakers known to be the shop.
  */
 export async function readChat(
   pastes: string[],
   shop: ShopFacts,
   shopNames: string[] = [],
 ): Promise<Reading> {
-  const gazetteer = shop.country === "TH" ? await loadGazetteer() : undefined
-  const chat = transcribe(pastes)
-  const { turns, ...speakers } = readTurns(chat.lines, shop, shopNames)
-  const moves = readActs(turns, chat.text, shop, gazetteer)
-  const { cart, methods, people } = reduce(moves, shop)
-
-  const goods = goodsOf(cart, shop, chat.quote)
+  const hearing = await hearChat(pastes, shop, shopNames)
+  const { chat, speakers, methods, people, evidence } = hearing
+  const verdict = decide(evidence, shop)
+  const goods = goodsOf(verdict, chat.quote)
   const chosen = Object.values(methods.chosen).filter(
     (method) => method !== undefined,
   )
@@ -110,7 +131,11 @@ export async function readChat(
     wantsSameAddress: people.wantsSameAddress,
     delivery_method_id: methods.chosen.delivery?.id,
     payment_method_id: methods.chosen.payment?.id,
-    doubts: [...goods.doubts, ...postcodeDoubts(people, chat), ...lacking],
+    doubts: [
+      ...crossCheck(verdict, evidence.cart, shop, chat.quote),
+      ...postcodeDoubts(people, chat),
+      ...lacking,
+    ],
     used: tidyPassages(used, goods.unread),
   }
 }

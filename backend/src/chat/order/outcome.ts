@@ -1,17 +1,13 @@
-// Sorts the cart into what is sure, what staff must pick and what was not read.
+// Writes a verdict as the lines, choices and unread words of a reading.
 import { limits } from "@chat-orders/common/rules/limits"
 import type { ChatReading, Quote } from "@chat-orders/common/schemas/chat"
 import type { Product } from "../catalogue/catalogue"
-import type { ShopFacts } from "../shop"
 import type { Span } from "../text/spans"
-import type { Cart } from "./cart"
-import { crossCheck, type Quoter } from "./cross-check"
-import { isOpen, type Item, qtyIn } from "./item"
+import type { Verdict } from "../weigh/verdict"
+import { type Item, qtyIn } from "./item"
 
-export type Goods = Pick<
-  ChatReading,
-  "lines" | "choices" | "unread" | "doubts" | "truncated"
->
+export type Quoter = (span: Span) => Quote
+type Goods = Pick<ChatReading, "lines" | "choices" | "unread" | "truncated">
 
 const MOST_QUESTIONS = 20
 /** More than a choice shows, since the sold-out among them go last. */
@@ -20,15 +16,6 @@ const MOST_QUOTES = 5
 
 function wholeQty(item: Item): number {
   return Math.min(Math.max(Math.ceil(qtyIn(item)) || 1, 1), limits.lineQty)
-}
-
-function isLine(item: Item): boolean {
-  return (
-    !isOpen(item) &&
-    !item.isUnsure &&
-    !item.amount.count?.isVague &&
-    qtyIn(item) === wholeQty(item)
-  )
 }
 
 /** Those with the fewest words beyond the customer's come first. */
@@ -42,18 +29,18 @@ function ranked(products: Product[]): string[] {
     .map(({ id }) => id)
 }
 
+function spansOf({ quotes }: Item): Span[] {
+  const byStart = new Map(quotes.map((span) => [span.start, span]))
+  return [...byStart.values()].sort((a, b) => a.start - b.start)
+}
+
 function inOrder(a: Quote, b: Quote): number {
   return a.paste - b.paste || a.start - b.start
 }
 
-export function goodsOf(cart: Cart, shop: ShopFacts, quote: Quoter): Goods {
-  const doubts = crossCheck(cart, shop, quote)
-  const lines = new Map<string, Goods["lines"][number]>()
+export function goodsOf({ lines, questions }: Verdict, quote: Quoter): Goods {
   const choices: Goods["choices"] = []
-  const unread: Goods["unread"] = cart.unclear.map((span) => ({
-    ...quote(span),
-    qty: 1,
-  }))
+  const unread: Goods["unread"] = []
   // A client keys staff's answers by where the words start, so no two start alike.
   const starts = new Set<number>()
   const ownQuote = (spans: Span[]): Quote => {
@@ -65,41 +52,25 @@ export function goodsOf(cart: Cart, shop: ShopFacts, quote: Quoter): Goods {
     return quote(span)
   }
 
-  for (const item of cart.items) {
-    const spans = [
-      ...new Map(
-        item.quotes.map(({ start, end }) => [start, { start, end }]),
-      ).values(),
-    ].sort((a, b) => a.start - b.start)
-    const qty = wholeQty(item)
-    const [product] = item.products
-    if (!product) {
-      unread.push({
-        ...ownQuote(spans),
-        qty,
-        alias: item.alias && quote(item.alias).text,
-      })
-    } else if (isLine(item) && !lines.has(product.id)) {
-      lines.set(product.id, {
-        product_id: product.id,
-        qty,
-        quotes: spans.slice(-MOST_QUOTES).map(quote),
-      })
-    } else {
-      choices.push({
-        ...ownQuote(isOpen(item) ? spans : spans.toReversed()),
-        qty,
-        product_ids: ranked(item.products),
-      })
-    }
+  for (const item of questions) {
+    const spans = spansOf(item)
+    const words = ownQuote(item.products.length === 1 ? spans.reverse() : spans)
+    const question = { ...words, qty: wholeQty(item) }
+    if (item.products.length)
+      choices.push({ ...question, product_ids: ranked(item.products) })
+    else
+      unread.push({ ...question, alias: item.alias && quote(item.alias).text })
   }
   return {
-    lines: [...lines.values()].slice(0, limits.orderLines),
+    lines: lines.slice(0, limits.orderLines).map((item) => ({
+      product_id: item.products[0]!.id,
+      qty: qtyIn(item),
+      quotes: spansOf(item).slice(-MOST_QUOTES).map(quote),
+    })),
     choices: choices.sort(inOrder).slice(0, MOST_QUESTIONS),
     unread: unread.sort(inOrder).slice(0, MOST_QUESTIONS),
-    doubts: doubts.slice(0, MOST_QUESTIONS),
     truncated:
-      lines.size > limits.orderLines ||
+      lines.length > limits.orderLines ||
       Math.max(choices.length, unread.length) > MOST_QUESTIONS,
   }
 }

@@ -294,6 +294,17 @@ describe("who the customer is", () => {
   })
 })
 
+test("a pickup or cash on delivery is not what the next order starts from", async () => {
+  await place({ payment_method_id: shop.cash.id })
+  await place({ delivery_method_id: shop.pickup.id })
+  expect(
+    (await ok(shop.owner.get("/orders/overview"))).last_choices,
+  ).toMatchObject({
+    delivery_method_id: shop.delivery.id,
+    payment_method_id: shop.payment.id,
+  })
+})
+
 test("an edit sent again after a lost reply is answered as saved", async () => {
   const save = () => sale.edit([[shirt, 3]], { revision: 1 })
   expect([(await save()).status, await ok(save())]).toMatchObject([

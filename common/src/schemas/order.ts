@@ -142,7 +142,7 @@ export type Order = z.infer<typeof orderSchema>
 export const orderOverviewSchema = z.object({
   /** Orders of any status with a slip that waits for review. */
   in_review: z.int(),
-  /** From this member's latest order. */
+  /** From this member's latest order, passing over pickups and cash on delivery. */
   last_choices: choicesSchema.nullable(),
 })
 export type OrderOverview = z.infer<typeof orderOverviewSchema>

@@ -120,7 +120,8 @@ export async function readOverview(caller: Caller): Promise<OrderOverview> {
             SELECT * FROM orders WHERE shop_id = ${caller.shop_id}::uuid
             ORDER BY number DESC LIMIT 2000
           ) latest
-          ORDER BY created_by = ${caller.id}::uuid DESC, number DESC
+          ORDER BY pickup OR payment_kind = 'cash_on_delivery',
+            created_by = ${caller.id}::uuid DESC, number DESC
           LIMIT 1`)} AS last_choices`,
   )
   return found(overview)

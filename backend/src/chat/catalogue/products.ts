@@ -47,6 +47,9 @@ export function prefer<Each>(
 /** The products with all their fellow variants. */
 export function familiesOf(products: Product[]): Product[] {
   if (products.length > MOST_IN_TOPIC) return products
+  const family = products[0]?.name
+  if (family && products.every(({ name }) => name === family))
+    return family.products
   return productsOf([...new Set(products.map(({ name }) => name))])
 }
 

@@ -1,8 +1,10 @@
 import type { Product } from "./catalogue"
-import type { Wording } from "./wording"
+import { piecesOf, type Wording } from "./wording"
 
 /** Sets of products smaller than this are quicker to narrow again than to remember. */
 const WORTH_REMEMBERING = 32
+/** Enough of the wordings that have a word to tell what stands before it. */
+const SAMPLED_WORDINGS = 8
 
 /** A word, figure or code of the chat, as the catalogue has it. */
 export class Term {
@@ -40,13 +42,23 @@ export class Term {
     return (this.all = all)
   }
 
+  /** What stands before one of its pieces, in a sample of its wordings. */
+  piecesBefore(piece: string): string[] {
+    return this.wordings.slice(0, SAMPLED_WORDINGS).map((wording) => {
+      const pieces = piecesOf(wording)
+      const at = pieces.indexOf(piece)
+      return at > 0 ? pieces[at - 1]! : ""
+    })
+  }
+
   isIn({ number }: Wording): boolean {
     this.marks ??= this.markWordings()
     return ((this.marks[number >> 3] ?? 0) & (1 << (number & 7))) > 0
   }
 
   isAmong(products: Product[]): boolean {
-    if (products.length >= WORTH_REMEMBERING) return this.among(products).length > 0
+    if (products.length >= WORTH_REMEMBERING)
+      return this.among(products).length > 0
     return products.some((each) => this.fits(each))
   }
 

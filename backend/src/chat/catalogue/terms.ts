@@ -71,6 +71,7 @@ function piecesUnder(key: string, wording: Wording): string[] {
 
 /** Finds the words of one chat in a catalogue, and remembers them while it is read. */
 export class Terms {
+  readonly loosely = memoise(looseSpelling)
   private readonly found = new Map<string, Term | undefined>()
   private readonly spellings = new Map<string, string[] | undefined>()
   private readonly guesses = new Map<string, string[] | undefined>()
@@ -98,7 +99,7 @@ export class Terms {
   }
 
   /** The catalogue's pieces for a text, which may lack its tone marks. */
-  spell(text: string, key = looseSpelling(text)): string[] | undefined {
+  spell(text: string, key = this.loosely(text)): string[] | undefined {
     if (this.spellings.has(text)) return this.spellings.get(text)
     const wordings = this.catalogue.wordingsWith(key)
     if (!wordings.length) return undefined

@@ -53,7 +53,10 @@ export function nearMentions(phrase: Guess, pool: Area[]): Mention[] {
     for (const known of area.keys) {
       // Thai keys sort after all Latin ones, and never match them.
       if (known > "~" !== isThaiKey) continue
-      const isCut = known.startsWith(key) && mayBeCutShort(key, phrase, area)
+      const isCut =
+        known.length >= key.length &&
+        known.startsWith(key) &&
+        mayBeCutShort(key, phrase, area)
       slips = Math.min(
         slips,
         slipsBetween(key, known, allowed),

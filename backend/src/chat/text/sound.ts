@@ -35,10 +35,12 @@ export function consonantsOf(word: string): string {
         .replace(/ng/g, "n")
         .replace(/gh|r(?![aeiouy])/g, "")
         .replace(/x/g, "ks")
-  return [...letters]
-    .map((letter) => sounds.get(letter) ?? "")
-    .join("")
-    .replace(/(.)\1+/g, "$1")
+  let consonants = ""
+  for (const letter of letters) {
+    const sound = sounds.get(letter)
+    if (sound && !consonants.endsWith(sound)) consonants += sound
+  }
+  return consonants
 }
 
 const VOICED = /^[เ-ไ]?[bdบด]/

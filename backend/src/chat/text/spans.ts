@@ -8,6 +8,8 @@ export function spanOf(match: RegExpExecArray): Span {
 }
 
 export function spansOf(text: string, pattern: RegExp): Span[] {
+  // matchAll copies its pattern, which costs more than finding nothing.
+  if (text.search(pattern) < 0) return []
   return Array.from(text.matchAll(pattern), spanOf)
 }
 

@@ -1,5 +1,12 @@
+const FIRST_THAI = "ก".charCodeAt(0)
+const LAST_THAI = "๛".charCodeAt(0)
+
 export function isThai(text: string): boolean {
-  return /[ก-๛]/.test(text)
+  for (let at = 0; at < text.length; at++) {
+    const code = text.charCodeAt(at)
+    if (code >= FIRST_THAI && code <= LAST_THAI) return true
+  }
+  return false
 }
 
 const SOUND_ALIKES = new Map(
@@ -28,6 +35,7 @@ export function looseSpelling(word: string): string {
   const plain = /^[a-z\d]*$/.test(word)
     ? word
     : word.normalize("NFD").replace(/[\u0300-\u036f']/g, "")
+  if (!plain.endsWith("s") && !plain.endsWith("ie")) return plain
   return plain
     .replace(/(?<=..)ies?$/, "y")
     .replace(/(?<=ss|sh|ch|x|..[tg]o)es$|(?<=..[^s])s$/, "")

@@ -76,13 +76,11 @@ function someName(
 ): boolean {
   const step = Math.ceil(products.length / SAMPLE)
   const isMatch = (name: Wording): boolean => term.isIn(name) && holds(name)
+  let last: Wording | undefined
   for (let at = 0; at < products.length; at += step) {
     const { name, aliases } = products[at]!
-    if (
-      (name !== products[at - step]?.name && isMatch(name)) ||
-      aliases.some(isMatch)
-    )
-      return true
+    if ((name !== last && isMatch(name)) || aliases.some(isMatch)) return true
+    last = name
   }
   return false
 }

@@ -1,9 +1,8 @@
 import { distance } from "fastest-levenshtein"
 import { Terms } from "../../catalogue/terms"
-import { piecesOf } from "../../catalogue/wording"
 import { memoise } from "../../memoise"
 import { Gap, isModelPlus, scan } from "../../text/scan"
-import { isThai, looseLetter, looseSpelling } from "../../text/spelling"
+import { isThai, looseLetter } from "../../text/spelling"
 import { type Recognition, splitRun } from "../../text/split-run"
 import { isListed, opensListed, roles } from "../../words/lexicon"
 import {
@@ -26,8 +25,6 @@ import {
 } from "./token"
 
 const LIST_NUMBER = /^\W{0,2}\d\d?\.(?!\d)|(?<=^|\s)\d\d?\)/g
-/** Enough of the wordings that have a word to tell what stands before it. */
-const SAMPLED_WORDINGS = 8
 
 function splitChatRun(terms: Terms, run: string): string[] {
   let loose = ""
@@ -76,6 +73,21 @@ function takeWord({ terms, words }: WordLine, at: number): Taken {
   ]
 }
 
+/** The piece that a token may be a misspelling of. */
+function misspeltAs(
+  { loosely }: Terms,
+  token: Token,
+  pieces: string[],
+): string | undefined {
+  const typed = loosely(token.text)
+  const maySlip = isUnknown(token) && token.text.length > 2
+  return pieces.find((piece) =>
+    maySlip && piece.length > 2
+      ? distance(loosely(piece), typed) <= 1
+      : loosely(piece) === typed,
+  )
+}
+
 /**
  * Two words that a name has side by side are that name's: the เดียว of
  * แดดเดียว is no number, and the ขาว of ขาวเหนียว has lost its tone mark.
@@ -90,19 +102,10 @@ function asNeighbours(terms: Terms, last: Token, token: Token): Token[] {
     (last.role && !last.term)
   )
     return [last, token]
-  const leaders = term.wordings
-    .slice(0, SAMPLED_WORDINGS)
-    .map(piecesOf)
-    .map((pieces) => pieces[pieces.indexOf(text) - 1] ?? "")
-  const typed = looseSpelling(last.text)
-  const maySlip = isUnknown(last) && last.text.length > 2
+  const leaders = term.piecesBefore(text)
   const leader = leaders.includes(last.text)
     ? last.text
-    : leaders.find(
-        (each) =>
-          distance(looseSpelling(each), typed) <=
-          Number(maySlip && each.length > 2),
-      )
+    : misspeltAs(terms, last, leaders)
   if (!leader) return [last, token]
   return [
     leader === last.text ? last : tokenOf(terms, last, leader),

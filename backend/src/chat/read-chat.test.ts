@@ -135,6 +135,19 @@ test("a gift has a recipient, and the buyer keeps their own details", async () =
   })
 })
 
+test("a labelled recipient after the buyer leaves the buyer's name alone", async () => {
+  const reading = await read(
+    "เอาชาไทย 1 ถุงค่ะ",
+    "กนกพร ใจงาม 0800000123 kanok@example.com",
+    "ผู้รับ สุดา มีสุข 0800000124 อีเมล suda@example.com",
+    HOME,
+  )
+  expect(reading).toMatchObject({
+    contact: { name: "กนกพร ใจงาม", email: "kanok@example.com" },
+    recipient: { name: "สุดา มีสุข", phone: "+66800000124" },
+  })
+})
+
 test("a later phone and address take the place of the first", async () => {
   const reading = await read(
     `กนกพร ใจงาม 0800000123 ${HOME}`,

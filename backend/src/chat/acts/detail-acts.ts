@@ -4,6 +4,7 @@ import {
   ADDRESS_LABELS,
   DELIVERY_LABELS,
   NAME_LABELS,
+  RECIPIENT_LABELS,
   TITLES,
 } from "../details/words"
 import { ANY_PREFIX } from "../locality/mentions"
@@ -24,6 +25,7 @@ const DETAIL = anyPattern([
   `^${anyOf(TITLES)}`,
   `\\d.{0,30}(?:${STREET_SIGN.source})|\\d/\\d`,
 ])
+const RECIPIENT = anyPattern([`^(?:ชื่อ)?${anyOf(RECIPIENT_LABELS)}`])
 const CARRIER = anyOf(deliveryWays.flat())
 /** "ส่งแฟลช", as a word of its own, is no part of the name beside it. */
 const METHOD = anyPattern(
@@ -81,6 +83,16 @@ function startsBlock(block: Placed[], rest: Placed[]): boolean {
   const line = rest[0]!
   const given = [PHONE, POSTCODE].filter((sign) => holds(block, sign))
   if (given.length && holds([line], DETAIL_PHRASES.correction)) return true
+  // A recipient who follows the buyer's unlabelled phone is a second person.
+  if (
+    holds([line], RECIPIENT) &&
+    holds([line], PHONE) &&
+    given.includes(PHONE) &&
+    !given.includes(POSTCODE) &&
+    !holds(block, STREET_SIGN) &&
+    !holds(block, DETAIL_PHRASES.twoParties)
+  )
+    return true
   const isNewTurn = line.turn !== block.at(-1)!.turn
   if (!isNewTurn && holds([...block, line], DETAIL_PHRASES.twoParties))
     return false

@@ -165,6 +165,15 @@ function takeSubjects(
     at - parts.lastIndexOf(last, at) - 1 > MOST_WORDS_AFTER_SUBJECT
   )
     return []
+  // "ชา 1 ไม่เอาปลายทาง" refuses the way to pay, and not the tea.
+  const object = tokenAt(line, 1)
+  if (
+    isApart &&
+    plays(verb, "cancel") &&
+    isGlued(object) &&
+    plays(object, "aside")
+  )
+    return []
   const mayUndoCount =
     !isApart || plays(verb, "change", "to", "cancel", "callOff", "have")
   if (last.count && (plays(verb, "aside", "if") || !mayUndoCount)) return []

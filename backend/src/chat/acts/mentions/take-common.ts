@@ -146,6 +146,13 @@ function altersGoods(line: Gathering, token: Token): boolean {
     return true
   if (!line.touchesOpen(token)) return false
   if (!isThai(token.text) && !isNamed(open)) return true
+  // The ครีม of ครีมกันแดด is no colour.
+  const endsCompound =
+    words.length === 1 &&
+    last.trait === "colour" &&
+    !plays(line.tokens[line.at - 2], "label") &&
+    token.text.length > 2
+  if (endsCompound && !isNamed(open)) return true
   const isGeneric =
     words.length === 1 && last.text.length < 5 && familyCount(products) > 1
   return (

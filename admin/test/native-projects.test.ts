@@ -44,7 +44,7 @@ beforeAll(() => {
     cpSync(join(APP, name), join(project, name), { recursive: true })
   }
   npx(`expo prebuild "${project}" --no-install`, APP)
-}, 180_000)
+})
 
 afterAll(() => rmSync(project, { recursive: true }))
 

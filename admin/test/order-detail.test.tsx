@@ -59,4 +59,4 @@ test("a phone is told its server, keeps the token in the keychain and shares a l
   await tap("Cancel order")
   await tap("Cancel order")
   await screen.findByText("Order cancelled", {}, WAIT)
-}, 180_000)
+})

@@ -54,7 +54,7 @@ beforeAll(async () => {
     label: "PromptPay",
     promptpay_id: "0812223333",
   })
-}, 180_000)
+})
 
 afterAll(() => demo?.stop())
 
@@ -96,7 +96,7 @@ test("a pasted chat becomes an order with a copied link", async () => {
   expect(
     screen.queryByLabelText("Back", { includeHiddenElements: true }),
   ).toBeNull()
-}, 180_000)
+})
 
 test("a stepper tap draws only its row and the cart bar", async () => {
   await openNewOrder()
@@ -113,4 +113,4 @@ test("a stepper tap draws only its row and the cart bar", async () => {
       ...["Paste from chat", "Next"],
     ]),
   )
-}, 180_000)
+})

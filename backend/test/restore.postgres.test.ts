@@ -40,7 +40,7 @@ test("a shop moves from PostgreSQL to the embedded database and back, every tabl
   expect(contents[0].slips).not.toEqual([])
   expect(contents[1]).toEqual(contents[0])
   expect(contents[2]).toEqual(contents[0])
-}, 120_000)
+})
 
 test("a damaged, foreign or newer backup is refused, and nothing is restored", async () => {
   const env = await scratch()

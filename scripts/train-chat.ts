@@ -12,7 +12,7 @@ import {
 import { learn, mark, type Marks } from "./train-chat/learn"
 
 const FOLDS = 4
-const BARS_TRIED = [0.5, 0.7, 0.8, 0.85, 0.9, 0.95]
+const BARS_TRIED = [0.5, 0.7, 0.8, 0.85, 0.9, 0.95, 0.98]
 /** The rules fail less on the chats that they were tuned on, so those teach less. */
 const STUDIED_WEIGHT = 0.5
 const WEIGHTS = new URL(

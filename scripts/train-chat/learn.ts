@@ -60,12 +60,9 @@ function cartContest(example: Example, search: Weights): Contest {
   }
 }
 
-export function mark(
-  { evidence, want }: Example,
-  odds: Odds,
-  line: number,
-): Marks {
-  const { lines, questions } = verdictOn(odds, evidence, { ...BARS, line })
+export function mark(example: Example, odds: Odds, line: number): Marks {
+  const { want } = example
+  const { lines, questions } = verdictOn(odds, example, { ...BARS, line })
   const hasWrongLine = lines.some(
     (item) => want[item.products[0]!.id] !== qtyIn(item),
   )

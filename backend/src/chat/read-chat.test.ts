@@ -148,6 +148,15 @@ test("a labelled recipient after the buyer leaves the buyer's name alone", async
   })
 })
 
+test("a friend's phone, with no address yet, is not the buyer's", async () => {
+  expect(
+    await read("ชาไทย 1", "วิภา รักไทย 0800000199", "เบอร์เพื่อน 0800000555 ค่ะ"),
+  ).toMatchObject({
+    contact: { name: "วิภา รักไทย", phone: "+66800000199" },
+    recipient: { phone: "+66800000555" },
+  })
+})
+
 test("a later phone and address take the place of the first", async () => {
   const reading = await read(
     `กนกพร ใจงาม 0800000123 ${HOME}`,

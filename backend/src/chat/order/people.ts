@@ -10,6 +10,8 @@ export type People = Pick<Details, "address" | "misfit"> & {
   /** The buyer, where the chat shows that to be someone else. */
   buyer?: Person
   isGift: boolean
+  /** A friend or a gift first came up since the last details. */
+  awaitsFriend?: boolean
   wantsSameAddress: boolean
   spans: Span[]
 }
@@ -71,13 +73,12 @@ export function hearDetails(
     differ(addressee.name, person.name) &&
     (differ(addressee.phone, person.phone) || !addressee.phone)
   if (sender) people.buyer = { ...people.buyer, ...given(sender) }
-  if (
-    hasPlace &&
-    (isAnother ||
-      (people.isGift &&
-        !people.address.district &&
-        differ(addressee.phone, person.phone)))
-  ) {
+  const isFriends =
+    (hasPlace ? people.isGift : people.awaitsFriend && !people.buyer) &&
+    !people.address.district &&
+    differ(addressee.phone, person.phone)
+  people.awaitsFriend = false
+  if ((hasPlace && isAnother) || isFriends) {
     people.buyer ??= addressee
     people.addressee = person
   } else if (

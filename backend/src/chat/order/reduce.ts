@@ -106,6 +106,7 @@ function hearCustomer(state: State, act: CustomerAct): void {
       if (act.details.person.phone ?? act.details.address.district) commit(cart)
       return hearDetails(people, act)
     case "gift":
+      people.awaitsFriend ||= !people.isGift
       people.isGift = true
       return
     case "sameAddress":

@@ -45,8 +45,8 @@ export type Evidence = {
 }
 
 /** A longer chat is weighed by its end, and by the cart that the rest left. */
-const MOST_SAYINGS = 120
-const MOST_SIGHTINGS = 100
+const MOST_SAYINGS = 80
+const MOST_SIGHTINGS = 60
 const MOST_REMEMBERED = 60
 const MOST_ALIKE = 12
 

@@ -4,7 +4,8 @@ import { derived, isLoose, isOpen, type Item, qtyIn } from "../order/item"
 import { sumOf } from "../order/shop/sums"
 import type { ShopFacts } from "../shop"
 import type { Span } from "../text/spans"
-import { type Candidate, fieldOf } from "./candidates"
+import { costOfAll } from "./arithmetic"
+import { type Candidate, type Field, fieldOf } from "./candidates"
 import { isLineQty } from "./counts"
 import { type Evidence, mayBe } from "./evidence"
 import { type Odds, weigh } from "./weigh"
@@ -72,15 +73,17 @@ function mayGoIn(
   { product, qty, item, sightings }: Candidate,
   { customersEnd }: Evidence,
 ): boolean {
-  const isAnswered = (words?: Span): boolean =>
-    words !== undefined && words.end < customersEnd
-  if (!item) return sightings.some(({ quote }) => quote.start < customersEnd)
+  const words = [
+    ...sightings.map(({ quote }) => quote),
+    ...(item?.quotes ?? []),
+  ]
+  if (!words.some(({ start }) => start < customersEnd)) return false
+  if (!item) return true
   const { amount, quotes } = item
-  if (amount.count?.isVague) return false
+  const mayChange = isLoose(item) || quotes.at(-1)!.end < customersEnd
   return (
-    isLoose(item) ||
-    qty === qtyIn({ products: [product], amount }) ||
-    isAnswered(quotes.at(-1))
+    !amount.count?.isVague &&
+    (mayChange || qty === qtyIn({ products: [product], amount }))
   )
 }
 
@@ -121,7 +124,7 @@ function choicesBeside(
 
 export function verdictOn(
   odds: Odds,
-  evidence: Evidence,
+  { evidence, arithmetic }: Field,
   bars = BARS,
 ): Verdict {
   const chances = chancesOfLines(odds)
@@ -135,7 +138,11 @@ export function verdictOn(
       each.lines.length === sure.length &&
       each.lines.every((line) => sure.includes(line)),
   )
-  const wholeChance = asWhole?.chance ?? 0
+  const isSumUnmet =
+    evidence.cart.bill &&
+    lines.length > 0 &&
+    arithmetic.grade(costOfAll(lines)) === "is higher"
+  const wholeChance = asWhole && !isSumUnmet ? asWhole.chance : 0
   if (wholeChance >= bars.settled) return { lines, questions: [] }
 
   const plausible = above(bars.choice)
@@ -171,7 +178,7 @@ export function decide(evidence: Evidence, shop: ShopFacts): Verdict {
   const isBeyondEvidence =
     cart.items.length > MOST_ITEMS_WEIGHED ||
     cart.items.some(({ quotes }) => quotes.at(-1)!.end < start)
-  return isBeyondEvidence
-    ? unweighed(evidence)
-    : verdictOn(weigh(fieldOf(evidence, shop)), evidence)
+  if (isBeyondEvidence) return unweighed(evidence)
+  const field = fieldOf(evidence, shop)
+  return verdictOn(weigh(field), field)
 }

@@ -78,6 +78,8 @@ export function shareTraits(
   mention: Mention,
   { placed }: Wish,
 ): void {
+  const hasTraits = mention.words.some(({ term }) => term.isOfVariant)
+  if (!hasTraits && !mention.measure) return
   for (const item of placed.filter(isOpen))
     item.products = withTraitsOf(cart, mention, item.products)
 }

@@ -118,6 +118,20 @@ export function areKin(a: Product, b: Product): boolean {
   )
 }
 
+/** The products that are kin to any of the others. A family is judged once. */
+export function kinAmong(products: Product[], others: Product[]): Product[] {
+  const families = [
+    ...new Map(others.map((each) => [each.name, each])).values(),
+  ]
+  const judged = new Map<Wording, boolean>()
+  return products.filter((each) => {
+    const isKin =
+      judged.get(each.name) ?? families.some((other) => areKin(each, other))
+    judged.set(each.name, isKin)
+    return isKin
+  })
+}
+
 /** The words that a product has beyond another's, and the colours and sizes that it lacks. */
 function differences(own: string[], other: string[]): number {
   const isContent = (piece: string): boolean =>

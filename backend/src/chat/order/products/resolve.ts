@@ -19,7 +19,7 @@ import { IDIOMS } from "../../words/phrases"
 import { type Cart, inFocus, isOrdered, itemsAmong, turnsSince } from "../cart"
 import { isOpen, type Item, type Topic } from "../item"
 import { fit } from "./amounts"
-import { areKin, nearest, plainest } from "./likeness"
+import { kinAmong, nearest, plainest } from "./likeness"
 
 export type Found = Topic & {
   price?: number
@@ -59,9 +59,7 @@ function kinOf(mention: Mention, context: Product[]): Product[] {
     mention.products.length * context.length > MOST_KIN_PAIRS
   )
     return siblings
-  return mention.products.filter((each) =>
-    context.some((other) => areKin(each, other)),
-  )
+  return kinAmong(mention.products, context)
 }
 
 /** Whether the words only pick among the context's kin, and name nothing anew. */

@@ -1,4 +1,5 @@
 // Calendar days as YYYY-MM-DD. They are reckoned in UTC, where every day is as long.
+import { locales } from "@chat-orders/common/words/moments"
 import { language } from "./i18n"
 
 export type Days = { from: string; to: string }
@@ -21,7 +22,7 @@ export function monthOf(day: string): Days {
 
 /** With the month's name, since a date field's 01/10 can be read either way. */
 export function displayDay(day: string): string {
-  return new Date(day).toLocaleDateString(language, {
+  return new Date(day).toLocaleDateString(locales[language], {
     weekday: "short",
     day: "numeric",
     month: "short",

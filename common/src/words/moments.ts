@@ -1,6 +1,6 @@
 import type { Language } from "./language"
 
-const LOCALES: Record<Language, string> = { en: "en-GB", th: "th-TH" }
+export const locales: Record<Language, string> = { en: "en-GB", th: "th-TH" }
 const formats = new Map<string, Intl.DateTimeFormat>()
 
 /** "6 Jan 2027, 14:30" or "6 ม.ค. 2570 14:30", on the shop's clock. */
@@ -12,7 +12,7 @@ export function displayMoment(
   const key = language + timeZone
   const format =
     formats.get(key) ??
-    new Intl.DateTimeFormat(LOCALES[language], {
+    new Intl.DateTimeFormat(locales[language], {
       day: "numeric",
       month: "short",
       year: "numeric",

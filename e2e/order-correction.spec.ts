@@ -33,7 +33,7 @@ test("details that come in the chat are pasted, and rename no known customer", a
     address: null,
   })
   await open(page, shop, order)
-  await expect(page.getByText("No address yet")).toBeVisible()
+  await expect(page.getByText("No address yet. The invoice")).toBeVisible()
   await button(page, "Copy message").click()
   await expect
     .poll(() => clipboardOf(page))

@@ -135,7 +135,9 @@ test("from an empty folder to a first order, paid and shipped", async ({
 
     await button(owner, /^Products/).click()
     await button(owner, /^Linen shirt/).click()
-    await expect(owner.getByRole("group", { name: "Available: 1" })).toBeVisible()
+    await expect(
+      owner.getByRole("group", { name: "Available: 1" }),
+    ).toBeVisible()
     await expect(button(owner, /^Sold.*Order #1/)).toBeVisible()
   })
 })

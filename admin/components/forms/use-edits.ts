@@ -33,7 +33,10 @@ export function useEdits(
     ) as Partial<Values>
 
   return {
-    patchOf: (values) => ({ ...edited(values), was: edited(seen) as FieldValues }),
+    patchOf: (values) => ({
+      ...edited(values),
+      was: edited(seen) as FieldValues,
+    }),
     showing: (write) => ({ ...write, failure: write.failure ?? clash }),
     onFailure({ status, body }) {
       const { current } = body

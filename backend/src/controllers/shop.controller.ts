@@ -28,8 +28,7 @@ export const uploadPicture = action(
     returns: pictureSchema,
     status: 201,
   },
-  ({ shopId, req }) =>
-    storePicture(shopId, req.file?.path ?? Buffer.alloc(0)),
+  ({ shopId, req }) => storePicture(shopId, req.file?.path ?? Buffer.alloc(0)),
 )
 
 export const picture = action(

@@ -45,8 +45,6 @@ test("customers are found by name, phone or email, with addresses and orders", a
   await expect(button(page, /^#\d+,/)).toHaveText([/#3/, /#2/])
   await expect(button(page, "Delete customer")).toHaveCount(0)
   await expect(shown(page, /has orders cannot be deleted/)).toBeVisible()
-  // axe would read only half of a row that the fold cuts.
-  await button(page, /^#2,/).scrollIntoViewIfNeeded()
   await expectAccessible(page)
 
   await button(page, "Edit address, 7 Gift Lane").click()

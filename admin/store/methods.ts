@@ -78,9 +78,11 @@ export function preselect(
       options[kind].find(({ id }) => id === heard?.[`${kind}_method_id`]) ??
       agreed?.[kind] ??
       usualMethod(draft, kind, options[kind], membersLast)
-    // A new fee is for `refreshMethods` to take in, and to tell of.
-    const stays = picked.includes(kind) || method?.id === draft[kind]?.id
-    return stays ? draft[kind] : method
+    // A new fee or a withdrawal is for `refreshMethods` to take in, and to tell of.
+    const was = draft[kind]
+    const withdrawn = was && !options[kind].some(({ id }) => id === was.id)
+    const stays = picked.includes(kind) || withdrawn || method?.id === was?.id
+    return stays ? was : method
   }
   const source = picked.includes("source")
     ? draft.source

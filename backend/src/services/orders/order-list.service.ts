@@ -30,7 +30,7 @@ import { found } from "../../lib/refusal"
 import type { Caller } from "../accounts/session.service"
 import { LACKS_DETAILS, SUMMARY, WITH_UNITS } from "./order-columns"
 
-const SEARCHED = { name: "orders", commonFrom: 3 }
+const SEARCHED = { name: "orders", commonFrom: 10 }
 
 const FLAGS: Record<OrderFlag, Sql> = {
   slip_waiting: sql`waiting_notices > 0`,

@@ -88,7 +88,6 @@ const unreadSchema = quoteSchema.extend({
   /** The part that seems to name goods: what to offer to remember as an alias. */
   alias: z.string().optional(),
 })
-export type Unread = z.infer<typeof unreadSchema>
 
 /** Something for staff to check. Each quotes the words that raise it. */
 const doubtSchema = z.discriminatedUnion("kind", [

@@ -27,7 +27,6 @@ export const contactInputSchema = schemaPer((country: Country) =>
     email: blankable(emailField),
   }),
 )
-export type ContactInput = z.output<ReturnType<typeof contactInputSchema>>
 
 export const contactPatchSchema = schemaPer((country: Country) =>
   contactInputSchema(country).partial().extend(wasShape),

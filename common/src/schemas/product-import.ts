@@ -63,7 +63,6 @@ const jsonField = z.string().transform((text, context): unknown => {
  * name, add the row as a new product, or leave the row out.
  */
 export const renameAnswers = ["true", "keep", "new", "false"] as const
-export type RenameAnswer = (typeof renameAnswers)[number]
 
 /** The form fields beside the multipart `file`. */
 export const importOptionsSchema = z.object({

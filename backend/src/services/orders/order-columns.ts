@@ -1,8 +1,5 @@
 // The wire shapes of an order, as columns selected from `orders o`.
-import { holdingStatuses } from "@chat-orders/common/rules/order-status"
-import { jsonList, jsonRow, raw, sql } from "../../lib/database/sql"
-
-export const IS_UNPAID = raw(`o.status IN ('${holdingStatuses.join("', '")}')`)
+import { jsonList, jsonRow, sql } from "../../lib/database/sql"
 
 export const LACKS_DETAILS = sql`
   (o.lacks_address OR o.customer_phone IS NULL) AND o.status <> 'cancelled'`
